@@ -278,6 +278,8 @@ export interface HeadInjuryEvent {
   recordedAt: Instant;
   /** Set on `opened`. */
   injuryDate: CalendarDate | null;
+  /** Set on `opened`: the country whose timeline the case follows. */
+  country: Country | null;
   /** Set on `advanced`: the stage entered. */
   stage: number | null;
   symptoms: string[];
@@ -292,7 +294,8 @@ export interface PainReport {
   score: number;
   redFlags: string[];
   reportedAt: Instant;
-  followedUpAt: Instant | null;
+  /** The earlier reports of this area that this follow-up replaces. */
+  replacedReportIds: string[];
   assessedAt: Instant | null;
   resolvedAt: Instant | null;
 }
