@@ -1,0 +1,26 @@
+// Nearly every club's name has one of these words, so they say nothing about which club is meant.
+const GENERIC_WORDS = new Set(
+  'rfc rufc rfu rc fc ruc rugby union football club the and'.split(' '),
+);
+
+const WORD_ABBREVIATIONS = new Map([
+  ['saint', 'st'],
+  ['university', 'uni'],
+]);
+
+/** Returns the words of `text` in lower case, without accents or punctuation. */
+export function splitIntoWords(text: string): string[] {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f.'’]/g, '')
+    .toLowerCase()
+    .split(/[\s\-–,&/()]+/)
+    .filter((word) => word !== '');
+}
+
+/** Returns `name` without generic words such as "RFC", unless it has no other word. */
+export function normaliseClubName(name: string): string {
+  const words = splitIntoWords(name).map((word) => WORD_ABBREVIATIONS.get(word) ?? word);
+  const distinctiveWords = words.filter((word) => !GENERIC_WORDS.has(word));
+  return (distinctiveWords.length > 0 ? distinctiveWords : words).join(' ');
+}
