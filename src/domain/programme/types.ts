@@ -51,13 +51,19 @@ export interface Exercise {
   implement: Implement;
   /** Every area that the exercise loads, prime movers first. Pain reports remove exercises by it. */
   bodyAreas: BodyArea[];
+  /** The areas that the exercise is meant to train. */
+  primaryAreas: BodyArea[];
   region: 'upper' | 'lower';
   measure: Measure;
+  /** A full set in `measure`, for a slot that was prescribed for another exercise. */
+  standardTarget: number;
   isPerSide: boolean;
   /** The target that rises after an easy session. */
   progression: 'load' | 'reps' | 'seconds' | 'none';
-  /** The equivalent in the other location; the exercise's own id where it suits both. */
+  /** The equivalent in the other location; the exercise's own id where it has none. */
   counterpartId: string;
+  /** Replaces the exercise for a player under 16; null where it suits them. */
+  youthReplacementId: string | null;
   /** Replacements in either location, closest first. */
   alternativeIds: string[];
   ruleIds: string[];
@@ -79,6 +85,8 @@ export interface SessionRequest {
   profile: Pick<Profile, 'positionGroup' | 'lineoutRole' | 'over35'>;
   age: number;
   phase: Phase;
+  /** Whole weeks since `phase` began. Nordic curls build up over the first weeks of a build phase. */
+  phaseWeekIndex: number;
   /** Alternates the lineout work of a player who both jumps and lifts. */
   weekStart: CalendarDate;
   equipment: TrainingLocation;
