@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DiscardGuard } from '@/hooks/useDiscardGuard';
+
+import { ConfirmSheet } from './ConfirmSheet';
+
+export function DiscardSheet({
+  guard,
+}: {
+  guard: Omit<DiscardGuard, 'allowLeaving'>;
+}): ReactElement {
+  const { t } = useTranslation('ui');
+  return (
+    <ConfirmSheet
+      visible={guard.isAsking}
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      isDestructive
+      onConfirm={guard.confirmDiscard}
+      onCancel={guard.cancelDiscard}
+    />
+  );
+}

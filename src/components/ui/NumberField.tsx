@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+/** Holds the text as typed, so that `65,` survives a keystroke. Read the value with `parseDecimal`. */
+export function NumberField({
+  isInteger,
+  ...props
+}: TextFieldProps & { isInteger?: boolean }): ReactElement {
+  return (
+    <TextField
+      inputMode={isInteger ? 'numeric' : 'decimal'}
+      isMonospaced
+      selectTextOnFocus
+      maxLength={8}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toCalendarDate, toLocalInstant, toTimeOfDay } from '@/domain/calendar';
+import { useServices } from '@/services/ServicesContext';
+import type { TimeOfDay } from '@/types/records';
+
+import type { FieldProps } from './Field';
+import { PickerField } from './PickerField';
+
+export interface TimeFieldProps extends FieldProps {
+  value: TimeOfDay | null;
+  onChange: (time: TimeOfDay) => void;
+  /** Adds a button that empties an optional field. */
+  onClear?: () => void;
+  placeholder?: string;
+  /** Where the picker opens while `value` is null. */
+  initialTime?: TimeOfDay;
+}
+
+export function TimeField({
+  value,
+  onChange,
+  placeholder,
+  initialTime = '15:00',
+  ...fieldProps
+}: TimeFieldProps): ReactElement {
+  const { t } = useTranslation('ui');
+  const { DatePicker, clock } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function handleConfirm(instant: Date): void {
+    setIsOpen(false);
+    onChange(toTimeOfDay(instant));
+  }
+
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        icon="time-outline"
+        placeholder={placeholder ?? t('field.chooseTime')}
+        valueText={value}
+        onOpen={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DatePicker
+          mode="time"
+          title={fieldProps.label}
+          value={toLocalInstant(toCalendarDate(clock.now()), value ?? initialTime)}
+          onConfirm={handleConfirm}
+          onCancel={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
