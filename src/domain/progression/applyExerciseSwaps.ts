@@ -1,0 +1,24 @@
+import { replaceSlotExercise } from '@/domain/programme/alternatives';
+import { findExercise } from '@/domain/programme/catalogue';
+import type { ExerciseSlot, ExerciseSwap, TrainingLocation } from '@/types/records';
+
+/**
+ * Applies the player's lasting swaps. A swap is left out where `equipment` does not allow its
+ * replacement, or where the session already has that exercise.
+ */
+export function applyExerciseSwaps(
+  slots: ExerciseSlot[],
+  swaps: ExerciseSwap[],
+  equipment: TrainingLocation,
+): ExerciseSlot[] {
+  const exerciseIds = new Set(slots.map((slot) => slot.exerciseId));
+
+  return slots.map((slot) => {
+    const swap = swaps.find((candidate) => candidate.id === slot.exerciseId);
+    const replacement = swap && findExercise(swap.replacementId);
+    if (!replacement?.locations.includes(equipment) || exerciseIds.has(replacement.id)) return slot;
+
+    exerciseIds.add(replacement.id);
+    return replaceSlotExercise(slot, replacement);
+  });
+}

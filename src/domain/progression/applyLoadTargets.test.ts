@@ -1,0 +1,326 @@
+import * as fc from 'fast-check';
+
+import type { ExerciseSlot } from '@/types/records';
+import { createSlot } from '@test/factories/records';
+import {
+  createLoadContext,
+  createOneRm,
+  createTraining,
+  repeatSet,
+} from '@test/factories/training';
+
+import { applyLoadTargets, clearLoadTargets } from './applyLoadTargets';
+import type { LoadContext } from './types';
+
+function planSlot(context: LoadContext, overrides: Partial<ExerciseSlot> = {}): ExerciseSlot {
+  const [slot] = applyLoadTargets([createSlot({ ...overrides, targetKg: null })], context);
+  if (!slot) throw new Error('applyLoadTargets returned no slot');
+  return slot;
+}
+
+describe('the effort rule', () => {
+  test('raises the squat target by 5 kg after three sets at RPE 7', () => {
+    const slot = planSlot(createLoadContext([createTraining()]));
+
+    expect(slot.targetKg).toBe(105);
+    expect(slot.reasons).toEqual([
+      {
+        code: 'progression.easy',
+        ruleId: 'progression.effort',
+        values: { lastKg: 100, increaseKg: 5 },
+        overrideKey: 'load:backSquat',
+      },
+    ]);
+  });
+
+  test('raises an upper-body lift by 2.5 kg', () => {
+    const bench = { exerciseId: 'benchPress', targetKg: 80 };
+
+    expect(planSlot(createLoadContext([createTraining({ slot: bench })]), bench).targetKg).toBe(
+      82.5,
+    );
+  });
+
+  test.each([
+    ['holds at RPE 8', repeatSet(3, { rpe: 8 }), 100],
+    ['holds when only the worst set is RPE 9', [{ rpe: 6 }, { rpe: 9 }, { rpe: 7 }], 100],
+    ['cuts 5% at RPE 10', [{}, {}, { rpe: 10 }], 95],
+    ['cuts 5% for missed reps', [{}, {}, { reps: 4 }], 95],
+    ['counts 100 kg × 0 as missed reps', [{}, {}, { reps: 0 }], 95],
+    ['rounds 102.5 kg less 5% to 97.5 kg', repeatSet(3, { kg: 102.5, rpe: 10 }), 97.5],
+    ['follows the 90 kg lifted, not the 100 kg target', repeatSet(3, { kg: 90 }), 95],
+    ['follows the top set of a session that worked up', [{ kg: 40 }, { kg: 60 }, { kg: 80 }], 85],
+    [
+      'restarts from the load that worked after a failure',
+      [{ reps: 1 }, { kg: 80 }, { kg: 80 }],
+      80,
+    ],
+    ['holds when a set was skipped', [{}, {}, { skipped: true, rpe: null }], 100],
+    ['limits an increase to 10% of the load', repeatSet(3, { kg: 40 }), 42.5],
+    ['increases by one step where 10% is less', repeatSet(3, { kg: 20 }), 22.5],
+    ['decreases by one step where 5% is less', repeatSet(3, { kg: 22.5, rpe: 10 }), 20],
+    ['never goes below the empty bar', repeatSet(3, { kg: 20, rpe: 10 }), 20],
+    ['leaves a 15 kg training bar at 15 kg', repeatSet(3, { kg: 15, rpe: 10 }), 15],
+    ['rounds a load between steps before increasing it', repeatSet(3, { kg: 65.5 }), 70],
+  ])('%s', (_title, sets, expectedKg) => {
+    expect(planSlot(createLoadContext([createTraining({ sets })])).targetKg).toBe(expectedKg);
+  });
+
+  test('cuts 5% after a set above the RPE cap', () => {
+    const training = createTraining({ slot: { rpeCap: 8 }, sets: [{}, {}, { rpe: 9 }] });
+
+    expect(planSlot(createLoadContext([training]))).toMatchObject({
+      targetKg: 95,
+      reasons: [{ code: 'progression.overCap' }],
+    });
+  });
+
+  test('moves a dumbbell in 2 kg steps', () => {
+    const curl = { exerciseId: 'dumbbellCurl', targetKg: 12 };
+
+    expect(planSlot(createLoadContext([createTraining({ slot: curl })]), curl).targetKg).toBe(14);
+  });
+
+  test('keeps the last load when the change is overridden', () => {
+    const context = createLoadContext([createTraining()], { overrides: ['load:backSquat'] });
+
+    expect(planSlot(context).targetKg).toBe(100);
+  });
+
+  test('ignores the override of another lift', () => {
+    const context = createLoadContext([createTraining()], { overrides: ['load:benchPress'] });
+
+    expect(planSlot(context).targetKg).toBe(105);
+  });
+
+  test('always gives a loadable target within 10% or one step of a loadable result', () => {
+    const result = fc.record({
+      stepCount: fc.integer({ min: 8, max: 160 }),
+      rpe: fc.integer({ min: 1, max: 10 }),
+      reps: fc.integer({ min: 0, max: 8 }),
+    });
+    const property = fc.property(result, ({ stepCount, rpe, reps }) => {
+      const kg = stepCount * 2.5;
+      const training = createTraining({ sets: repeatSet(3, { kg, rpe, reps }) });
+
+      const targetKg = planSlot(createLoadContext([training])).targetKg ?? NaN;
+
+      expect(targetKg % 2.5).toBe(0);
+      expect(targetKg).toBeGreaterThanOrEqual(20);
+      expect(Math.abs(targetKg - kg)).toBeLessThanOrEqual(Math.max(2.5, kg * 0.1));
+    });
+    fc.assert(property, { seed: 80 });
+  });
+});
+
+describe('a layoff', () => {
+  test('cuts 10% after 28 days without the lift', () => {
+    const slot = planSlot(createLoadContext([createTraining({ date: '2026-09-14' })]));
+
+    expect(slot).toMatchObject({ targetKg: 90, reasons: [{ code: 'progression.layoff' }] });
+  });
+
+  test('does not apply after 27 days', () => {
+    expect(planSlot(createLoadContext([createTraining({ date: '2026-09-15' })])).targetKg).toBe(
+      105,
+    );
+  });
+
+  test('also cuts the first load of a new rep scheme', () => {
+    const context = createLoadContext([createTraining({ date: '2026-08-03' })]);
+
+    expect(planSlot(context, { targetReps: 8, percentOneRm: 68 }).targetKg).toBe(72.5);
+  });
+});
+
+describe('a first load', () => {
+  test('is the percentage of the entered 1RM', () => {
+    expect(planSlot(createLoadContext([], { oneRms: [createOneRm()] })).targetKg).toBe(120);
+  });
+
+  test('leaves three reps in reserve where the slot has no percentage', () => {
+    const context = createLoadContext([], { oneRms: [createOneRm()] });
+
+    expect(planSlot(context, { targetReps: 8, percentOneRm: null }).targetKg).toBe(110);
+  });
+
+  test('is left to the player, with guidance, where there is no 1RM', () => {
+    expect(planSlot(createLoadContext())).toMatchObject({
+      targetKg: null,
+      reasons: [{ code: 'progression.findLoad' }],
+    });
+  });
+
+  test('gives way to the load last lifted', () => {
+    const context = createLoadContext([createTraining()], { oneRms: [createOneRm({ kg: 200 })] });
+
+    expect(planSlot(context).targetKg).toBe(105);
+  });
+
+  test('is seeded again in a new rep scheme', () => {
+    const slot = planSlot(createLoadContext([createTraining()]), {
+      targetReps: 8,
+      percentOneRm: 68,
+    });
+
+    expect(slot).toMatchObject({ targetKg: 80, reasons: [{ code: 'progression.newScheme' }] });
+  });
+
+  test('for fewer reps is not below the load last lifted for more', () => {
+    const slot = planSlot(createLoadContext([createTraining()]), {
+      targetReps: 4,
+      percentOneRm: 82,
+    });
+
+    expect(slot.targetKg).toBe(100);
+  });
+
+  test('is seeded again when a rep scheme returns after a phase of other work', () => {
+    const context = createLoadContext([
+      createTraining({ date: '2026-04-06', slot: { targetKg: 60 } }),
+      createTraining({ slot: { targetKg: 120, targetReps: 3 } }),
+    ]);
+
+    expect(planSlot(context).targetKg).toBe(105);
+  });
+
+  test('of a jump squat is a percentage of the back squat', () => {
+    const context = createLoadContext([], { oneRms: [createOneRm()], template: 'power' });
+
+    const slot = planSlot(context, {
+      exerciseId: 'loadedJumpSquat',
+      targetReps: 3,
+      percentOneRm: 25,
+    });
+
+    expect(slot.targetKg).toBe(37.5);
+  });
+});
+
+describe('light and power sessions', () => {
+  const fastSquat = { targetReps: 3, percentOneRm: 50, targetKg: 57.5 };
+
+  test.each(['lightCombined', 'power'] as const)(
+    '%s does not change a strength load',
+    (template) => {
+      const later = createTraining({
+        date: '2026-10-08',
+        template,
+        sets: repeatSet(3, { kg: 60, rpe: 10 }),
+      });
+
+      expect(planSlot(createLoadContext([createTraining(), later])).targetKg).toBe(105);
+    },
+  );
+
+  test('an easy fast lift stays at its percentage of the 1RM', () => {
+    const power = createTraining({ date: '2026-10-08', template: 'power', slot: fastSquat });
+    const context = createLoadContext([createTraining(), power], { template: 'power' });
+
+    expect(planSlot(context, fastSquat).targetKg).toBe(57.5);
+  });
+
+  test('a run of light sessions still progresses an accessory', () => {
+    const row = { exerciseId: 'barbellRow', percentOneRm: null, targetKg: 60 };
+    const light = createTraining({ template: 'lightCombined', slot: row });
+
+    expect(planSlot(createLoadContext([light], { template: 'lightCombined' }), row).targetKg).toBe(
+      62.5,
+    );
+  });
+
+  test('recovery work has no load', () => {
+    const context = createLoadContext([createTraining()], { template: 'recovery' });
+
+    expect(planSlot(context).targetKg).toBeNull();
+  });
+});
+
+describe('reps and seconds', () => {
+  const unloaded = { block: 'protected', targetKg: null, percentOneRm: null } as const;
+  const nordic = {
+    ...unloaded,
+    exerciseId: 'nordicCurl',
+    protectedCategory: 'hamstring',
+    targetReps: 4,
+  } as const;
+  const neckHold = {
+    ...unloaded,
+    exerciseId: 'benchNeckHold',
+    protectedCategory: 'neck',
+    targetReps: null,
+    targetSeconds: 20,
+  } as const;
+
+  test('an easy Nordic curl gains a rep and no load', () => {
+    const slot = planSlot(createLoadContext([createTraining({ slot: nordic })]), nordic);
+
+    expect(slot).toMatchObject({ targetReps: 5, targetKg: null });
+  });
+
+  test('a Nordic curl stops two reps above the programme', () => {
+    const training = createTraining({ slot: { ...nordic, targetReps: 6 } });
+
+    expect(planSlot(createLoadContext([training]), nordic).targetReps).toBe(6);
+  });
+
+  test('missed reps lower the target to what was done', () => {
+    const training = createTraining({ slot: nordic, sets: [{}, {}, { reps: 2 }] });
+
+    expect(planSlot(createLoadContext([training]), nordic).targetReps).toBe(2);
+  });
+
+  test('an easy neck hold gains five seconds', () => {
+    const context = createLoadContext([createTraining({ slot: neckHold })]);
+
+    expect(planSlot(context, neckHold).targetSeconds).toBe(25);
+  });
+
+  test('protected work in a power session stays submaximal', () => {
+    const training = createTraining({ template: 'power', slot: neckHold });
+    const context = createLoadContext([training], { template: 'power' });
+
+    expect(planSlot(context, neckHold).targetSeconds).toBe(20);
+  });
+
+  test("an override restores the programme's dose", () => {
+    const context = createLoadContext([createTraining({ slot: nordic })], {
+      overrides: ['load:nordicCurl'],
+    });
+
+    expect(planSlot(context, nordic).targetReps).toBe(4);
+  });
+
+  test("clearing the targets restores the programme's slot", () => {
+    const slot = planSlot(createLoadContext([createTraining({ slot: neckHold })]), neckHold);
+
+    expect(clearLoadTargets(slot)).toEqual(createSlot(neckHold));
+  });
+});
+
+describe('a backpack', () => {
+  const squat = { exerciseId: 'backpackSquat', targetReps: 12, percentOneRm: null };
+
+  test.each([
+    ['goes up 1 kg at a time', 25, 12, { targetKg: 13, targetReps: 12 }],
+    ['gains reps at 20 kg', 25, 20, { targetKg: 20, targetReps: 13 }],
+    ['gains reps at 10 kg under 18', 17, 10, { targetKg: 10, targetReps: 13 }],
+    ['returns to 20 kg from more', 25, 30, { targetKg: 20, targetReps: 13 }],
+  ])('%s', (_title, age, targetKg, expected) => {
+    const training = createTraining({ slot: { ...squat, targetKg } });
+
+    expect(planSlot(createLoadContext([training], { age }), squat)).toMatchObject(expected);
+  });
+
+  test('loses its extra reps before any load', () => {
+    const training = createTraining({
+      slot: { ...squat, targetKg: 20, targetReps: 16 },
+      sets: repeatSet(3, { rpe: 10 }),
+    });
+
+    expect(planSlot(createLoadContext([training]), squat)).toMatchObject({
+      targetKg: 20,
+      targetReps: 15,
+    });
+  });
+});

@@ -1,0 +1,52 @@
+import { getExercise } from '@/domain/programme/catalogue';
+import type { ExerciseSlot } from '@/types/records';
+
+import { findBackpackTarget } from './backpackTarget';
+import { findDoseTarget } from './doseTarget';
+import { getLoadScale } from './loadSteps';
+import { isProgressionReason } from './reasons';
+import type { LoadContext, Target } from './types';
+import { findWeightTarget } from './weightTarget';
+
+function findTargets(slot: ExerciseSlot, context: LoadContext): Target[] {
+  const exercise = getExercise(slot.exerciseId);
+  const scale = getLoadScale(exercise.implement);
+  const targets: Target[] = [];
+
+  // Recovery work is unloaded, whatever the exercise's implement.
+  if (scale && context.template !== 'recovery') {
+    const findLoadTarget =
+      exercise.implement === 'backpack' ? findBackpackTarget : findWeightTarget;
+    targets.push(findLoadTarget({ slot, exercise, scale }, context));
+  }
+  if (exercise.progression === 'reps' || exercise.progression === 'seconds') {
+    targets.push(findDoseTarget(slot, exercise, context));
+  }
+  return targets;
+}
+
+function applyTarget(slot: ExerciseSlot, { reason, ...fields }: Target): ExerciseSlot {
+  return { ...slot, ...fields, reasons: reason ? [...slot.reasons, reason] : slot.reasons };
+}
+
+/** Returns `slot` as the programme built it, without progression's load, dose and reasons. */
+export function clearLoadTargets(slot: ExerciseSlot): ExerciseSlot {
+  const reasons = slot.reasons.filter((reason) => !isProgressionReason(reason));
+  const clearedSlot = { ...slot, targetKg: null, reasons };
+  const planned = slot.reasons.find(
+    (reason) => isProgressionReason(reason) && 'planned' in reason.values,
+  )?.values.planned;
+
+  if (typeof planned !== 'number') return clearedSlot;
+  return slot.targetReps === null
+    ? { ...clearedSlot, targetSeconds: planned }
+    : { ...clearedSlot, targetReps: planned };
+}
+
+/**
+ * Sets each slot's load, reps or seconds from the player's history, and adds the reasons.
+ * To recalculate a slot that already has targets, pass it through `clearLoadTargets` first.
+ */
+export function applyLoadTargets(slots: ExerciseSlot[], context: LoadContext): ExerciseSlot[] {
+  return slots.map((slot) => findTargets(slot, context).reduce(applyTarget, slot));
+}

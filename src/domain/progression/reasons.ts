@@ -1,0 +1,50 @@
+import { createReasonFactory } from '@/domain/coaching/createReasonFactory';
+import type { Reason } from '@/types/records';
+
+const OVERRIDE_KEY = 'load';
+
+export const progressionReasonDefinitions = {
+  'progression.findLoad': { ruleId: 'progression.firstLoad' },
+  'progression.seeded': { ruleId: 'progression.firstLoad' },
+  'progression.newScheme': { ruleId: 'progression.firstLoad', overrideKey: OVERRIDE_KEY },
+  'progression.heavierScheme': { ruleId: 'progression.firstLoad' },
+  'progression.easy': { ruleId: 'progression.effort', overrideKey: OVERRIDE_KEY },
+  'progression.hard': { ruleId: 'progression.effort' },
+  'progression.incomplete': { ruleId: 'progression.effort' },
+  'progression.missedTarget': { ruleId: 'progression.effort', overrideKey: OVERRIDE_KEY },
+  'progression.maximalEffort': { ruleId: 'progression.effort', overrideKey: OVERRIDE_KEY },
+  'progression.overCap': { ruleId: 'progression.effortCap', overrideKey: OVERRIDE_KEY },
+  'progression.lightestLoad': { ruleId: 'progression.loadSteps' },
+  'progression.layoff': { ruleId: 'progression.layoff', overrideKey: OVERRIDE_KEY },
+  'progression.keptLight': { ruleId: 'progression.lightSessions' },
+  'progression.backpackLimit': { ruleId: 'progression.backpack' },
+  'progression.moreReps': { ruleId: 'progression.repsAndSeconds', overrideKey: OVERRIDE_KEY },
+  'progression.fewerReps': { ruleId: 'progression.repsAndSeconds', overrideKey: OVERRIDE_KEY },
+  'progression.sameReps': { ruleId: 'progression.repsAndSeconds', overrideKey: OVERRIDE_KEY },
+  'progression.moreSeconds': { ruleId: 'progression.repsAndSeconds', overrideKey: OVERRIDE_KEY },
+  'progression.fewerSeconds': { ruleId: 'progression.repsAndSeconds', overrideKey: OVERRIDE_KEY },
+  'progression.sameSeconds': { ruleId: 'progression.repsAndSeconds', overrideKey: OVERRIDE_KEY },
+  'progression.overridden': { ruleId: 'progression.effort' },
+};
+
+type ProgressionReasonCode = keyof typeof progressionReasonDefinitions;
+
+const createReason = createReasonFactory(progressionReasonDefinitions);
+
+/** The key names the exercise, so that overriding one lift leaves the others alone. */
+export function getLoadOverrideKey(exerciseId: string): string {
+  return `${OVERRIDE_KEY}:${exerciseId}`;
+}
+
+export function createProgressionReason(
+  code: ProgressionReasonCode,
+  exerciseId: string,
+  values: Reason['values'] = {},
+): Reason {
+  const reason = createReason(code, values);
+  return reason.overrideKey ? { ...reason, overrideKey: getLoadOverrideKey(exerciseId) } : reason;
+}
+
+export function isProgressionReason(reason: Reason): boolean {
+  return reason.code in progressionReasonDefinitions;
+}

@@ -1,0 +1,146 @@
+import { findTopLoad } from './assessResult';
+import { applyEffortRule, findLayoffTarget, findTopSuccessfulLoad, isStale } from './effortRule';
+import { findLatestResult, getSessionClass } from './liftHistory';
+import { roundLoad } from './loadSteps';
+import { findCurrentOneRm, getOneRmFraction } from './oneRm';
+import { createProgressionReason, getLoadOverrideKey } from './reasons';
+import type { Lift, LiftResult, LoadContext, LoadTarget, Target } from './types';
+
+/** RPE 7 leaves three reps. */
+const SEED_REPS_IN_RESERVE = 3;
+
+/** Lifts whose percentage refers to another lift's one-rep max. */
+const REFERENCE_LIFT_IDS: Partial<Record<string, string>> = { loadedJumpSquat: 'backSquat' };
+
+interface Seed {
+  kg: number;
+  percent: number;
+  oneRmKg: number;
+}
+
+function findSeed({ slot, exercise, scale }: Lift, context: LoadContext): Seed | null {
+  if (slot.targetReps === null) return null;
+  const oneRm = findCurrentOneRm(REFERENCE_LIFT_IDS[exercise.id] ?? exercise.id, context);
+  if (!oneRm) return null;
+
+  const percent =
+    slot.percentOneRm ?? 100 * getOneRmFraction(slot.targetReps + SEED_REPS_IN_RESERVE);
+  return {
+    kg: roundLoad((oneRm.kg * percent) / 100, scale),
+    percent: Math.round(percent),
+    oneRmKg: Math.round(oneRm.kg),
+  };
+}
+
+/** Returns the result that `slot` follows on from: the latest in the same class of session and rep scheme. */
+function findSchemeResult({ slot }: Lift, context: LoadContext): LiftResult | null {
+  const sessionClass = getSessionClass(context.template);
+  const isSameClass = (result: LiftResult) => result.sessionClass === sessionClass;
+  const result = findLatestResult(
+    context.history,
+    slot.exerciseId,
+    (candidate) => isSameClass(candidate) && candidate.slot.targetReps === slot.targetReps,
+  );
+  // A scheme that returns after a phase of other work counts as new.
+  const isSuperseded =
+    result !== null &&
+    isStale(result, context) &&
+    result !== findLatestResult(context.history, slot.exerciseId);
+  return isSuperseded ? null : result;
+}
+
+/** Outside strength sessions, an increase stops at the slot's percentage of the one-rep max. */
+function findIncreaseLimit(lift: Lift, context: LoadContext): number {
+  const sessionClass = getSessionClass(context.template);
+  if (lift.exercise.progression !== 'load') return 0;
+  if (sessionClass === 'strength' || lift.slot.percentOneRm === null) return Infinity;
+  return findSeed(lift, context)?.kg ?? (sessionClass === 'power' ? 0 : Infinity);
+}
+
+function continueScheme(lift: Lift, result: LiftResult, context: LoadContext): Target {
+  const { exercise, scale } = lift;
+  const lastKg = findTopLoad(result.sets);
+  const target = applyEffortRule(exercise, result, scale);
+  const layoffTarget = findLayoffTarget(
+    exercise,
+    Math.min(lastKg, target.targetKg),
+    scale,
+    context,
+  );
+  if (layoffTarget) return layoffTarget;
+
+  if (target.targetKg <= lastKg || target.targetKg <= findIncreaseLimit(lift, context)) {
+    return target;
+  }
+  if (exercise.progression !== 'load') return { targetKg: lastKg };
+  return {
+    targetKg: lastKg,
+    reason: createProgressionReason('progression.keptLight', exercise.id, { lastKg }),
+  };
+}
+
+/**
+ * A one-rep max estimated from sets short of failure is low, so its percentage can fall below a
+ * load just lifted for more reps. Returns that load in such a case.
+ */
+function findHeavierSchemeTarget(
+  { slot, exercise }: Lift,
+  seed: Seed,
+  context: LoadContext,
+): LoadTarget | null {
+  if (getSessionClass(context.template) !== 'strength') return null;
+  const latest = findLatestResult(
+    context.history,
+    exercise.id,
+    (result) => result.sessionClass === 'strength',
+  );
+  if (!latest || (latest.slot.targetReps ?? 0) <= (slot.targetReps ?? 0)) return null;
+
+  const lastKg = findTopSuccessfulLoad(latest);
+  if (lastKg === null || lastKg <= seed.kg) return null;
+  return {
+    targetKg: lastKg,
+    reason: createProgressionReason('progression.heavierScheme', exercise.id, { lastKg }),
+  };
+}
+
+function startScheme(lift: Lift, context: LoadContext): Target {
+  const { exercise, scale } = lift;
+  const latest = findLatestResult(context.history, exercise.id);
+  const seed = findSeed(lift, context);
+  if (!seed) {
+    if (latest && latest.sessionClass === getSessionClass(context.template)) {
+      return continueScheme(lift, latest, context);
+    }
+    if (exercise.progression !== 'load') return {};
+    return { reason: createProgressionReason('progression.findLoad', exercise.id) };
+  }
+
+  const code = latest ? 'progression.newScheme' : 'progression.seeded';
+  const target = findHeavierSchemeTarget(lift, seed, context) ?? {
+    targetKg: seed.kg,
+    reason: createProgressionReason(code, exercise.id, { ...seed }),
+  };
+  return findLayoffTarget(exercise, target.targetKg, scale, context) ?? target;
+}
+
+/** Returns the load of a lift on a bar, dumbbell, cable or other weighted implement. */
+export function findWeightTarget(lift: Lift, context: LoadContext): Target {
+  const { exercise } = lift;
+  const schemeResult = findSchemeResult(lift, context);
+
+  if (context.overrides.includes(getLoadOverrideKey(exercise.id))) {
+    const latest = schemeResult ?? findLatestResult(context.history, exercise.id);
+    if (latest) return createOverriddenTarget(latest);
+  }
+  return schemeResult ? continueScheme(lift, schemeResult, context) : startScheme(lift, context);
+}
+
+/** An override keeps the load last lifted. */
+export function createOverriddenTarget({ slot, sets }: LiftResult): LoadTarget {
+  const lastKg = findTopLoad(sets);
+  return {
+    targetKg: lastKg,
+    reason: createProgressionReason('progression.overridden', slot.exerciseId, { lastKg }),
+  };
+}
