@@ -28,7 +28,7 @@ export type ThemeName = 'dark' | 'light';
 const light: ThemeColors = {
   background: '#f1f3ee',
   surface: '#ffffff',
-  surfaceRaised: '#e8ece5',
+  surfaceRaised: '#e9ede6',
   border: '#d3dacf',
   text: '#101613',
   textMuted: '#525f58',

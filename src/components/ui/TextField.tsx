@@ -8,7 +8,7 @@ import { Field, getInputClassName, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'className'> {
   icon?: IconName;
   /** A unit, shown after the text. */
   suffix?: string;
