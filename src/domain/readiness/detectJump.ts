@@ -20,24 +20,40 @@ const TROUGH_G = -0.5;
 /** The longest time from the push-off exceeding `IMPACT_G` to the phone being unloaded. */
 const MAX_PUSH_OFF_SECONDS = 0.6;
 const TROUGH_WINDOW_SECONDS = 0.15;
+/** Samples within this of the lowest one make up the bottom of the trough. */
+const TROUGH_DEPTH_G = 0.3;
 /** The arms' rebound from the trough can exceed `IMPACT_G`, so no landing is accepted this soon. */
 const MIN_FLIGHT_SECONDS = 0.18;
 const MAX_LANDING_RISE_SECONDS = 0.15;
+/** The time from first contact to `UNLOADED_G` in a landing that peaks after 30 to 70 ms. */
+const LANDING_ONSET_SECONDS = 0.007;
 /** A real flight ends in free fall for at least this long; a shake passes straight through 0 g. */
 const FREE_FALL_SECONDS = 0.07;
 const FREE_FALL_TOLERANCE_G = 0.45;
+/** Any movement on the ground averages 1 g. */
+const MAX_MEAN_FLIGHT_G = 0.75;
 /** The player is upright again in this period after landing, which a repeated movement is not. */
-const SETTLE_START_SECONDS = 0.6;
-const SETTLE_END_SECONDS = 1.1;
+const SETTLE_DELAY_SECONDS = 0.6;
+const SETTLE_SECONDS = 0.5;
 const SETTLE_TOLERANCE_G = 0.4;
 
 /** Assumes the same posture at take-off and landing: tucking the knees overestimates the height. */
-export function calculateJumpHeight(flightSeconds: number): number {
+function calculateJumpHeight(flightSeconds: number): number {
   return (GRAVITY_CM_PER_SECOND_SQUARED * flightSeconds ** 2) / 8;
 }
 
-function selectPeriod(trace: VerticalSample[], start: number, end: number): VerticalSample[] {
-  return trace.filter(({ seconds }) => seconds >= start && seconds <= end);
+function isUnloaded({ g }: VerticalSample): boolean {
+  return g < UNLOADED_G;
+}
+
+function selectPeriod(
+  trace: VerticalSample[],
+  startSeconds: number,
+  durationSeconds: number,
+): VerticalSample[] {
+  return trace.filter(
+    ({ seconds }) => seconds >= startSeconds && seconds <= startSeconds + durationSeconds,
+  );
 }
 
 /** Returns whether `samples` stay, on average, within `toleranceG` of `expectedG`. */
@@ -45,50 +61,54 @@ function isSteadyAt(samples: VerticalSample[], expectedG: number, toleranceG: nu
   return calculateMean(samples.map(({ g }) => Math.abs(g - expectedG))) <= toleranceG;
 }
 
-/** Returns the time at which the line from `trace[index]` to the next sample passes `UNLOADED_G`. */
-function interpolateCrossing(trace: VerticalSample[], index: number): number | null {
-  const before = trace[index];
-  const after = trace[index + 1];
-  if (!before || !after) {
-    return null;
+/** Returns the last time up to `endSeconds` at which `trace` passed `UNLOADED_G`, in either direction. */
+function findLastCrossing(trace: VerticalSample[], endSeconds: number): number | null {
+  for (let index = trace.length - 1; index > 0; index -= 1) {
+    const before = trace[index - 1];
+    const after = trace[index];
+    if (
+      before &&
+      after &&
+      after.seconds <= endSeconds &&
+      isUnloaded(before) !== isUnloaded(after)
+    ) {
+      const fraction = (UNLOADED_G - before.g) / (after.g - before.g);
+      return before.seconds + fraction * (after.seconds - before.seconds);
+    }
   }
-  const fraction = (UNLOADED_G - before.g) / (after.g - before.g);
-  return before.seconds + fraction * (after.seconds - before.seconds);
+  return null;
 }
 
-/** Returns the time of the lowest point, from a parabola through the lowest sample and its neighbours. */
-function interpolateMinimum(trace: VerticalSample[], lowest: VerticalSample): number {
-  const index = trace.indexOf(lowest);
-  const before = trace[index - 1];
-  const after = trace[index + 1];
-  if (!before || !after || before.g <= lowest.g || after.g < lowest.g) {
-    return lowest.seconds;
-  }
-  // A parabola's slope is linear in time, and equals each chord's slope at the chord's midpoint.
-  const fallingSlope = (lowest.g - before.g) / (lowest.seconds - before.seconds);
-  const risingSlope = (after.g - lowest.g) / (after.seconds - lowest.seconds);
-  const fraction = fallingSlope / (fallingSlope - risingSlope);
-  return (before.seconds + lowest.seconds + fraction * (after.seconds - before.seconds)) / 2;
+/** Returns the depth-weighted centre of the trough, which noise moves less than its lowest sample. */
+function findTroughCentre(samples: VerticalSample[], lowestG: number): number {
+  const weighted = samples.map(({ g, seconds }) => ({
+    seconds,
+    weight: Math.max(0, lowestG + TROUGH_DEPTH_G - g),
+  }));
+  return (
+    calculateMean(weighted.map(({ seconds, weight }) => seconds * weight)) /
+    calculateMean(weighted.map(({ weight }) => weight))
+  );
 }
 
 /** Take-off is the trough after the push-off or, with the phone held rigidly, the start of free fall. */
-function findTakeOff(trace: VerticalSample[], pushOffSeconds: number): number | null {
-  const unloadedIndex = trace.findIndex(
-    ({ g, seconds }) => seconds > pushOffSeconds && g < UNLOADED_G,
-  );
-  const unloadedSeconds = interpolateCrossing(trace, unloadedIndex - 1);
-  if (unloadedSeconds === null || unloadedSeconds - pushOffSeconds > MAX_PUSH_OFF_SECONDS) {
+function findTakeOff(trace: VerticalSample[]): number | null {
+  const pushOff = trace.find(({ g }) => g > IMPACT_G);
+  if (!pushOff) {
     return null;
   }
-  const [lowest] = selectPeriod(
-    trace,
-    unloadedSeconds,
-    unloadedSeconds + TROUGH_WINDOW_SECONDS,
-  ).sort((first, second) => first.g - second.g);
-  return lowest && lowest.g < TROUGH_G ? interpolateMinimum(trace, lowest) : unloadedSeconds;
+  const unloaded = selectPeriod(trace, pushOff.seconds, MAX_PUSH_OFF_SECONDS).find(isUnloaded);
+  if (!unloaded) {
+    return null;
+  }
+  const samples = selectPeriod(trace, unloaded.seconds, TROUGH_WINDOW_SECONDS);
+  const lowestG = Math.min(...samples.map(({ g }) => g));
+  return lowestG < TROUGH_G
+    ? findTroughCentre(samples, lowestG)
+    : findLastCrossing(trace, unloaded.seconds);
 }
 
-/** The landing starts where the rise from free fall to the next impact passes `UNLOADED_G`. */
+/** Returns the start of the rise from free fall to the first impact after take-off. */
 function findLanding(trace: VerticalSample[], takeOffSeconds: number): number | null {
   const impact = trace.find(
     ({ g, seconds }) => seconds > takeOffSeconds + MIN_FLIGHT_SECONDS && g > IMPACT_G,
@@ -96,26 +116,33 @@ function findLanding(trace: VerticalSample[], takeOffSeconds: number): number | 
   if (!impact) {
     return null;
   }
-  const lastUnloaded = selectPeriod(
-    trace,
-    impact.seconds - MAX_LANDING_RISE_SECONDS,
-    impact.seconds,
-  )
-    .filter(({ g }) => g < UNLOADED_G)
-    .at(-1);
-  return lastUnloaded ? interpolateCrossing(trace, trace.indexOf(lastUnloaded)) : null;
+  const loadedSeconds = findLastCrossing(trace, impact.seconds);
+  if (loadedSeconds === null || impact.seconds - loadedSeconds > MAX_LANDING_RISE_SECONDS) {
+    return null;
+  }
+  return loadedSeconds - LANDING_ONSET_SECONDS;
 }
 
-function endsInFreeFall(trace: VerticalSample[], landingSeconds: number): boolean {
-  const samples = selectPeriod(trace, landingSeconds - FREE_FALL_SECONDS, landingSeconds);
-  return isSteadyAt(samples, 0, FREE_FALL_TOLERANCE_G);
+function isFlight(
+  trace: VerticalSample[],
+  takeOffSeconds: number,
+  landingSeconds: number,
+): boolean {
+  const flight = selectPeriod(trace, takeOffSeconds, landingSeconds - takeOffSeconds);
+  const flightEnd = selectPeriod(trace, landingSeconds - FREE_FALL_SECONDS, FREE_FALL_SECONDS);
+  return (
+    calculateMean(flight.map(({ g }) => g)) <= MAX_MEAN_FLIGHT_G &&
+    isSteadyAt(flightEnd, 0, FREE_FALL_TOLERANCE_G)
+  );
 }
 
 function hasSettled(trace: VerticalSample[], landingSeconds: number): boolean {
-  const endSeconds = landingSeconds + SETTLE_END_SECONDS;
-  const samples = selectPeriod(trace, landingSeconds + SETTLE_START_SECONDS, endSeconds);
-  const isRecorded = (trace.at(-1)?.seconds ?? 0) >= endSeconds;
-  return isRecorded && isSteadyAt(samples, 1, SETTLE_TOLERANCE_G);
+  const startSeconds = landingSeconds + SETTLE_DELAY_SECONDS;
+  const isRecorded = (trace.at(-1)?.seconds ?? 0) >= startSeconds + SETTLE_SECONDS;
+  return (
+    isRecorded &&
+    isSteadyAt(selectPeriod(trace, startSeconds, SETTLE_SECONDS), 1, SETTLE_TOLERANCE_G)
+  );
 }
 
 /**
@@ -125,15 +152,14 @@ function hasSettled(trace: VerticalSample[], landingSeconds: number): boolean {
  */
 export function detectJump(samples: MotionSample[]): JumpDetection {
   const trace = projectOntoGravity(samples);
-  const pushOff = trace.find(({ g }) => g > IMPACT_G);
-  const takeOffSeconds = pushOff ? findTakeOff(trace, pushOff.seconds) : null;
+  const takeOffSeconds = findTakeOff(trace);
   if (takeOffSeconds === null) {
     return { kind: 'noJump' };
   }
   const landingSeconds = findLanding(trace, takeOffSeconds);
   if (
     landingSeconds === null ||
-    !endsInFreeFall(trace, landingSeconds) ||
+    !isFlight(trace, takeOffSeconds, landingSeconds) ||
     !hasSettled(trace, landingSeconds)
   ) {
     return { kind: 'noJump' };
