@@ -1,6 +1,7 @@
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@test/(.*)$': '<rootDir>/test/$1',
+  '^@dev/(.*)$': '<rootDir>/dev/$1',
 };
 
 /** Rules, stores and services hold no React Native code, so they run once, on Node. */

@@ -1,0 +1,83 @@
+import { toApiError } from '@/services/api/errors';
+import type { SyncApi, Versions } from '@/services/api/sync';
+import type { Clock } from '@/services/clock';
+import { COLLECTION_NAMES } from '@/store/player/collections';
+import type { PlayerStore } from '@/store/player/openPlayerStore';
+import type { Account } from '@/types/records';
+
+import { pullCollection } from './pullCollection';
+import { pullTeam } from './pullTeam';
+import { pushCollection } from './pushCollection';
+
+export const LAST_SYNC_MARK = 'lastSyncedAt';
+const ACCOUNT_MARK = 'account';
+
+export interface SyncContext {
+  store: PlayerStore;
+  api: SyncApi;
+  clock: Clock;
+  onAccountChange(account: Account): Promise<void>;
+}
+
+type SyncStep = () => Promise<void>;
+
+/**
+ * Runs `steps` in order and returns their server errors: a fault in one collection must not hold
+ * up the others. Any failure that every later step would repeat is thrown.
+ */
+async function runSteps(steps: SyncStep[]): Promise<unknown[]> {
+  const serverErrors: unknown[] = [];
+  for (const step of steps) {
+    try {
+      await step();
+    } catch (error) {
+      const { status } = toApiError(error);
+      // 403 is an unapproved minor's plan data, which stays queued until approval.
+      if (status === 403) continue;
+      if (status !== 500) throw error;
+      serverErrors.push(error);
+    }
+  }
+  return serverErrors;
+}
+
+function listPullSteps(
+  { store, api, onAccountChange }: SyncContext,
+  versions: Versions,
+): SyncStep[] {
+  const steps: SyncStep[] = [];
+  if (versions.account !== store.syncMarks.getRow(ACCOUNT_MARK)) {
+    steps.push(async () => {
+      await onAccountChange(await api.getAccount());
+      store.syncMarks.setRow(ACCOUNT_MARK, versions.account);
+    });
+  }
+  for (const name of COLLECTION_NAMES) {
+    const isChanged = (versions.collections[name] ?? 0) > (store.syncMarks.getRow(name) ?? 0);
+    if (isChanged) steps.push(() => pullCollection(store, api, name));
+  }
+  for (const [teamId, version] of Object.entries(versions.teams)) {
+    if (version !== store.teams.getRow(teamId)?.cursor)
+      steps.push(() => pullTeam(store, api, teamId));
+  }
+  return steps;
+}
+
+/** Pushes the queue, then pulls what changed. With nothing to do it makes one request. */
+export async function runSync(context: SyncContext): Promise<void> {
+  const { store, api, clock } = context;
+  const pushErrors = await runSteps(
+    COLLECTION_NAMES.map((name) => () => pushCollection(store, api, name)),
+  );
+
+  const versions = await api.getVersions();
+  for (const teamId of Object.keys(store.teams.state.getState())) {
+    if (!(teamId in versions.teams)) store.teams.removeRow(teamId);
+  }
+  const pullErrors = await runSteps(listPullSteps(context, versions));
+  await store.olderResults.refresh();
+
+  const [firstError] = [...pushErrors, ...pullErrors];
+  if (firstError !== undefined) throw firstError;
+  store.syncMarks.setRow(LAST_SYNC_MARK, clock.now().getTime());
+}

@@ -1,0 +1,90 @@
+import { createStore } from 'zustand/vanilla';
+
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(entries: [string, string][]): Promise<void>;
+  multiRemove(keys: string[]): Promise<void>;
+}
+
+/** One player's JSON rows. Writes are applied in order, and a failed one is kept for the next attempt. */
+export class PlayerStorage {
+  readonly state = createStore(() => ({ hasWriteFailed: false }));
+
+  private readonly prefix: string;
+  private readonly unwrittenRows = new Map<string, unknown>();
+  private previousFlush = Promise.resolve();
+  private isErased = false;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    userId: string,
+  ) {
+    this.prefix = `player/${userId}/`;
+  }
+
+  async listKeys(): Promise<string[]> {
+    const keys = await this.storage.getAllKeys();
+    return keys
+      .filter((key) => key.startsWith(this.prefix))
+      .map((key) => key.slice(this.prefix.length));
+  }
+
+  /** Returns the rows that exist among `keys`. */
+  async readRows<Row>(keys: string[]): Promise<Map<string, Row>> {
+    const rows = new Map<string, Row>();
+    if (keys.length === 0) return rows;
+    for (const [key, json] of await this.storage.multiGet(keys.map((name) => this.prefix + name))) {
+      if (json !== null) rows.set(key.slice(this.prefix.length), JSON.parse(json) as Row);
+    }
+    return rows;
+  }
+
+  async readRow<Row>(key: string): Promise<Row | undefined> {
+    return (await this.readRows<Row>([key])).get(key);
+  }
+
+  /** Queues `row` for writing; `undefined` removes it. A failure shows in `state`. */
+  writeRow(key: string, row: unknown): void {
+    this.unwrittenRows.set(key, row);
+    this.flush().catch(() => undefined);
+  }
+
+  /** Resolves once every row queued so far is stored, and rejects if the storage refuses. */
+  flush(): Promise<void> {
+    const writeRows = () => this.writeQueuedRows();
+    this.previousFlush = this.previousFlush.then(writeRows, writeRows);
+    return this.previousFlush;
+  }
+
+  /** Removes every row of the player, and ignores later writes. */
+  async erase(): Promise<void> {
+    this.isErased = true;
+    await this.flush();
+    const keys = await this.listKeys();
+    if (keys.length > 0) await this.storage.multiRemove(keys.map((key) => this.prefix + key));
+  }
+
+  private async writeQueuedRows(): Promise<void> {
+    if (this.isErased || this.unwrittenRows.size === 0) return;
+    const rows = [...this.unwrittenRows];
+    const removedKeys = rows
+      .filter(([, row]) => row === undefined)
+      .map(([key]) => this.prefix + key);
+    const entries = rows
+      .filter(([, row]) => row !== undefined)
+      .map(([key, row]): [string, string] => [this.prefix + key, JSON.stringify(row)]);
+    try {
+      if (removedKeys.length > 0) await this.storage.multiRemove(removedKeys);
+      if (entries.length > 0) await this.storage.multiSet(entries);
+    } catch (error) {
+      this.state.setState({ hasWriteFailed: true });
+      throw error;
+    }
+    for (const [key, row] of rows) {
+      if (this.unwrittenRows.get(key) === row) this.unwrittenRows.delete(key);
+    }
+    this.state.setState({ hasWriteFailed: false });
+  }
+}
