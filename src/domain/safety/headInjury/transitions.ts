@@ -1,0 +1,46 @@
+import type { CalendarDate, Instant } from '@/types/records';
+
+import { addHours, isAfter } from '../instants';
+import { FINAL_STAGE, getMinimumDate, getNextStage } from './timelines';
+import type { ClosureKind, HeadInjuryCase, Timestamp } from './types';
+
+const MINIMUM_STAGE_HOURS = 24;
+
+export function getStageEnd(injuryCase: HeadInjuryCase): Instant {
+  return addHours(injuryCase.stageStartedAt, MINIMUM_STAGE_HOURS);
+}
+
+export function hasClearCheck(injuryCase: HeadInjuryCase, date: CalendarDate): boolean {
+  return injuryCase.lastClearCheckDate === date;
+}
+
+/** Returns whether the next stage's 24 hours, minimum day and symptom-free days have passed. */
+export function isNextStageDue(injuryCase: HeadInjuryCase, timestamp: Timestamp): boolean {
+  const nextStage = getNextStage(injuryCase.stage);
+  return (
+    nextStage !== null &&
+    !isAfter(getStageEnd(injuryCase), timestamp.recordedAt) &&
+    timestamp.date >= getMinimumDate(nextStage, injuryCase)
+  );
+}
+
+export function canAdvance(injuryCase: HeadInjuryCase, timestamp: Timestamp): boolean {
+  return (
+    injuryCase.closure === null &&
+    hasClearCheck(injuryCase, timestamp.date) &&
+    isNextStageDue(injuryCase, timestamp)
+  );
+}
+
+/** A doctor can rule concussion out at any stage; a clearance counts only at the final stage. */
+export function canClose(
+  injuryCase: HeadInjuryCase,
+  kind: ClosureKind,
+  timestamp: Timestamp,
+): boolean {
+  return (
+    injuryCase.closure === null &&
+    hasClearCheck(injuryCase, timestamp.date) &&
+    (kind === 'ruledOut' || injuryCase.stage === FINAL_STAGE)
+  );
+}
