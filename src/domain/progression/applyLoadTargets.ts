@@ -1,4 +1,5 @@
 import { getExercise } from '@/domain/programme/catalogue';
+import type { Exercise } from '@/domain/programme/types';
 import type { ExerciseSlot } from '@/types/records';
 
 import { findBackpackTarget } from './backpackTarget';
@@ -6,23 +7,17 @@ import { findDoseTarget } from './doseTarget';
 import { getLoadScale } from './loadSteps';
 import { isProgressionReason } from './reasons';
 import type { LoadContext, Target } from './types';
-import { findWeightTarget } from './weightTarget';
+import { findFixedLoadTarget, findWeightTarget } from './weightTarget';
 
-function findTargets(slot: ExerciseSlot, context: LoadContext): Target[] {
-  const exercise = getExercise(slot.exerciseId);
+function findLoadTarget(slot: ExerciseSlot, exercise: Exercise, context: LoadContext): Target {
   const scale = getLoadScale(exercise.implement);
-  const targets: Target[] = [];
-
   // Recovery work is unloaded, whatever the exercise's implement.
-  if (scale && context.template !== 'recovery') {
-    const findLoadTarget =
-      exercise.implement === 'backpack' ? findBackpackTarget : findWeightTarget;
-    targets.push(findLoadTarget({ slot, exercise, scale }, context));
-  }
-  if (exercise.progression === 'reps' || exercise.progression === 'seconds') {
-    targets.push(findDoseTarget(slot, exercise, context));
-  }
-  return targets;
+  if (!scale || context.template === 'recovery') return {};
+
+  const lift = { slot, exercise, scale };
+  if (exercise.progression !== 'load') return findFixedLoadTarget(lift, context);
+  if (exercise.implement === 'backpack') return findBackpackTarget(lift, context);
+  return findWeightTarget(lift, context);
 }
 
 function applyTarget(slot: ExerciseSlot, { reason, ...fields }: Target): ExerciseSlot {
@@ -48,5 +43,12 @@ export function clearLoadTargets(slot: ExerciseSlot): ExerciseSlot {
  * To recalculate a slot that already has targets, pass it through `clearLoadTargets` first.
  */
 export function applyLoadTargets(slots: ExerciseSlot[], context: LoadContext): ExerciseSlot[] {
-  return slots.map((slot) => findTargets(slot, context).reduce(applyTarget, slot));
+  return slots.map((slot) => {
+    const exercise = getExercise(slot.exerciseId);
+    const loadedSlot = applyTarget(slot, findLoadTarget(slot, exercise, context));
+    const progressesByDose = exercise.progression === 'reps' || exercise.progression === 'seconds';
+    return progressesByDose
+      ? applyTarget(loadedSlot, findDoseTarget(slot, exercise, context))
+      : loadedSlot;
+  });
 }

@@ -1,3 +1,5 @@
+import { ADULT_AGE } from '@/domain/programme/ageLimits';
+
 import { findTopLoad } from './assessResult';
 import { progressDose } from './doseTarget';
 import { applyEffortRule, findLayoffTarget } from './effortRule';
@@ -6,7 +8,6 @@ import { createProgressionReason, getLoadOverrideKey } from './reasons';
 import type { Lift, LoadContext, Target } from './types';
 import { createOverriddenTarget } from './weightTarget';
 
-const ADULT_AGE = 18;
 const FULL_BACKPACK_RULE = { measure: 'reps', step: 1, maxIncrease: 10 } as const;
 
 function getBackpackLimitKg(age: number): number {

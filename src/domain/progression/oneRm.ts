@@ -1,12 +1,12 @@
 import { addDays, toCalendarDate } from '@/domain/calendar';
+import { ADULT_AGE } from '@/domain/programme/ageLimits';
 import type { CalendarDate, OneRm, Profile, SetLog } from '@/types/records';
 
 import type { LiftHistory, LiftResult, OneRmContext } from './types';
 
 const EPLEY_DIVISOR = 30;
-const MAX_ESTIMATE_REPS = 10;
+export const MAX_ESTIMATE_REPS = 10;
 export const ESTIMATE_WINDOW_DAYS = 84;
-const MIN_TESTING_AGE = 18;
 
 /** The lifts whose one-rep max a player can enter. */
 export const ONE_RM_LIFT_IDS = [
@@ -20,6 +20,8 @@ export const ONE_RM_LIFT_IDS = [
 
 export type OneRmLiftId = (typeof ONE_RM_LIFT_IDS)[number];
 
+export const ONE_RM_RANGE_KG = { min: 10, max: 500 };
+
 export interface OneRmFigure {
   kg: number;
   date: CalendarDate;
@@ -28,7 +30,7 @@ export interface OneRmFigure {
 }
 
 export function canTestOneRm(age: number): boolean {
-  return age >= MIN_TESTING_AGE;
+  return age >= ADULT_AGE;
 }
 
 /** Returns the mode in force, which is `estimated` under 18 whatever the profile says. */

@@ -9,8 +9,10 @@ import type { Lift, LiftResult, LoadContext, LoadTarget, Target } from './types'
 /** RPE 7 leaves three reps. */
 const SEED_REPS_IN_RESERVE = 3;
 
-/** Lifts whose percentage refers to another lift's one-rep max. */
-const REFERENCE_LIFT_IDS: Partial<Record<string, string>> = { loadedJumpSquat: 'backSquat' };
+/** A jump squat's percentage is of the back squat, shared between two dumbbells. */
+const REFERENCE_LIFTS: Partial<Record<string, { liftId: string; share: number }>> = {
+  loadedJumpSquat: { liftId: 'backSquat', share: 0.5 },
+};
 
 interface Seed {
   kg: number;
@@ -20,13 +22,14 @@ interface Seed {
 
 function findSeed({ slot, exercise, scale }: Lift, context: LoadContext): Seed | null {
   if (slot.targetReps === null) return null;
-  const oneRm = findCurrentOneRm(REFERENCE_LIFT_IDS[exercise.id] ?? exercise.id, context);
+  const { liftId, share } = REFERENCE_LIFTS[exercise.id] ?? { liftId: exercise.id, share: 1 };
+  const oneRm = findCurrentOneRm(liftId, context);
   if (!oneRm) return null;
 
   const percent =
     slot.percentOneRm ?? 100 * getOneRmFraction(slot.targetReps + SEED_REPS_IN_RESERVE);
   return {
-    kg: roundLoad((oneRm.kg * percent) / 100, scale),
+    kg: roundLoad((oneRm.kg * share * percent) / 100, scale),
     percent: Math.round(percent),
     oneRmKg: Math.round(oneRm.kg),
   };
@@ -52,12 +55,11 @@ function findSchemeResult({ slot }: Lift, context: LoadContext): LiftResult | nu
 /** Outside strength sessions, an increase stops at the slot's percentage of the one-rep max. */
 function findIncreaseLimit(lift: Lift, context: LoadContext): number {
   const sessionClass = getSessionClass(context.template);
-  if (lift.exercise.progression !== 'load') return 0;
   if (sessionClass === 'strength' || lift.slot.percentOneRm === null) return Infinity;
   return findSeed(lift, context)?.kg ?? (sessionClass === 'power' ? 0 : Infinity);
 }
 
-function continueScheme(lift: Lift, result: LiftResult, context: LoadContext): Target {
+function continueScheme(lift: Lift, result: LiftResult, context: LoadContext): LoadTarget {
   const { exercise, scale } = lift;
   const lastKg = findTopLoad(result.sets);
   const target = applyEffortRule(exercise, result, scale);
@@ -72,7 +74,6 @@ function continueScheme(lift: Lift, result: LiftResult, context: LoadContext): T
   if (target.targetKg <= lastKg || target.targetKg <= findIncreaseLimit(lift, context)) {
     return target;
   }
-  if (exercise.progression !== 'load') return { targetKg: lastKg };
   return {
     targetKg: lastKg,
     reason: createProgressionReason('progression.keptLight', exercise.id, { lastKg }),
@@ -112,7 +113,6 @@ function startScheme(lift: Lift, context: LoadContext): Target {
     if (latest && latest.sessionClass === getSessionClass(context.template)) {
       return continueScheme(lift, latest, context);
     }
-    if (exercise.progression !== 'load') return {};
     return { reason: createProgressionReason('progression.findLoad', exercise.id) };
   }
 
@@ -124,7 +124,18 @@ function startScheme(lift: Lift, context: LoadContext): Target {
   return findLayoffTarget(exercise, target.targetKg, scale, context) ?? target;
 }
 
-/** Returns the load of a lift on a bar, dumbbell, cable or other weighted implement. */
+/** Returns the load of an exercise that progresses by reps or seconds: the one that the player last chose. */
+export function findFixedLoadTarget(lift: Lift, context: LoadContext): Target {
+  const latest = findLatestResult(context.history, lift.exercise.id);
+  if (latest) return { targetKg: findTopLoad(latest.sets) };
+
+  const seed = lift.slot.percentOneRm === null ? null : findSeed(lift, context);
+  if (!seed) return {};
+  const reason = createProgressionReason('progression.seeded', lift.exercise.id, { ...seed });
+  return { targetKg: seed.kg, reason };
+}
+
+/** Returns the load of a gym lift that progresses by load. */
 export function findWeightTarget(lift: Lift, context: LoadContext): Target {
   const { exercise } = lift;
   const schemeResult = findSchemeResult(lift, context);
