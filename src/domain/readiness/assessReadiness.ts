@@ -1,10 +1,10 @@
 import type { CheckIn, ReadinessColour, ReadinessSignal } from '@/types/records';
 
-import { calculateNormal, getSignalValue, READINESS_SIGNALS } from './baseline';
+import { calculateNormal, getSignalValue, NORMAL_Z_SCORE, READINESS_SIGNALS } from './baseline';
 import { calculateMean } from './statistics';
 import type { CheckInAnswers } from './types';
 
-export const MIN_GREEN_SCORE = -0.5;
+const MIN_GREEN_SCORE = -NORMAL_Z_SCORE;
 const MIN_AMBER_SCORE = -1.5;
 
 // A phone's jump reading is noisy, so one high reading must not hide poor ratings.

@@ -52,3 +52,15 @@ export function calculateNormal(baseline: CheckIn[], signal: ReadinessSignal): S
       : RATING_DEVIATION_FLOOR;
   return { mean, deviation: Math.max(floor, calculateStandardDeviation(values)) };
 }
+
+/** A value within this many deviations of the mean is normal; the green cut-off is the same distance. */
+export const NORMAL_Z_SCORE = 0.5;
+
+export interface NormalBand {
+  low: number;
+  high: number;
+}
+
+export function getNormalBand({ mean, deviation }: SignalNormal): NormalBand {
+  return { low: mean - NORMAL_Z_SCORE * deviation, high: mean + NORMAL_Z_SCORE * deviation };
+}

@@ -1,0 +1,97 @@
+import { getWeekStart } from '@/domain/calendar';
+import { buildLiftHistory } from '@/domain/progression/liftHistory';
+import { findCurrentOneRm, type OneRmFigure } from '@/domain/progression/oneRm';
+import { findPersonalRecords, type PersonalRecord } from '@/domain/progression/personalRecords';
+import {
+  buildOneRmSeries,
+  compareWithSeasonStart,
+  type OneRmSeries,
+  type StrengthChange,
+} from '@/domain/progression/strengthTrend';
+import type { OneRmContext } from '@/domain/progression/types';
+import type {
+  CalendarDate,
+  CheckIn,
+  OneRm,
+  Season,
+  Session,
+  SetLog,
+  WeekSummary,
+} from '@/types/records';
+
+import { calculateAdherencePercent, listWeekAdherence, type WeekAdherence } from './adherence';
+import { buildReadinessTrends, type ReadinessMetric, type ReadinessTrend } from './readinessTrends';
+
+const RECENT_SESSION_COUNT = 3;
+
+export interface ProgressInput extends Omit<OneRmContext, 'history'> {
+  season: Season;
+  sessions: Session[];
+  sets: SetLog[];
+  oneRms: OneRm[];
+  checkIns: CheckIn[];
+  weekSummaries: WeekSummary[];
+  matchDates: CalendarDate[];
+}
+
+export interface LiftProgress extends OneRmSeries {
+  current: OneRmFigure | null;
+  seasonChange: StrengthChange | null;
+}
+
+/** Counted from the first day of pre-season. */
+export interface SeasonTotals {
+  sessionCount: number;
+  adherencePercent: number | null;
+  matchCount: number;
+}
+
+export interface Progress {
+  totals: SeasonTotals;
+  lifts: LiftProgress[];
+  records: PersonalRecord[];
+  weeks: WeekAdherence[];
+  readiness: Record<ReadinessMetric, ReadinessTrend>;
+  checkInCount: number;
+  matchDates: CalendarDate[];
+  /** Newest first. */
+  recentSessions: { session: Session; sets: SetLog[] }[];
+}
+
+/** Derives everything that the Progress tab shows from the player's whole history. */
+export function buildProgress(input: ProgressInput): Progress {
+  const { season, today, age, oneRmMode, matchDates } = input;
+  const history = buildLiftHistory(input);
+  const context = { history, today, age, oneRmMode };
+
+  const finishedSessions = input.sessions
+    .filter(({ finishedAt }) => finishedAt !== null)
+    .sort((first, second) => (first.startedAt > second.startedAt ? -1 : 1));
+  const firstWeekStart = getWeekStart(season.preseasonStart);
+  const seasonSummaries = input.weekSummaries.filter(
+    ({ weekStart }) => weekStart >= firstWeekStart,
+  );
+  const weeks = listWeekAdherence(seasonSummaries, finishedSessions, today);
+
+  return {
+    totals: {
+      sessionCount: finishedSessions.filter(({ date }) => date >= firstWeekStart).length,
+      adherencePercent: calculateAdherencePercent(weeks),
+      matchCount: matchDates.filter((date) => date >= firstWeekStart && date < today).length,
+    },
+    lifts: buildOneRmSeries(history).map((series) => ({
+      ...series,
+      current: findCurrentOneRm(series.exerciseId, context),
+      seasonChange: compareWithSeasonStart(series, season.seasonStart, context),
+    })),
+    records: findPersonalRecords(history),
+    weeks,
+    readiness: buildReadinessTrends(input.checkIns, today),
+    checkInCount: input.checkIns.length,
+    matchDates,
+    recentSessions: finishedSessions.slice(0, RECENT_SESSION_COUNT).map((session) => ({
+      session,
+      sets: input.sets.filter(({ sessionId }) => sessionId === session.id),
+    })),
+  };
+}
