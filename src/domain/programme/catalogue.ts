@@ -5,11 +5,12 @@ import type { Exercise } from './types';
 function createExercise(definition: ExerciseDefinition, family: ExerciseFamily): Exercise {
   const { supportingAreas, ...fields } = definition;
   const siblingIds = family.exercises.map(({ id }) => id).filter((id) => id !== definition.id);
+  const isHomeVersion = !definition.locations.includes('gym');
   return {
     ...fields,
     category: family.category,
     region: family.region,
-    ruleIds: family.ruleIds,
+    ruleIds: isHomeVersion ? [...family.ruleIds, 'programme.homeTraining'] : family.ruleIds,
     bodyAreas: [...new Set([...definition.primaryAreas, ...supportingAreas])],
     isPerSide: definition.isPerSide ?? false,
     counterpartId: definition.counterpartId ?? definition.id,

@@ -112,9 +112,29 @@ export interface BuiltSession {
   hasDeferredUpperBody: boolean;
 }
 
+export type WarmUpStepId =
+  | 'jog'
+  | 'shuffle'
+  | 'lungeFlow'
+  | 'legSwings'
+  | 'balance'
+  | 'landAndCut'
+  | 'neckActivation'
+  | 'shoulderActivation'
+  | 'matchJog'
+  | 'matchMobility'
+  | 'matchLanding'
+  | 'matchActivation'
+  | 'buildUps'
+  | 'strides'
+  | 'unitSkills'
+  | 'setPiece'
+  | 'contact'
+  | 'settle';
+
 /** A step of a timed warm-up. Its title and cue are in the `matchWarmUp` namespace under `steps.<id>`. */
 export interface WarmUpStep {
-  id: string;
+  id: WarmUpStepId;
   seconds: number;
   bodyAreas: BodyArea[];
 }

@@ -1,0 +1,86 @@
+import type { ExerciseSlot, Reason } from '@/types/records';
+
+import { ADULT_AGE, YOUTH_AGE_LIMIT } from './ageLimits';
+import { PRESS } from './content/sharedPrescriptions';
+import { TEMPLATES } from './content/templates';
+import { createSlot } from './createSlot';
+import { isEasedForMatch } from './matchProximity';
+import { createProgrammeReason, programmeReasonDefinitions } from './reasons';
+import { selectProtectedCircuit, selectSpeedBlock } from './selectProtectedWork';
+import { trimSlots } from './trimSlots';
+import type { BuiltSession, SessionRequest } from './types';
+import { expandEntry } from './variableParts';
+
+/** The order in which blocks are performed, after a speed block. It differs from their priority. */
+const BLOCK_ORDER: ExerciseSlot['block'][] = [
+  'main',
+  'accessory',
+  'position',
+  'conditioning',
+  'protected',
+  'mobility',
+];
+
+/** Returns every slot of the session before it is trimmed, in order of priority. */
+function createCandidateSlots(request: SessionRequest): ExerciseSlot[] {
+  const { base, addedFor60, addedFor75 } = TEMPLATES[request.template];
+  const entries = [...base, ...addedFor60, ...(request.minutes === 75 ? addedFor75 : [])];
+  const slots = [
+    ...selectSpeedBlock(request),
+    ...selectProtectedCircuit(request),
+    ...entries.flatMap((entry) => expandEntry(entry, request)),
+  ].map((prescription) => createSlot(prescription, request));
+
+  // Home and youth replacements can turn two prescriptions into one exercise.
+  const exerciseIds = slots.map((slot) => slot.exerciseId);
+  return slots.filter((slot, index) => exerciseIds.indexOf(slot.exerciseId) === index);
+}
+
+function orderSlots(slots: ExerciseSlot[]): ExerciseSlot[] {
+  // Sprints come first, on fresh legs.
+  const sprints = slots.filter((slot) => slot.protectedCategory === 'speed');
+  const others = slots.filter((slot) => slot.protectedCategory !== 'speed');
+  return [
+    ...sprints,
+    ...BLOCK_ORDER.flatMap((block) => others.filter((slot) => slot.block === block)),
+  ];
+}
+
+function collectReasons(request: SessionRequest, trimmedCount: number): Reason[] {
+  const { template, age, minutes } = request;
+  if (template === 'recovery') return [];
+
+  const reasons: Reason[] = [];
+  if (trimmedCount > 0) {
+    reasons.push(createProgrammeReason('programme.timeFit', { count: trimmedCount, minutes }));
+  }
+  // Power and light sessions are written for the days before a match, so easing them is no news.
+  if (isEasedForMatch(request) && TEMPLATES[template].protectedDose === 'full') {
+    reasons.push(createProgrammeReason('programme.nearMatch'));
+  }
+  if (template === 'powerPrimer' && request.includesDeferredUpperBody) {
+    reasons.push(createProgrammeReason('programme.takesUpperBody'));
+  }
+  if (age < ADULT_AGE) {
+    const code = age < YOUTH_AGE_LIMIT ? 'programme.youthDoses' : 'programme.underEighteen';
+    reasons.push(createProgrammeReason(code));
+  }
+  return reasons;
+}
+
+/** Returns the exercises of one session. It fits `request.minutes` unless the player overrode that. */
+export function buildSession(request: SessionRequest): BuiltSession {
+  const candidates = createCandidateSlots(request);
+  const { overrideKey } = programmeReasonDefinitions['programme.timeFit'];
+  const slots = request.overrides.includes(overrideKey)
+    ? candidates
+    : trimSlots(request.template, candidates, request.minutes);
+
+  const isPress = (slot: ExerciseSlot): boolean => slot.id === PRESS.slotId;
+  return {
+    slots: orderSlots(slots),
+    reasons: collectReasons(request, candidates.length - slots.length),
+    hasDeferredUpperBody:
+      request.includesSpeedBlock && candidates.some(isPress) && !slots.some(isPress),
+  };
+}
