@@ -15,6 +15,7 @@ const RED_FLAG_TIERS = {
   coldLimb: 'emergency',
   clotWithBreathlessness: 'emergency',
   heatCollapse: 'emergency',
+  suddenTesticularPain: 'emergency',
   deformity: 'sameDay',
   cannotBearWeight: 'sameDay',
   cannotMove: 'sameDay',
@@ -50,7 +51,14 @@ const AREA_RED_FLAGS: Record<BodyArea, RedFlag[]> = {
   lowerBack: [...CAUDA_EQUINA, 'radiatingPain', 'cannotBearWeight', 'darkUrine', 'hotWithFever'],
   trunk: ['abdominalImpact', 'breathlessness', 'chestPressure', 'darkUrine', 'markedSwelling'],
   hip: [...CAUDA_EQUINA, ...LEG, 'lockingOrGivingWay', 'hotWithFever'],
-  groin: ['saddleNumbness', 'bladderOrBowel', 'testicularPain', 'tendonPop', ...LEG],
+  groin: [
+    'saddleNumbness',
+    'bladderOrBowel',
+    'suddenTesticularPain',
+    'testicularPain',
+    'tendonPop',
+    ...LEG,
+  ],
   quadriceps: THIGH,
   hamstring: THIGH,
   knee: [...LEG, 'lockingOrGivingWay', 'tendonPop', 'hotWithFever'],
@@ -68,6 +76,28 @@ export function isRedFlag(value: string): value is RedFlag {
 export function getRedFlags(area: BodyArea, tier: RedFlagTier): RedFlag[] {
   return AREA_RED_FLAGS[area].filter((redFlag) => RED_FLAG_TIERS[redFlag] === tier);
 }
+
+/** The signs that the public guidance lists, where no area has been chosen. */
+export const GENERAL_RED_FLAGS: Record<RedFlagTier, RedFlag[]> = {
+  emergency: [
+    'neckImpact',
+    'spinalSigns',
+    ...CAUDA_EQUINA,
+    ...CHEST,
+    'abdominalImpact',
+    'coldLimb',
+    'heatCollapse',
+  ],
+  sameDay: [
+    'deformity',
+    'cannotBearWeight',
+    'lockingOrGivingWay',
+    'hotWithFever',
+    'achillesRupture',
+    'swollenWarmLeg',
+    'darkUrine',
+  ],
+};
 
 /** Returns the most urgent tier in `redFlags`. An id from a newer app version is an emergency. */
 export function getHighestTier(redFlags: string[]): RedFlagTier | null {
