@@ -1,4 +1,5 @@
 import type { Phase } from '@/domain/programme/types';
+import type { LiftHistory } from '@/domain/progression/types';
 import type { SafetyStatus } from '@/domain/safety/types';
 import type {
   CalendarDate,
@@ -7,7 +8,6 @@ import type {
   ExerciseSlot,
   ExerciseSwap,
   Fixture,
-  OneRm,
   Profile,
   Reason,
   Season,
@@ -15,7 +15,6 @@ import type {
   SessionMinutes,
   SessionTemplate,
   SessionType,
-  SetLog,
   TrainingLocation,
   TrainingNight,
   WeekSummary,
@@ -42,8 +41,7 @@ export interface ScheduleInput {
 
 /** Everything that the plan is derived from. */
 export interface PlanInput extends ScheduleInput {
-  sets: SetLog[];
-  oneRms: OneRm[];
+  liftHistory: LiftHistory;
   exerciseSwaps: ExerciseSwap[];
   /** Today's check-in. */
   checkIn: CheckIn | null;
@@ -58,6 +56,8 @@ export interface PlannedSession {
   key: string;
   weekStart: CalendarDate;
   date: CalendarDate;
+  /** 0 is Monday. */
+  weekday: number;
   type: SessionType;
   template: SessionTemplate;
   status: PlannedSessionStatus;
@@ -74,32 +74,92 @@ export interface PlannedSession {
   reasons: Reason[];
   /** True on a club night, whose evening belongs to the club. */
   isMorning: boolean;
-  /** True where the player has moved, skipped, changed or overridden something that undo would restore. */
-  hasDecision: boolean;
+  /** True while the session is still to do and the week still calls for it. */
+  isMovable: boolean;
+  /** What the player has moved, skipped, changed or overridden. */
+  decision: Decision | null;
 }
 
-export interface DayPlan {
+/** A day as the scheduler finds it, before any session is placed. */
+export interface PlanningDay {
   date: CalendarDate;
-  /** At most one is neither skipped nor missed. */
-  sessions: PlannedSession[];
+  /** 0 is Monday. */
+  weekday: number;
   matches: Match[];
   clubNight: TrainingNight | null;
+  isPast: boolean;
   isInBreak: boolean;
+  isUnavailable: boolean;
+  /** Days from the last earlier match; `Infinity` when none is near. */
+  daysSinceMatch: number;
+  /** Days to the next later match; `Infinity` when none is near. */
+  daysToMatch: number;
+  /** True two days after a match for a 35+ player. */
+  needsExtraRecovery: boolean;
+  /** True on a Monday after the previous week ended with strength work. */
+  followsStrength: boolean;
+}
+
+export interface DayPlan extends PlanningDay {
+  /** At most one is neither skipped nor missed. */
+  sessions: PlannedSession[];
 }
 
 export type WeekKind = 'match' | 'twoGame' | 'bye' | 'break' | 'preseason' | 'offSeason';
 
-export interface WeekPlan {
-  weekStart: CalendarDate;
+/** A week's position in the player's year. */
+export interface SeasonWeek {
   season: Season;
-  kind: WeekKind;
+  period: 'preseason' | 'inSeason' | 'offSeason';
   phase: Phase;
+  /** Counts from 1 within `period`. */
+  weekNumber: number;
+  /** The length of `period`; 0 in the off-season, which has no end date. */
+  weekCount: number;
+}
+
+/** A week as the scheduler finds it, before any session is placed. */
+export interface PlanningWeek extends SeasonWeek {
+  weekStart: CalendarDate;
+  kind: WeekKind;
   /** Monday to Sunday. */
+  days: PlanningDay[];
+  /** The matches that shape the week, including those just outside it. */
+  nearbyMatches: Match[];
+  /** True from the third two-game week in a row. */
+  isInTwoGameRun: boolean;
+  /** The override keys of the week's decision. */
+  overrides: string[];
+}
+
+/** A session with its day and template, before its exercises are chosen. */
+export interface ScheduledSession extends Pick<
+  PlannedSession,
+  | 'key'
+  | 'date'
+  | 'weekday'
+  | 'type'
+  | 'template'
+  | 'status'
+  | 'placement'
+  | 'reasons'
+  | 'isMovable'
+  | 'decision'
+> {
+  day: PlanningDay;
+  started: Session | null;
+}
+
+export interface WeekSchedule extends PlanningWeek {
+  /** In date order. */
+  sessions: ScheduledSession[];
+  reasons: Reason[];
+}
+
+export interface WeekPlan extends PlanningWeek {
   days: DayPlan[];
   /** In date order. */
   sessions: PlannedSession[];
-  /** Why the week is as it is. Their overrides belong to the week's decision. */
+  /** Why the week is as it is. */
   reasons: Reason[];
-  /** What has moved since the player last saw this week, and why. */
-  changes: Reason[];
 }

@@ -1,0 +1,110 @@
+import { calculateAge } from '@/domain/calendar';
+import { buildSession } from '@/domain/programme/buildSession';
+import type { SessionRequest } from '@/domain/programme/types';
+import { applyExerciseSwaps } from '@/domain/progression/applyExerciseSwaps';
+import type { Session, TrainingLocation } from '@/types/records';
+
+import type { Ramp } from './ramps';
+import { isActive } from './scheduleWeeks';
+import type { PlanInput, PlannedSession, ScheduledSession, WeekSchedule } from './types';
+import { countUnprotectedSets, findVolumeCut, removeSets } from './volumeCuts';
+
+/** A session with its exercises and sets, and what they were built from. */
+export interface BuiltWeekSession extends Omit<PlannedSession, 'minutes'> {
+  request: SessionRequest;
+  started: Session | null;
+}
+
+/** Returns the session that holds a 35+ player's weekly sprints: speed, else strength, else power. */
+export function findSpeedSession(sessions: ScheduledSession[]): ScheduledSession | undefined {
+  const activeSessions = sessions.filter(isActive);
+  return (
+    activeSessions.find(({ type }) => type === 'speed') ??
+    activeSessions.find(({ type }) => type === 'strength') ??
+    activeSessions.find(({ type }) => type === 'power')
+  );
+}
+
+function getEquipment(input: PlanInput, session: ScheduledSession): TrainingLocation {
+  const needsNoGym = session.day.isInBreak || session.type === 'recovery';
+  return session.decision?.equipment ?? (needsNoGym ? 'home' : input.profile.equipment);
+}
+
+function createSessionRequest(
+  input: PlanInput,
+  week: WeekSchedule,
+  session: ScheduledSession,
+): SessionRequest {
+  const { daysToMatch } = session.day;
+  const holdsWeeklySpeed = input.profile.over35 && findSpeedSession(week.sessions) === session;
+  return {
+    template: session.template,
+    profile: input.profile,
+    age: calculateAge(input.dateOfBirth, session.date),
+    phase: week.phase,
+    // The two build phases each open their period, so its week number is theirs too.
+    phaseWeekIndex: week.weekNumber - 1,
+    weekStart: week.weekStart,
+    equipment: getEquipment(input, session),
+    minutes: session.decision?.minutes ?? input.profile.sessionMinutes,
+    daysToNextMatch: daysToMatch === Infinity ? null : daysToMatch,
+    includesSpeedBlock: holdsWeeklySpeed && session.type !== 'speed',
+    includesHeavyLift: week.isInTwoGameRun,
+    includesDeferredUpperBody: false,
+    overrides: session.decision?.overrides ?? [],
+  };
+}
+
+function buildSessions(input: PlanInput, week: WeekSchedule): BuiltWeekSession[] {
+  let includesDeferredUpperBody = false;
+  return week.sessions.map((session) => {
+    const request = { ...createSessionRequest(input, week, session), includesDeferredUpperBody };
+    const built = buildSession(request);
+    includesDeferredUpperBody ||= built.hasDeferredUpperBody;
+
+    const slots = applyExerciseSwaps(built.slots, input.exerciseSwaps, request.equipment);
+    const { day, ...scheduled } = session;
+    return {
+      ...scheduled,
+      weekStart: week.weekStart,
+      request,
+      sessionId: session.started?.id ?? null,
+      equipment: request.equipment,
+      minutesLimit: request.minutes,
+      slots,
+      reasons: [...session.reasons, ...built.reasons],
+      isMorning: day.clubNight !== null,
+    };
+  });
+}
+
+function applyVolumeCuts(
+  sessions: BuiltWeekSession[],
+  week: WeekSchedule,
+  ramps: Ramp[],
+): BuiltWeekSession[] {
+  // Each session passes on what rounding left over, so that the week's total cut is exact.
+  let setsOwed = 0;
+  return sessions.map((session) => {
+    const cut = findVolumeCut(week, ramps, session.date);
+    if (!cut || session.type === 'recovery') return session;
+
+    setsOwed += countUnprotectedSets(session.slots) * (1 - cut.factor);
+    const setCount = Math.round(setsOwed);
+    setsOwed -= setCount;
+    const slots = removeSets(session.slots, setCount, cut.sparesMainLift);
+    return { ...session, slots, reasons: [cut.reason, ...session.reasons] };
+  });
+}
+
+/**
+ * Chooses the exercises and sets of each scheduled session. The result depends on the calendar
+ * alone: readiness, pain and loads come later.
+ */
+export function buildWeekSessions(
+  input: PlanInput,
+  week: WeekSchedule,
+  ramps: Ramp[],
+): BuiltWeekSession[] {
+  return applyVolumeCuts(buildSessions(input, week), week, ramps);
+}

@@ -1,0 +1,104 @@
+import { calculateAge } from '@/domain/calendar';
+import type { CalendarDate, Decision, Reason, Session, SessionType } from '@/types/records';
+
+import { chooseDay } from './chooseDay';
+import { findConflict } from './constraints';
+import { getSessionKey, isPrehabDecision } from './decisions';
+import { WEEK_OVERRIDE_KEYS } from './reasons';
+import { listSessionGoals } from './sessionGoals';
+import type { PlanningDay, PlanningWeek, ScheduleInput } from './types';
+
+const ADULT_AGE = 18;
+
+export interface Placement {
+  key: string;
+  type: SessionType;
+  weekday: number;
+  day: PlanningDay;
+  /** False for a past session that the week, as it now stands, no longer calls for. */
+  isRequired: boolean;
+  decision: Decision | null;
+  started: Session | null;
+}
+
+function getMinimumRestDays(input: ScheduleInput, week: PlanningWeek): number {
+  if (week.overrides.includes(WEEK_OVERRIDE_KEYS.restDay)) return 0;
+  return calculateAge(input.dateOfBirth, week.weekStart) < ADULT_AGE ? 2 : 1;
+}
+
+/** Returns the sessions started in `week`. Of two with one plan key, a finished one comes first. */
+function listStartedSessions(sessions: Session[], week: PlanningWeek): Session[] {
+  return sessions
+    .filter((session) => session.planKey.startsWith(week.weekStart))
+    .sort((first, second) => Number(!first.finishedAt) - Number(!second.finishedAt));
+}
+
+/**
+ * Gives each of the week's sessions a day. The first step to place a session wins: started
+ * sessions, moves by hand, past and skipped days as they were planned, then the scheduler.
+ * `reasons` explains each session that found no day.
+ */
+export function placeSessions(
+  input: ScheduleInput,
+  week: PlanningWeek,
+): { placements: Placement[]; reasons: Reason[] } {
+  const { weekStart, days } = week;
+  const decisions = input.decisions.filter((decision) => decision.weekStart === weekStart);
+  const summary = input.weekSummaries.find(({ id }) => id === weekStart);
+  const goals = listSessionGoals(week, input.profile).map((goal) => ({
+    goal,
+    key: getSessionKey(weekStart, goal.type, goal.index),
+  }));
+  const requiredSessions = [
+    ...goals.map(({ goal, key }) => ({ key, type: goal.type })),
+    ...decisions.filter(isPrehabDecision).map(({ id }) => ({ key: id, type: 'prehab' as const })),
+  ];
+  const placements: Placement[] = [];
+  const reasons: Reason[] = [];
+
+  const findDay = (date: CalendarDate | null | undefined) => days.find((day) => day.date === date);
+  const findDecision = (key: string) => decisions.find(({ id }) => id === key) ?? null;
+  const isPlaced = (key: string) => placements.some((placement) => placement.key === key);
+
+  function addPlacement(key: string, type: SessionType, day: PlanningDay, started?: Session): void {
+    if (isPlaced(key)) return;
+    placements.push({
+      key,
+      type,
+      day,
+      weekday: day.weekday,
+      isRequired: requiredSessions.some((session) => session.key === key),
+      decision: findDecision(key),
+      started: started ?? null,
+    });
+  }
+
+  for (const session of listStartedSessions(input.sessions, week)) {
+    const day = findDay(session.date);
+    if (day) addPlacement(session.planKey, session.type, day, session);
+  }
+
+  for (const { key, type } of requiredSessions) {
+    const decision = findDecision(key);
+    const day = findDay(decision?.movedTo);
+    if (!day || day.isPast || decision?.skipped) continue;
+    if (findConflict(type, day, placements) === null) addPlacement(key, type, day);
+  }
+
+  for (const { key, type, date } of summary?.sessions ?? []) {
+    const day = findDay(date);
+    if (day && (day.isPast || findDecision(key)?.skipped)) addPlacement(key, type, day);
+  }
+
+  if (days.every((day) => day.isPast)) return { placements, reasons };
+
+  // Missed and skipped sessions still count as occupants, so that neither reshuffles the week.
+  const minimumRestDays = getMinimumRestDays(input, week);
+  for (const { goal, key } of goals) {
+    if (isPlaced(key)) continue;
+    const choice = chooseDay(goal, days, placements, minimumRestDays);
+    if (choice.day) addPlacement(key, goal.type, choice.day);
+    else if (goal.type !== 'recovery') reasons.push(choice.reason);
+  }
+  return { placements, reasons };
+}

@@ -1,0 +1,56 @@
+import { addDays, countDaysBetween } from '@/domain/calendar';
+import type { CalendarDate } from '@/types/records';
+
+import { hasShortPreseason } from './seasonWeeks';
+import type { PlanInput } from './types';
+
+/** The share of sets in each week of a ramp, before the full dose. */
+const RAMP_FACTORS = [0.6, 0.8];
+const RAMP_DAYS = RAMP_FACTORS.length * 7;
+const INACTIVITY_DAYS = 14;
+
+export interface Ramp {
+  start: CalendarDate;
+  code: 'planning.shortPreseasonRamp' | 'planning.headInjuryRamp' | 'planning.inactivityRamp';
+}
+
+/**
+ * Returns the day on which the player came back from 14 days with no session or match, if that ramp
+ * is still running. It is today for as long as the gap lasts.
+ */
+function findReturnFromInactivity({ today, sessions, matches }: PlanInput): CalendarDate | null {
+  const lastExpiredStart = addDays(today, -RAMP_DAYS);
+  if (!sessions.some(({ date }) => date <= lastExpiredStart)) return null;
+
+  let lastEarlierDate = '';
+  let firstRecentDate = today;
+  for (const { date } of [...sessions, ...matches]) {
+    if (date <= lastExpiredStart) {
+      if (date > lastEarlierDate) lastEarlierDate = date;
+    } else if (date < firstRecentDate) {
+      firstRecentDate = date;
+    }
+  }
+  const inactiveDayCount = countDaysBetween(lastEarlierDate, firstRecentDate) - 1;
+  return inactiveDayCount >= INACTIVITY_DAYS ? firstRecentDate : null;
+}
+
+/** Returns every ramp that may cut a session. Of two with the same factor, the first gives the reason. */
+export function listRamps(input: PlanInput): Ramp[] {
+  const ramps = [
+    ...input.safety.returnDates.map((start): Ramp => ({ start, code: 'planning.headInjuryRamp' })),
+    ...input.seasons
+      .filter(hasShortPreseason)
+      .map((season): Ramp => ({
+        start: season.preseasonStart,
+        code: 'planning.shortPreseasonRamp',
+      })),
+  ];
+  const returnDate = findReturnFromInactivity(input);
+  return returnDate ? [...ramps, { start: returnDate, code: 'planning.inactivityRamp' }] : ramps;
+}
+
+/** Returns the share of sets that `ramp` leaves on `date`: 1 before and after it. */
+export function getRampFactor(ramp: Ramp, date: CalendarDate): number {
+  return RAMP_FACTORS[Math.floor(countDaysBetween(ramp.start, date) / 7)] ?? 1;
+}

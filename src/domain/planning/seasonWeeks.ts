@@ -1,0 +1,70 @@
+import { addDays, countDaysBetween, getWeekStart } from '@/domain/calendar';
+import type { Phase } from '@/domain/programme/types';
+import type { CalendarDate, Season } from '@/types/records';
+
+import type { SeasonWeek } from './types';
+
+const FULL_PRESEASON_WEEKS = 6;
+const FINAL_PRESEASON_WEEKS = 2;
+const MINIMUM_EARLY_PRESEASON_WEEKS = 2;
+
+/**
+ * Returns the season that governs the days `start` to `end`: the latest to have begun that is not
+ * over, else the next to begin, else the last to have ended.
+ */
+export function findSeason(
+  seasons: Season[],
+  start: CalendarDate,
+  end: CalendarDate = start,
+): Season | null {
+  const sorted = [...seasons].sort((first, second) =>
+    first.preseasonStart < second.preseasonStart ? -1 : 1,
+  );
+  const unfinished = sorted.filter((season) => season.seasonEnd >= start);
+  const begun = unfinished.filter((season) => season.preseasonStart <= end);
+  return begun.at(-1) ?? unfinished[0] ?? sorted.at(-1) ?? null;
+}
+
+export function hasShortPreseason(season: Season): boolean {
+  return countDaysBetween(season.preseasonStart, season.seasonStart) < FULL_PRESEASON_WEEKS * 7;
+}
+
+/** Returns the number of Mondays from the week of `start` to the week of `end`. */
+function countWeeksBetween(start: CalendarDate, end: CalendarDate): number {
+  return countDaysBetween(getWeekStart(start), getWeekStart(end)) / 7;
+}
+
+function getPreseasonPhase(season: Season, weekIndex: number, weekCount: number): Phase {
+  const buildingWeekCount = weekCount - FINAL_PRESEASON_WEEKS;
+  if (weekIndex < Math.max(MINIMUM_EARLY_PRESEASON_WEEKS, buildingWeekCount / 2)) {
+    return 'earlyPreseason';
+  }
+  // A short pre-season builds no base for the heavy triples of the last fortnight.
+  if (weekIndex < buildingWeekCount || hasShortPreseason(season)) return 'laterPreseason';
+  return 'finalPreseason';
+}
+
+function getInSeasonPhase(weekIndex: number, weekCount: number): Phase {
+  const elapsedFraction = weekIndex / weekCount;
+  if (elapsedFraction < 0.5) return 'firstHalf';
+  return elapsedFraction < 0.75 ? 'thirdQuarter' : 'lastQuarter';
+}
+
+/** Locates the week of `weekStart` in `season`. A week that holds any day of a period belongs to it. */
+export function getSeasonWeek(season: Season, weekStart: CalendarDate): SeasonWeek {
+  const weekEnd = addDays(weekStart, 6);
+  if (weekEnd < season.preseasonStart || weekStart > season.seasonEnd) {
+    const weekNumber = Math.max(1, countWeeksBetween(season.seasonEnd, weekStart));
+    return { season, period: 'offSeason', phase: 'offSeason', weekNumber, weekCount: 0 };
+  }
+  if (weekEnd < season.seasonStart) {
+    const weekIndex = countWeeksBetween(season.preseasonStart, weekStart);
+    const weekCount = countWeeksBetween(season.preseasonStart, season.seasonStart);
+    const phase = getPreseasonPhase(season, weekIndex, weekCount);
+    return { season, period: 'preseason', phase, weekNumber: weekIndex + 1, weekCount };
+  }
+  const weekIndex = countWeeksBetween(season.seasonStart, weekStart);
+  const weekCount = countWeeksBetween(season.seasonStart, season.seasonEnd) + 1;
+  const phase = getInSeasonPhase(weekIndex, weekCount);
+  return { season, period: 'inSeason', phase, weekNumber: weekIndex + 1, weekCount };
+}
