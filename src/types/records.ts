@@ -5,6 +5,7 @@ type Schemas = components['schemas'];
 
 export type Account = Schemas['Account'];
 export type Entitlement = Schemas['Entitlement'];
+export type Team = Schemas['Team'];
 export type Fixture = Schemas['Fixture'];
 export type Profile = Schemas['Profile'];
 export type DateRange = Schemas['DateRange'];
@@ -46,19 +47,6 @@ export type ReadinessColour = CheckIn['colour'];
 export type ReadinessSignal = CheckIn['lowSignals'][number];
 export type FixtureStatus = Fixture['status'];
 export type FixtureImportance = Fixture['importance'];
-
-/** A team as one of its members sees it. */
-export interface Team {
-  id: string;
-  name: string;
-  clubId: string;
-  clubName: string;
-  timeZone: string;
-  inviteCode: string;
-  isOrganiser: boolean;
-  hasOrganiser: boolean;
-  memberCount: number;
-}
 
 /** Every per-player collection, by its name in `/records/{name}`. */
 export interface Collections {

@@ -11,6 +11,7 @@ from eighty.entitlements.service import get_entitlement
 from eighty.errors import ApiError, FieldError
 from eighty.realtime import notify_users
 from eighty.services import get_now
+from eighty.teams.memberships import leave_all_teams
 
 
 def find_user(email: str) -> User | None:
@@ -58,6 +59,7 @@ def update_account(user: User, details: AccountUpdate) -> None:
 
 
 def delete_account(user: User) -> None:
+    leave_all_teams(user.id)
     lock_user(user)
     # A passcode can precede its account, so it has no foreign key to cascade along.
     db.session.execute(delete(Passcode).filter_by(email=user.email))

@@ -1,0 +1,1 @@
+"""Clubs, teams, memberships and team fixtures."""
