@@ -1,4 +1,5 @@
 import type { Billing, BillingResult, Offer, SubscriptionProduct } from '@/services/billing';
+import { useAuthStore } from '@/store/authStore';
 import type { Entitlement } from '@/types/records';
 
 export type PurchaseOutcome = 'completed' | 'cancelled' | 'failed' | 'timedOut';
@@ -33,7 +34,8 @@ export function createFakeBilling(): FakeBilling {
 
   async function purchase(product: SubscriptionProduct): Promise<BillingResult> {
     if (purchaseOutcome !== 'completed') return { outcome: purchaseOutcome };
-    const isTrial = product === 'yearly' && latestPurchase === null;
+    // A real store tracks trial eligibility itself.
+    const isTrial = product === 'yearly' && !useAuthStore.getState().account?.hasUsedTrial;
     return { outcome: 'completed', receipt: recordPurchase(product, isTrial ? 'trial' : 'active') };
   }
 

@@ -44,3 +44,9 @@ export function formatRelativeTime(instant: Date, now: Date): string {
   if (hourCount < 24) return i18n.t('relative.pastHours', { count: hourCount });
   return i18n.t('relative.onDate', { day: formatDate(toCalendarDate(instant), 'dayMonth') });
 }
+
+export function formatPrice(price: number, currencyCode: string): string {
+  return new Intl.NumberFormat('en-GB', { style: 'currency', currency: currencyCode }).format(
+    price,
+  );
+}

@@ -1,0 +1,9 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { PasscodeScreen } from '@/components/auth/PasscodeScreen';
+
+export default function VerifyScreen(): ReactElement {
+  const { email } = useLocalSearchParams<{ email?: string }>();
+  return email ? <PasscodeScreen email={email} /> : <Redirect href="/welcome" />;
+}

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountFields } from '@/components/account/AccountFields';
+import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { TextButton } from '@/components/ui/TextButton';
+import { CONSENT_AGE } from '@/domain/account/planAccess';
+import { calculateAge } from '@/domain/calendar';
+import { useAccount } from '@/hooks/useAccount';
+import { useAccountForm } from '@/hooks/useAccountForm';
+import { useAuth } from '@/hooks/useAuth';
+import { useOnboarding } from '@/hooks/useOnboarding';
+import { useToday } from '@/hooks/useToday';
+import type { AccountUpdate } from '@/services/api/account';
+
+export default function AboutStepScreen(): ReactElement {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const { signOut } = useAuth();
+  const { openStep } = useOnboarding();
+  const { form, isSaving, saveAccount } = useAccountForm();
+  const today = useToday();
+  const hasDateOfBirth = useAccount().dateOfBirth !== null;
+  const [unconfirmedValues, setUnconfirmedValues] = useState<AccountUpdate | null>(null);
+
+  function saveAndContinue(values: AccountUpdate): void {
+    const needsParent = calculateAge(values.dateOfBirth, today) < CONSENT_AGE;
+    setUnconfirmedValues(null);
+    saveAccount(values, () => openStep(needsParent ? 'parent' : 'position'));
+  }
+
+  // The date of birth is write-once, so the player confirms it before the first save.
+  const submit = form.handleSubmit((values) =>
+    hasDateOfBirth ? saveAndContinue(values) : setUnconfirmedValues(values),
+  );
+
+  return (
+    <OnboardingScreen
+      step="about"
+      label={t('about.label')}
+      title={t('about.title')}
+      description={t('about.description')}
+      footer={
+        <Button
+          label={t('common:actions.continue')}
+          isLoading={isSaving}
+          onPress={() => void submit()}
+        />
+      }
+    >
+      <AccountFields control={form.control} />
+      <Notice message={t('about.disclaimer')} />
+      <TextButton label={t('about.signOut')} tone="muted" onPress={() => void signOut()} />
+      {unconfirmedValues && (
+        <ConfirmSheet
+          visible
+          title={t('about.confirmTitle', {
+            age: calculateAge(unconfirmedValues.dateOfBirth, today),
+          })}
+          message={t('about.confirmMessage', { date: unconfirmedValues.dateOfBirth })}
+          confirmLabel={t('about.confirm')}
+          cancelLabel={t('about.change')}
+          onConfirm={() => saveAndContinue(unconfirmedValues)}
+          onCancel={() => setUnconfirmedValues(null)}
+        />
+      )}
+    </OnboardingScreen>
+  );
+}

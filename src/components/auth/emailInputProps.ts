@@ -1,0 +1,7 @@
+export const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  enterKeyHint: 'send',
+  maxLength: 254,
+} as const;
