@@ -3,6 +3,7 @@ import type { ExerciseSlot, Reason } from '@/types/records';
 import { ADULT_AGE, YOUTH_AGE_LIMIT } from './ageLimits';
 import { PRESS } from './content/sharedPrescriptions';
 import { TEMPLATES } from './content/templates';
+import type { TemplateEntry } from './content/types';
 import { createSlot } from './createSlot';
 import { isEasedForMatch } from './matchProximity';
 import { createProgrammeReason, programmeReasonDefinitions } from './reasons';
@@ -21,14 +22,20 @@ const BLOCK_ORDER: ExerciseSlot['block'][] = [
   'mobility',
 ];
 
+/** An adult's 45-minute session is the 60-minute one trimmed, so that it uses all the time it has. */
+function selectEntries({ template, minutes, age }: SessionRequest): TemplateEntry[] {
+  const { base, addedFor60, addedFor75 } = TEMPLATES[template];
+  // Youth sets are short, so filling the time would give a child more exercises than an adult.
+  if (age < YOUTH_AGE_LIMIT) return minutes === 75 ? [...base, ...addedFor60] : base;
+  return minutes === 75 ? [...base, ...addedFor60, ...addedFor75] : [...base, ...addedFor60];
+}
+
 /** Returns every slot of the session before it is trimmed, in order of priority. */
 function createCandidateSlots(request: SessionRequest): ExerciseSlot[] {
-  const { base, addedFor60, addedFor75 } = TEMPLATES[request.template];
-  const entries = [...base, ...addedFor60, ...(request.minutes === 75 ? addedFor75 : [])];
   const slots = [
     ...selectSpeedBlock(request),
     ...selectProtectedCircuit(request),
-    ...entries.flatMap((entry) => expandEntry(entry, request)),
+    ...selectEntries(request).flatMap((entry) => expandEntry(entry, request)),
   ].map((prescription) => createSlot(prescription, request));
 
   // Home and youth replacements can turn two prescriptions into one exercise.

@@ -13,3 +13,28 @@ export function groupSlots(slots: ExerciseSlot[]): ExerciseSlot[][] {
   }
   return groups;
 }
+
+export interface SlotSection {
+  name: Exclude<ExerciseSlot['block'], 'accessory'> | 'speed';
+  slots: ExerciseSlot[];
+}
+
+function getSectionName(slot: ExerciseSlot): SlotSection['name'] {
+  if (slot.protectedCategory === 'speed') return 'speed';
+  return slot.block === 'accessory' ? 'main' : slot.block;
+}
+
+/** Splits `slots` into the headed sections of a session, keeping their order. */
+export function splitIntoSections(slots: ExerciseSlot[]): SlotSection[] {
+  const sections: SlotSection[] = [];
+  for (const slot of slots) {
+    const name = getSectionName(slot);
+    const lastSection = sections[sections.length - 1];
+    if (lastSection?.name === name) {
+      lastSection.slots.push(slot);
+    } else {
+      sections.push({ name, slots: [slot] });
+    }
+  }
+  return sections;
+}

@@ -1,12 +1,12 @@
 import type { ExerciseDose } from './types';
 
 export const ACCESSORIES = {
-  romanianDeadlift: { exerciseId: 'romanianDeadlift', sets: 3, target: 6, restSeconds: 120 },
+  romanianDeadlift: { exerciseId: 'romanianDeadlift', sets: 3, target: 6, restSeconds: 100 },
   hipThrust: { exerciseId: 'hipThrust', sets: 3, target: 8, restSeconds: 105 },
   splitSquat: { exerciseId: 'rearElevatedSplitSquat', sets: 3, target: 6, restSeconds: 75 },
   lunge: { exerciseId: 'dumbbellLunge', sets: 3, target: 6, restSeconds: 75 },
   stepUp: { exerciseId: 'dumbbellStepUp', sets: 3, target: 6, restSeconds: 75 },
-  carry: { exerciseId: 'farmerCarry', sets: 4, target: 30, restSeconds: 70 },
+  carry: { exerciseId: 'farmerCarry', sets: 3, target: 30, restSeconds: 75 },
   copenhagenPlank: { exerciseId: 'copenhagenPlank', sets: 2, target: 20, restSeconds: 60 },
 } satisfies Record<string, ExerciseDose>;
 

@@ -78,7 +78,7 @@ const MAINTENANCE: Template = {
       slotId: 'intervals',
       block: 'conditioning',
       exerciseId: 'hardRun',
-      sets: 10,
+      sets: 8,
       target: 30,
       restSeconds: 60,
     },
@@ -182,7 +182,7 @@ const CONDITIONING: Template = {
 const RECOVERY: Template = {
   protectedDose: 'unloaded',
   base: [
-    { ...EASY_AEROBIC, block: 'conditioning', target: 900 },
+    { ...EASY_AEROBIC, block: 'main', target: 900 },
     { ...HIP_MOBILITY, target: 180 },
     { ...UPPER_BACK_MOBILITY, target: 120 },
   ],
