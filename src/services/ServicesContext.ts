@@ -5,6 +5,7 @@ import type { Clock } from './clock';
 import type { DatePickerProps } from './datePicker';
 import type { MotionSensor } from './motionSensor';
 import type { Notifications } from './notifications';
+import type { ShareFile } from './shareFile';
 import type { TokenStorage } from './tokenStorage';
 
 /** What an entry point hands to the app. */
@@ -15,6 +16,7 @@ export interface Services {
   motionSensor: MotionSensor;
   tokenStorage: TokenStorage;
   notifications: Notifications;
+  shareFile: ShareFile;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

@@ -17,7 +17,7 @@ interface AuthState {
   account: Account | null;
   player: SignedInPlayer | null;
   /** Set when the server, not the player, ended the sign-in. */
-  signOutCause: 'expired' | 'accountDeleted' | null;
+  signOutCause: 'expired' | 'accountDeleted' | 'underAge' | null;
 }
 
 export const useAuthStore = create<AuthState>(() => ({

@@ -86,6 +86,17 @@ export function createFixture(overrides: Partial<Fixture> = {}): Fixture {
   };
 }
 
+/** Returns games on the Saturday before `TODAY` and the four after it. */
+export function createSaturdayFixtures(): Fixture[] {
+  return [
+    createFixture({ date: '2026-10-10', opponent: 'Ipswich', home: true }),
+    createFixture({ date: '2026-10-17', opponent: 'Holt' }),
+    createFixture({ date: '2026-10-24', opponent: 'Shelford', home: true }),
+    createFixture({ date: '2026-10-31', opponent: 'Braintree' }),
+    createFixture({ date: '2026-11-07', opponent: 'Harlow', home: true }),
+  ];
+}
+
 export function createDecision(overrides: Partial<Decision> = {}): Decision {
   return {
     id: `${TODAY}:strength:0`,

@@ -1,34 +1,27 @@
 import type { CollectionName } from '@/store/player/collections';
 import type { StoredRecord } from '@/store/player/storedRecord';
-import type { Account, Fixture, Team } from '@/types/records';
+import type { components } from '@/types/api.generated';
+import type { Account } from '@/types/records';
 
 import { apiClient, formatBearerHeader } from './client';
 
-export interface SyncRecord extends Omit<StoredRecord, 'state'> {
-  month: string | null;
+type Schemas = components['schemas'];
+
+// The record routes differ only in the type of `data`, so the profile's schemas stand for all of them.
+export interface SyncRecord extends Omit<Schemas['SyncRecord_Profile_'], 'data'> {
+  data: StoredRecord['data'];
 }
-export interface Versions {
-  account: number;
-  collections: Record<string, number>;
-  teams: Record<string, number>;
-}
-export interface RecordPage {
+export interface RecordPage extends Omit<Schemas['ProfileRecordPage'], 'records'> {
   records: SyncRecord[];
-  cursor: number;
-  hasMore: boolean;
 }
-export interface PushResult {
-  id: string | null;
-  status: 'stored' | 'stale' | 'rejected';
+export interface PushResult extends Omit<
+  Schemas['ProfileBatchResults']['results'][number],
+  'record'
+> {
   record: SyncRecord | null;
-  fields: Record<string, string>;
 }
-export interface FixturePage {
-  team: Team | null;
-  records: { id: string; data: Fixture | null }[];
-  cursor: number;
-  hasMore: boolean;
-}
+export type Versions = Schemas['Versions'];
+export type FixturePage = Schemas['TeamFixturePage'];
 
 export interface SyncApi {
   getVersions(): Promise<Versions>;

@@ -45,9 +45,14 @@ export class PlayerStorage {
     return (await this.readRows<Row>([key])).get(key);
   }
 
-  /** Queues `row` for writing; `undefined` removes it. A failure shows in `state`. */
+  /** Queues `row` for writing; `undefined` removes it. */
   writeRow(key: string, row: unknown): void {
     this.unwrittenRows.set(key, row);
+    this.startFlush();
+  }
+
+  /** Writes the queued rows in the background. A failure shows in `state`. */
+  startFlush(): void {
     this.flush().catch(() => undefined);
   }
 

@@ -1,0 +1,17 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const repositoryRoot = path.dirname(__dirname);
+const config = getDefaultConfig(__dirname);
+config.watchFolders = ['assets', 'dev', 'node_modules', 'src'].map((name) =>
+  path.join(repositoryRoot, name),
+);
+
+module.exports = withNativeWind(config, {
+  input: path.join(repositoryRoot, 'src/global.css'),
+  configPath: path.join(repositoryRoot, 'tailwind.config.js'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { SignedInOnly } from '@/components/root/SignedInOnly';
+import { StorageFailureBanner } from '@/components/sync/StorageFailureBanner';
+import { PlanProvider } from '@/components/week/PlanProvider';
+
+// A screen opened by a link has the tabs beneath it to go back to.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout(): ReactElement {
+  return (
+    <SignedInOnly>
+      <StorageFailureBanner />
+      <PlanProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </PlanProvider>
+    </SignedInOnly>
+  );
+}

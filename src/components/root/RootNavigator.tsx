@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { type AppStage, useAppStage } from '@/hooks/useAppStage';
+import { useNotificationTaps } from '@/hooks/useNotificationTaps';
+import { useSyncTriggers } from '@/hooks/useSyncTriggers';
+
+const ROUTE_BY_STAGE: Record<AppStage, string> = {
+  ready: '(app)',
+  signedOut: '(auth)',
+  firstSync: 'first-sync',
+  onboarding: '(onboarding)',
+};
+
+/** Opens the one route group that fits the player's stage. Routes outside the groups are public. */
+export function RootNavigator(): ReactElement {
+  const stageRoute = ROUTE_BY_STAGE[useAppStage()];
+  useSyncTriggers();
+  useNotificationTaps();
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      {Object.values(ROUTE_BY_STAGE).map((route) => (
+        <Stack.Protected key={route} guard={route === stageRoute} redirectTo={stageRoute}>
+          <Stack.Screen name={route} options={{ animation: 'fade' }} />
+        </Stack.Protected>
+      ))}
+    </Stack>
+  );
+}

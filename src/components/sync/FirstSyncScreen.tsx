@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { TextButton } from '@/components/ui/TextButton';
+import { useAuth } from '@/hooks/useAuth';
+import { useSync } from '@/hooks/useSync';
+
+/** Shown after sign-in until this phone has pulled the player's records once. */
+export function FirstSyncScreen(): ReactElement {
+  const { t } = useTranslation('sync');
+  const { status, syncNow } = useSync();
+  const { signOut } = useAuth();
+  const hasFailed = status === 'offline' || status === 'failed';
+
+  return (
+    <Screen
+      footer={
+        <>
+          {hasFailed && (
+            <TextButton
+              tone="muted"
+              label={t('firstSync.signOut')}
+              onPress={() => void signOut()}
+            />
+          )}
+          <TextButton
+            tone="muted"
+            icon="medkit"
+            label={t('firstSync.safety')}
+            onPress={() => router.push('/guidance')}
+          />
+        </>
+      }
+    >
+      <ScreenHeader label={t('firstSync.label')} title={t('firstSync.title')} />
+      {hasFailed ? (
+        <ErrorState
+          title={t('firstSync.failedTitle')}
+          message={t('firstSync.failedMessage')}
+          onRetry={() => void syncNow()}
+        />
+      ) : (
+        <Skeleton height={120} count={3} />
+      )}
+    </Screen>
+  );
+}

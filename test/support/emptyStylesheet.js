@@ -1,0 +1,1 @@
+// Jest has no CSS pipeline; class names have no effect in screen tests.
