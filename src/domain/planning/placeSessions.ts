@@ -1,4 +1,5 @@
 import { calculateAge } from '@/domain/calendar';
+import { ADULT_AGE } from '@/domain/programme/ageLimits';
 import type { CalendarDate, Decision, Reason, Session, SessionType } from '@/types/records';
 
 import { chooseDay } from './chooseDay';
@@ -7,8 +8,6 @@ import { getSessionKey, isPrehabDecision } from './decisions';
 import { WEEK_OVERRIDE_KEYS } from './reasons';
 import { listSessionGoals } from './sessionGoals';
 import type { PlanningDay, PlanningWeek, ScheduleInput } from './types';
-
-const ADULT_AGE = 18;
 
 export interface Placement {
   key: string;
@@ -21,9 +20,9 @@ export interface Placement {
   started: Session | null;
 }
 
-function getMinimumRestDays(input: ScheduleInput, week: PlanningWeek): number {
+function getMinimumRestDays(week: PlanningWeek, age: number): number {
   if (week.overrides.includes(WEEK_OVERRIDE_KEYS.restDay)) return 0;
-  return calculateAge(input.dateOfBirth, week.weekStart) < ADULT_AGE ? 2 : 1;
+  return age < ADULT_AGE ? 2 : 1;
 }
 
 /** Returns the sessions started in `week`. Of two with one plan key, a finished one comes first. */
@@ -45,7 +44,8 @@ export function placeSessions(
   const { weekStart, days } = week;
   const decisions = input.decisions.filter((decision) => decision.weekStart === weekStart);
   const summary = input.weekSummaries.find(({ id }) => id === weekStart);
-  const goals = listSessionGoals(week, input.profile).map((goal) => ({
+  const age = calculateAge(input.dateOfBirth, weekStart);
+  const goals = listSessionGoals(week, { age, over35: input.profile.over35 }).map((goal) => ({
     goal,
     key: getSessionKey(weekStart, goal.type, goal.index),
   }));
@@ -93,7 +93,7 @@ export function placeSessions(
   if (days.every((day) => day.isPast)) return { placements, reasons };
 
   // Missed and skipped sessions still count as occupants, so that neither reshuffles the week.
-  const minimumRestDays = getMinimumRestDays(input, week);
+  const minimumRestDays = getMinimumRestDays(week, age);
   for (const { goal, key } of goals) {
     if (isPlaced(key)) continue;
     const choice = chooseDay(goal, days, placements, minimumRestDays);

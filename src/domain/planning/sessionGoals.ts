@@ -1,4 +1,5 @@
-import type { Profile, SessionType } from '@/types/records';
+import { YOUTH_AGE_LIMIT } from '@/domain/programme/ageLimits';
+import type { SessionType } from '@/types/records';
 
 import type { Occupant } from './constraints';
 import type { PlanningDay, PlanningWeek } from './types';
@@ -9,6 +10,11 @@ const THURSDAY = 3;
 const FRIDAY = 4;
 const SATURDAY = 5;
 const SUNDAY = 6;
+
+interface Player {
+  age: number;
+  over35: boolean;
+}
 
 /** A session that the week should have, and the days that suit it. */
 export interface SessionGoal {
@@ -75,9 +81,13 @@ const POWER_BEFORE_MATCH: SessionGoal = {
   getPenalties: (day) => [day.daysToMatch],
 };
 
-/** A club night's morning keeps the hard days together and leaves the rest days whole. */
+/** Fast work needs fresh legs. A club night's morning keeps the hard days together and leaves the rest days whole. */
 function getMidweekPenalties(day: PlanningDay): number[] {
-  return [penaliseUnless(day.clubNight !== null), Math.abs(day.weekday - WEDNESDAY)];
+  return [
+    penaliseUnless(day.daysSinceMatch >= 3),
+    penaliseUnless(day.clubNight !== null),
+    Math.abs(day.weekday - WEDNESDAY),
+  ];
 }
 
 function acceptsSprints(day: PlanningDay, occupants: Occupant[]): boolean {
@@ -114,16 +124,21 @@ function listRecoveryGoals(days: PlanningDay[]): SessionGoal[] {
     }));
 }
 
-function listGoalsWithoutMatch({ phase }: PlanningWeek, { over35 }: Profile): SessionGoal[] {
+function listGoalsWithoutMatch({ phase, days }: PlanningWeek, player: Player): SessionGoal[] {
   const isBasePhase = phase === 'offSeason' || phase === 'earlyPreseason';
-  if (isBasePhase && !over35) return [SECOND_STRENGTH, createConditioningGoal(WEDNESDAY)];
-
-  const fastWork = phase === 'finalPreseason' && !over35 ? PRESEASON_POWER : SPEED;
-  if (phase === 'lastQuarter') return [SECOND_STRENGTH, fastWork];
-  return [SECOND_STRENGTH, fastWork, createConditioningGoal(SATURDAY)];
+  const hasFastWork = !isBasePhase || player.over35;
+  const fastWork = phase === 'finalPreseason' && !player.over35 ? PRESEASON_POWER : SPEED;
+  // Club training is conditioning enough for a child.
+  const isConditionedAtClub = player.age < YOUTH_AGE_LIMIT && days.some((day) => day.clubNight);
+  const hasConditioning = phase !== 'lastQuarter' && !isConditionedAtClub;
+  return [
+    SECOND_STRENGTH,
+    ...(hasFastWork ? [fastWork] : []),
+    ...(hasConditioning ? [createConditioningGoal(hasFastWork ? SATURDAY : WEDNESDAY)] : []),
+  ];
 }
 
-function listTrainingGoals(week: PlanningWeek, profile: Profile): SessionGoal[] {
+function listTrainingGoals(week: PlanningWeek, player: Player): SessionGoal[] {
   if (week.kind === 'twoGame') return [STRENGTH];
   if (week.kind === 'break') return [STRENGTH, SECOND_MAINTENANCE];
 
@@ -131,10 +146,10 @@ function listTrainingGoals(week: PlanningWeek, profile: Profile): SessionGoal[] 
   const hasPowerDay = week.days.some((day) => day.daysToMatch === 2);
   if (hasPowerDay) return [STRENGTH, POWER_BEFORE_MATCH];
   if (week.kind === 'match') return [STRENGTH];
-  return [STRENGTH, ...listGoalsWithoutMatch(week, profile)];
+  return [STRENGTH, ...listGoalsWithoutMatch(week, player)];
 }
 
 /** Returns the sessions that `week` should have, in the order in which they choose their days. */
-export function listSessionGoals(week: PlanningWeek, profile: Profile): SessionGoal[] {
-  return [...listTrainingGoals(week, profile), ...listRecoveryGoals(week.days)];
+export function listSessionGoals(week: PlanningWeek, player: Player): SessionGoal[] {
+  return [...listTrainingGoals(week, player), ...listRecoveryGoals(week.days)];
 }
