@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { requestPasscode, verifyPasscode } from '@/services/api/auth';
+import { usePasskeyOfferStore } from '@/store/passkeyOfferStore';
 
 import { useAuth } from './useAuth';
 
@@ -16,6 +17,7 @@ export function useVerifyPasscode(email: string): UseMutationResult<void, Error,
     mutationFn: async (code) => {
       const { token, account } = await verifyPasscode(email, code);
       await signIn(token, account);
+      usePasskeyOfferStore.setState({ isOffered: true });
     },
   });
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmailForm } from '@/components/auth/EmailForm';
+import { PasskeySignInButton } from '@/components/auth/PasskeySignInButton';
 import { SafetyAdviceLink } from '@/components/auth/SafetyAdviceLink';
 import { UnderAgeScreen } from '@/components/auth/UnderAgeScreen';
 import { MessageScreen } from '@/components/ui/MessageScreen';
@@ -21,6 +22,7 @@ export default function WelcomeScreen(): ReactElement {
     >
       {signOutCause && <Notice message={t(`signOutCause.${signOutCause}`)} />}
       <EmailForm />
+      <PasskeySignInButton />
       <SafetyAdviceLink />
     </MessageScreen>
   );

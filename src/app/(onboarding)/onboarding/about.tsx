@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountFields } from '@/components/account/AccountFields';
-import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
+import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
 import { CONSENT_AGE } from '@/domain/account/planAccess';
 import { calculateAge } from '@/domain/calendar';
@@ -37,11 +38,7 @@ export default function AboutStepScreen(): ReactElement {
   );
 
   return (
-    <OnboardingScreen
-      step="about"
-      label={t('about.label')}
-      title={t('about.title')}
-      description={t('about.description')}
+    <Screen
       footer={
         <Button
           label={t('common:actions.continue')}
@@ -50,6 +47,7 @@ export default function AboutStepScreen(): ReactElement {
         />
       }
     >
+      <OnboardingHeader step="about" />
       <AccountFields control={form.control} />
       <Notice message={t('about.disclaimer')} />
       <TextButton label={t('about.signOut')} tone="muted" onPress={() => void signOut()} />
@@ -66,6 +64,6 @@ export default function AboutStepScreen(): ReactElement {
           onCancel={() => setUnconfirmedValues(null)}
         />
       )}
-    </OnboardingScreen>
+    </Screen>
   );
 }

@@ -2,13 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PositionFields } from '@/components/account/PositionFields';
-import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
+import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
 import { useOnboarding } from '@/hooks/useOnboarding';
 import { useProfileEditor } from '@/hooks/useProfileEditor';
 
 export default function PositionStepScreen(): ReactElement {
-  const { t } = useTranslation(['onboarding', 'common', 'account']);
+  const { t } = useTranslation(['common', 'account']);
   const { openStep } = useOnboarding();
   const { profile } = useProfileEditor();
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -19,16 +20,11 @@ export default function PositionStepScreen(): ReactElement {
   }
 
   return (
-    <OnboardingScreen
-      step="position"
-      label={t('position.label')}
-      title={t('position.title')}
-      description={t('position.description')}
-      footer={<Button label={t('common:actions.continue')} onPress={submit} />}
-    >
+    <Screen footer={<Button label={t('actions.continue')} onPress={submit} />}>
+      <OnboardingHeader step="position" />
       <PositionFields
         error={isSubmitted && !profile ? t('account:position.required') : undefined}
       />
-    </OnboardingScreen>
+    </Screen>
   );
 }

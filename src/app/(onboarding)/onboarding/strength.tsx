@@ -3,10 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { OneRmModeField } from '@/components/account/OneRmModeField';
-import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
+import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { OneRmFields } from '@/components/session/OneRmFields';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { canTestOneRm } from '@/domain/progression/oneRm';
 import { usePlayerAge } from '@/hooks/useAccount';
@@ -31,13 +32,8 @@ export default function StrengthStepScreen(): ReactElement {
   });
 
   return (
-    <OnboardingScreen
-      step="strength"
-      label={t('strength.label')}
-      title={t('strength.title')}
-      description={t('strength.description')}
-      footer={<Button label={t('common:actions.continue')} onPress={() => void submit()} />}
-    >
+    <Screen footer={<Button label={t('common:actions.continue')} onPress={() => void submit()} />}>
+      <OnboardingHeader step="strength" />
       <OneRmModeField />
       {profile?.equipment === 'home' && <Notice icon="home" message={t('strength.homeNote')} />}
       {canEnterOneRms && (
@@ -51,6 +47,6 @@ export default function StrengthStepScreen(): ReactElement {
           <OneRmFields control={form.control} />
         </>
       )}
-    </OnboardingScreen>
+    </Screen>
   );
 }

@@ -2,22 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TrainingFields } from '@/components/account/TrainingFields';
-import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
+import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
 import { useOnboarding } from '@/hooks/useOnboarding';
 
 export default function TrainingStepScreen(): ReactElement {
-  const { t } = useTranslation(['onboarding', 'common']);
+  const { t } = useTranslation();
   const { openStep } = useOnboarding();
   return (
-    <OnboardingScreen
-      step="training"
-      label={t('training.label')}
-      title={t('training.title')}
-      description={t('training.description')}
-      footer={<Button label={t('common:actions.continue')} onPress={() => openStep('strength')} />}
-    >
+    <Screen footer={<Button label={t('actions.continue')} onPress={() => openStep('strength')} />}>
+      <OnboardingHeader step="training" />
       <TrainingFields />
-    </OnboardingScreen>
+    </Screen>
   );
 }

@@ -1,32 +1,39 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { Text } from '@/components/ui/Text';
 import type { OnboardingStep } from '@/domain/account/onboarding';
+import { useAccount } from '@/hooks/useAccount';
 import { useOnboarding } from '@/hooks/useOnboarding';
 
-interface OnboardingScreenProps {
-  step: OnboardingStep;
-  label: string;
-  title: string;
-  description: string;
-  footer?: ReactNode;
-  children: ReactNode;
+function StepTitle({ step }: { step: OnboardingStep }): ReactElement {
+  const { t } = useTranslation(['onboarding', 'account']);
+  const { approval } = useAccount();
+  if (step === 'parent') {
+    return (
+      <ScreenHeader
+        label={t('account:approval.label')}
+        title={t(`account:approval.${approval}.title`)}
+        description={t(`account:approval.${approval}.message`)}
+      />
+    );
+  }
+  return (
+    <ScreenHeader
+      label={t(`${step}.label`)}
+      title={t(`${step}.title`)}
+      description={t(`${step}.description`)}
+    />
+  );
 }
 
-/** The frame of a step: back, progress, the way to safety guidance and the title. */
-export function OnboardingScreen({
-  step,
-  footer,
-  children,
-  ...headerProps
-}: OnboardingScreenProps): ReactElement {
+/** The top of every step: back, progress, the way to safety guidance and the title. */
+export function OnboardingHeader({ step }: { step: OnboardingStep }): ReactElement {
   const { t } = useTranslation(['onboarding', 'common', 'auth']);
   const router = useRouter();
   const { steps, returnToStep } = useOnboarding();
@@ -35,7 +42,7 @@ export function OnboardingScreen({
   const progressText = t('progress', { step: stepIndex + 1, total: steps.length });
 
   return (
-    <Screen footer={footer}>
+    <>
       <View className="flex-row items-center">
         <View className="w-11">
           {previousStep && (
@@ -60,8 +67,7 @@ export function OnboardingScreen({
         label={progressText}
         fractions={steps.map((_, index) => (index <= stepIndex ? 1 : 0))}
       />
-      <ScreenHeader {...headerProps} />
-      {children}
-    </Screen>
+      <StepTitle step={step} />
+    </>
   );
 }
