@@ -1,7 +1,7 @@
 import { findExercise } from '@/domain/programme/catalogue';
 import type { en } from '@/locales/en';
 import { i18n } from '@/locales/i18n';
-import type { BodyArea, ExerciseSlot, SetLog } from '@/types/records';
+import type { BodyArea, ExerciseSlot, SetLog, TrainingLocation } from '@/types/records';
 
 import { formatKg, formatMinutes, formatNumber } from './format';
 
@@ -25,6 +25,11 @@ export function getExerciseCues(exerciseId: string): string[] {
   return isExerciseKey(exerciseId)
     ? i18n.t(`${exerciseId}.cues`, { ns: 'exercises', returnObjects: true })
     : [];
+}
+
+/** Returns `Gym`, `Home` or `Gym or home`. */
+export function formatLocations([first = 'gym', second]: TrainingLocation[]): string {
+  return i18n.t(`locations.${second ? 'both' : first}`, { ns: 'exerciseDetail' });
 }
 
 /** Returns `Knee, lower back`. */

@@ -6,18 +6,18 @@ import { TEMPLATES } from './content/templates';
 import type { TemplateEntry } from './content/types';
 import { createSlot } from './createSlot';
 import { isEasedForMatch } from './matchProximity';
-import { createProgrammeReason, programmeReasonDefinitions } from './reasons';
+import { createProgrammeReason, OVERRIDE_KEYS } from './reasons';
 import { selectProtectedCircuit, selectSpeedBlock } from './selectProtectedWork';
 import { trimSlots } from './trimSlots';
 import type { BuiltSession, SessionRequest } from './types';
-import { expandEntry } from './variableParts';
+import { expandEntry, hasHeavyLift } from './variableParts';
 
 /** The order in which blocks are performed, after a speed block. It differs from their priority. */
 const BLOCK_ORDER: ExerciseSlot['block'][] = [
   'main',
   'accessory',
-  'position',
   'conditioning',
+  'position',
   'protected',
   'mobility',
 ];
@@ -65,6 +65,8 @@ function collectReasons(request: SessionRequest, trimmedCount: number): Reason[]
   if (isEasedForMatch(request) && TEMPLATES[template].protectedDose === 'full') {
     reasons.push(createProgrammeReason('programme.nearMatch'));
   }
+  if (hasHeavyLift(request)) reasons.push(createProgrammeReason('programme.heavyLift'));
+  if (request.includesSpeedBlock) reasons.push(createProgrammeReason('programme.speedBlock'));
   if (template === 'powerPrimer' && request.includesDeferredUpperBody) {
     reasons.push(createProgrammeReason('programme.takesUpperBody'));
   }
@@ -78,8 +80,7 @@ function collectReasons(request: SessionRequest, trimmedCount: number): Reason[]
 /** Returns the exercises of one session. It fits `request.minutes` unless the player overrode that. */
 export function buildSession(request: SessionRequest): BuiltSession {
   const candidates = createCandidateSlots(request);
-  const { overrideKey } = programmeReasonDefinitions['programme.timeFit'];
-  const slots = request.overrides.includes(overrideKey)
+  const slots = request.overrides.includes(OVERRIDE_KEYS.timeFit)
     ? candidates
     : trimSlots(request.template, candidates, request.minutes);
 

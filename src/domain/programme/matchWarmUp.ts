@@ -1,48 +1,60 @@
-import type { Profile } from '@/types/records';
+import { toLocalInstant } from '@/domain/calendar';
+import type { Fixture, PositionGroup, Profile } from '@/types/records';
 
 import { MATCH_WARM_UP } from './content/warmUps';
-import type { WarmUpStep } from './types';
-import { getWarmUpProgress, sumStepSeconds } from './warmUp';
+import type { WarmUpStep, WarmUpStepId } from './types';
+import { sumStepSeconds } from './warmUp';
 
 export const MATCH_WARM_UP_LEAD_MINUTES = sumStepSeconds(MATCH_WARM_UP) / 60;
 
-export interface ScheduledStep extends WarmUpStep {
-  startsAt: Date;
-}
+const FORWARD_GROUPS: PositionGroup[] = ['frontRow', 'secondRow', 'backRow'];
 
-export type MatchWarmUpStatus =
-  /** `endsAt` is when the status next changes. */
-  | { kind: 'waiting'; endsAt: Date }
-  | { kind: 'running'; endsAt: Date; stepIndex: number }
-  | { kind: 'finished' };
+export interface MatchWarmUpStep extends WarmUpStep {
+  /** Seconds from the start of this step to kickoff. */
+  leadSeconds: number;
+}
 
 type WarmUpProfile = Pick<Profile, 'over35' | 'positionGroup'>;
 
-function selectStepId(stepId: WarmUpStep['id'], profile: WarmUpProfile): WarmUpStep['id'] {
+function selectStepId(stepId: WarmUpStepId, profile: WarmUpProfile): WarmUpStepId {
   // Strides are the last resort for the weekly speed work of a 35+ player, so every match has them.
   if (stepId === 'buildUps' && profile.over35) return 'strides';
-  const isForward = ['frontRow', 'secondRow', 'backRow'].includes(profile.positionGroup);
-  if (stepId === 'unitSkills' && isForward) return 'setPiece';
+  if (stepId === 'unitSkills' && FORWARD_GROUPS.includes(profile.positionGroup)) return 'setPiece';
   return stepId;
 }
 
-/** Returns the player's steps, counted back so that the last one ends at `kickoff`. */
-export function scheduleMatchWarmUp(kickoff: Date, profile: WarmUpProfile): ScheduledStep[] {
+/** Returns the player's steps. The last one ends at kickoff. */
+export function getMatchWarmUp(profile: WarmUpProfile): MatchWarmUpStep[] {
   return MATCH_WARM_UP.map((step, stepIndex) => ({
     ...step,
     id: selectStepId(step.id, profile),
-    startsAt: new Date(kickoff.getTime() - sumStepSeconds(MATCH_WARM_UP.slice(stepIndex)) * 1000),
+    leadSeconds: sumStepSeconds(MATCH_WARM_UP.slice(stepIndex)),
   }));
 }
 
-/** The status depends on the clock alone, so a player who opens it late joins at the right step. */
-export function getMatchWarmUpStatus(kickoff: Date, now: Date): MatchWarmUpStatus {
-  const startMilliseconds = kickoff.getTime() - MATCH_WARM_UP_LEAD_MINUTES * 60_000;
-  const elapsedSeconds = (now.getTime() - startMilliseconds) / 1000;
-  if (elapsedSeconds < 0) return { kind: 'waiting', endsAt: new Date(startMilliseconds) };
+export function getStepStart(step: MatchWarmUpStep, kickoff: Date): Date {
+  return new Date(kickoff.getTime() - step.leadSeconds * 1000);
+}
 
-  const progress = getWarmUpProgress(MATCH_WARM_UP, elapsedSeconds);
-  if (!progress) return { kind: 'finished' };
-  const endsAt = new Date(now.getTime() + Math.round(progress.remainingSeconds * 1000));
-  return { kind: 'running', stepIndex: progress.stepIndex, endsAt };
+/**
+ * Returns -1 before the warm-up and `steps.length` from kickoff. It depends on the clock alone,
+ * so a player who opens the warm-up late joins at the right step.
+ */
+export function findCurrentStepIndex(steps: MatchWarmUpStep[], kickoff: Date, now: Date): number {
+  if (now >= kickoff) return steps.length;
+  return steps.filter((step) => getStepStart(step, kickoff) <= now).length - 1;
+}
+
+/**
+ * Returns the index of the first of one day's `matches` that has not kicked off, else of the last.
+ * A match with no kickoff time counts as still to come. Returns -1 for an empty list.
+ */
+export function findWarmUpMatchIndex(
+  matches: Pick<Fixture, 'date' | 'kickoffTime'>[],
+  now: Date,
+): number {
+  const upcomingIndex = matches.findIndex(
+    ({ date, kickoffTime }) => kickoffTime === null || toLocalInstant(date, kickoffTime) > now,
+  );
+  return upcomingIndex === -1 ? matches.length - 1 : upcomingIndex;
 }

@@ -1,8 +1,15 @@
 import { createReasonFactory } from '@/domain/coaching/createReasonFactory';
 
+export const OVERRIDE_KEYS = { timeFit: 'timeFit', nearMatch: 'nearMatch', heavyLift: 'heavyLift' };
+
 export const programmeReasonDefinitions = {
-  'programme.timeFit': { ruleId: 'programme.timeFit', overrideKey: 'timeFit' },
-  'programme.nearMatch': { ruleId: 'programme.nearMatch', overrideKey: 'nearMatch' },
+  'programme.timeFit': { ruleId: 'programme.timeFit', overrideKey: OVERRIDE_KEYS.timeFit },
+  'programme.nearMatch': { ruleId: 'programme.nearMatch', overrideKey: OVERRIDE_KEYS.nearMatch },
+  'programme.heavyLift': {
+    ruleId: 'programme.strengthMaintenance',
+    overrideKey: OVERRIDE_KEYS.heavyLift,
+  },
+  'programme.speedBlock': { ruleId: 'programme.weeklySpeed' },
   'programme.takesUpperBody': { ruleId: 'programme.weeklySpeed' },
   'programme.underEighteen': { ruleId: 'programme.underEighteen' },
   'programme.youthDoses': { ruleId: 'programme.youthDoses' },

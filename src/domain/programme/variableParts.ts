@@ -5,9 +5,10 @@ import { getExercise } from './catalogue';
 import { HEAVY_LIFT, LIGHT_LIFT, LINEOUT_WORK } from './content/lifts';
 import { PHASE_DOSES } from './content/phases';
 import { POSITION_PLANS } from './content/positions';
-import { PRESS, ROW } from './content/sharedPrescriptions';
+import { PRESS, ROW, STARTS } from './content/sharedPrescriptions';
 import type { ExerciseDose, Prescription, TemplateEntry, VariablePart } from './content/types';
 import { isEasedForMatch } from './matchProximity';
+import { OVERRIDE_KEYS } from './reasons';
 import type { SessionRequest } from './types';
 
 /** Dumbbells on one leg suit neither triples nor a percentage of a maximum. */
@@ -57,12 +58,13 @@ function selectUpperSuperset(request: SessionRequest): Prescription[] {
 }
 
 /** A heavy lift needs a barbell and an adult. */
-function hasHeavyLift(request: SessionRequest): boolean {
+export function hasHeavyLift(request: SessionRequest): boolean {
   return (
     request.template === 'lightCombined' &&
     request.includesHeavyLift &&
     request.equipment === 'gym' &&
-    request.age >= ADULT_AGE
+    request.age >= ADULT_AGE &&
+    !request.overrides.includes(OVERRIDE_KEYS.heavyLift)
   );
 }
 
@@ -108,6 +110,11 @@ function selectAccessories(request: SessionRequest): ExerciseDose[] {
   return getStrengthDay(request).accessories.slice(0, PHASE_DOSES[request.phase].accessoryCount);
 }
 
+function selectPrimerStarts({ phase }: SessionRequest): Prescription[] {
+  const sets = PHASE_DOSES[phase].primerStartCount;
+  return sets > 0 ? [{ ...STARTS, sets }] : [];
+}
+
 const SELECTORS: Record<VariablePart, (request: SessionRequest) => Prescription[]> = {
   mainLift: (request) => assignRoles('main', 'main', [selectMainLift(request)]),
   upperSuperset: selectUpperSuperset,
@@ -117,6 +124,7 @@ const SELECTORS: Record<VariablePart, (request: SessionRequest) => Prescription[
   lightLift: (request) =>
     assignRoles('main', 'main', [hasHeavyLift(request) ? HEAVY_LIFT : LIGHT_LIFT]),
   deferredUpperBody: (request) => (request.includesDeferredUpperBody ? [PRESS, ROW] : []),
+  primerStarts: selectPrimerStarts,
   positionBlock: selectPositionBlock,
   sprints: (request) => assignRoles('sprint', 'main', getPlan(request).sprints),
   extraSprints: (request) => assignRoles('extraSprint', 'accessory', getPlan(request).extraSprints),

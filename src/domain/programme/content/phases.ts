@@ -8,6 +8,8 @@ interface PhaseDoses {
   /** Reps of the press in the upper-body superset. */
   pressReps: number;
   accessoryCount: number;
+  /** Short sprints in the primer, which is the only power session of most club players. */
+  primerStartCount: number;
   /** Nordic curls in the phase's first weeks, one entry a week. Later weeks use `nordic`. */
   nordicBuildUp: NordicDose[];
   nordic: NordicDose;
@@ -19,6 +21,7 @@ const BUILD_PHASE: PhaseDoses = {
   mainLift: { sets: 3, target: 8, percentOneRm: 67, restSeconds: 120 },
   pressReps: 8,
   accessoryCount: 2,
+  primerStartCount: 0,
   nordicBuildUp: [
     { sets: 1, target: 3 },
     { sets: 2, target: 3 },
@@ -32,6 +35,7 @@ const FIRST_HALF: PhaseDoses = {
   mainLift: { sets: 3, target: 5, percentOneRm: 80, restSeconds: 150 },
   pressReps: 5,
   accessoryCount: 2,
+  primerStartCount: 0,
   nordicBuildUp: [],
   nordic: { sets: 2, target: 4 },
   conditioning: 'full',
@@ -56,6 +60,7 @@ export const PHASE_DOSES: Record<Phase, PhaseDoses> = {
   thirdQuarter: {
     ...FIRST_HALF,
     mainLift: { sets: 3, target: 4, percentOneRm: 82, restSeconds: 150 },
+    primerStartCount: 3,
   },
   lastQuarter: {
     ...FIRST_HALF,

@@ -69,3 +69,21 @@ export const EASY_AEROBIC: Prescription = {
   target: 840,
   restSeconds: 0,
 };
+
+export const STARTS: Prescription = {
+  slotId: 'starts',
+  block: 'main',
+  exerciseId: 'accelerationSprint',
+  sets: 6,
+  target: 10,
+  restSeconds: 60,
+};
+
+export const STRIDES: Prescription = {
+  slotId: 'strides',
+  block: 'conditioning',
+  exerciseId: 'strideRun',
+  sets: 6,
+  target: 80,
+  restSeconds: 75,
+};

@@ -9,6 +9,8 @@ import {
   ROW,
   SECOND_PRESS,
   SECOND_PULL,
+  STARTS,
+  STRIDES,
   UPPER_BACK_MOBILITY,
 } from './sharedPrescriptions';
 import type { Template } from './types';
@@ -32,7 +34,7 @@ const STRENGTH_B: Template = {
 const ARMS_SUPERSET = {
   block: 'accessory',
   groupId: 'arms',
-  sets: 3,
+  sets: 2,
   target: 12,
   restSeconds: 60,
 } as const;
@@ -41,8 +43,8 @@ const LIGHT_COMBINED: Template = {
   protectedDose: 'light',
   base: [{ ...JUMP, sets: 3 }, 'lightLift', PRESS, ROW, 'positionBlock', HIP_MOBILITY],
   addedFor60: [
-    SECOND_PRESS,
-    SECOND_PULL,
+    { ...SECOND_PRESS, sets: 2 },
+    { ...SECOND_PULL, sets: 2 },
     { ...ARMS_SUPERSET, slotId: 'facePull', exerciseId: 'facePull' },
     { ...ARMS_SUPERSET, slotId: 'curl', exerciseId: 'dumbbellCurl' },
   ],
@@ -73,16 +75,7 @@ const MAINTENANCE: Template = {
     },
     'positionBlock',
   ],
-  addedFor60: [
-    {
-      slotId: 'intervals',
-      block: 'conditioning',
-      exerciseId: 'hardRun',
-      sets: 8,
-      target: 30,
-      restSeconds: 60,
-    },
-  ],
+  addedFor60: [STRIDES],
   addedFor75: [{ ...EASY_AEROBIC, exerciseId: 'easyRun' }],
 };
 
@@ -110,14 +103,7 @@ const POWER: Template = {
     'positionBlock',
   ],
   addedFor60: [
-    {
-      slotId: 'starts',
-      block: 'main',
-      exerciseId: 'accelerationSprint',
-      sets: 6,
-      target: 10,
-      restSeconds: 60,
-    },
+    STARTS,
     {
       slotId: 'pushPress',
       block: 'accessory',
@@ -135,7 +121,7 @@ const POWER: Template = {
 
 const POWER_PRIMER: Template = {
   protectedDose: 'light',
-  base: [JUMP, JUMP_SQUAT, 'deferredUpperBody'],
+  base: [JUMP, JUMP_SQUAT, 'primerStarts', 'deferredUpperBody'],
   addedFor60: [],
   addedFor75: [],
 };
@@ -159,17 +145,7 @@ const SPEED: Template = {
     'positionBlock',
   ],
   addedFor60: ['extraSprints'],
-  addedFor75: [
-    {
-      slotId: 'strides',
-      block: 'conditioning',
-      exerciseId: 'strideRun',
-      sets: 6,
-      target: 80,
-      restSeconds: 75,
-    },
-    { ...HIP_MOBILITY, target: 360 },
-  ],
+  addedFor75: [STRIDES, { ...HIP_MOBILITY, target: 360 }],
 };
 
 const CONDITIONING: Template = {

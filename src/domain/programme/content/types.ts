@@ -32,6 +32,7 @@ export type VariablePart =
   | 'extraAccessory'
   | 'lightLift'
   | 'deferredUpperBody'
+  | 'primerStarts'
   | 'positionBlock'
   | 'sprints'
   | 'extraSprints'

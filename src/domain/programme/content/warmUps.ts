@@ -16,8 +16,8 @@ export const SESSION_WARM_UP: WarmUpStep[] = [
 /** Thirty minutes, then five free before kickoff. */
 export const MATCH_WARM_UP: WarmUpStep[] = [
   { id: 'matchJog', seconds: 300, bodyAreas: LEGS },
-  { id: 'matchMobility', seconds: 210, bodyAreas: [...LEGS, ...TORSO] },
-  { id: 'matchLanding', seconds: 150, bodyAreas: [...LEGS, 'lowerBack'] },
+  { id: 'matchMobility', seconds: 240, bodyAreas: [...LEGS, ...TORSO] },
+  { id: 'matchLanding', seconds: 120, bodyAreas: [...LEGS, 'lowerBack'] },
   { id: 'matchActivation', seconds: 180, bodyAreas: ['neck', ...ARMS, ...TORSO] },
   { id: 'buildUps', seconds: 300, bodyAreas: [...LEGS, 'lowerBack'] },
   { id: 'unitSkills', seconds: 420, bodyAreas: [...LEGS, ...ARMS, ...TORSO, 'neck'] },

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MatchWarmUp } from '@/components/matchWarmUp/MatchWarmUp';
+import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
+import { PlanGate } from '@/components/subscription/PlanGate';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useRecord } from '@/hooks/useRecords';
+import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+
+export default function MatchWarmUpScreen(): ReactElement {
+  const { t } = useTranslation('matchWarmUp');
+  const { lock } = useSafetyStatus();
+  const profile = useRecord('profile', 'profile');
+
+  // The lock comes before the paywall, so that an injured player is never asked to pay to play.
+  if (lock) {
+    return (
+      <Screen>
+        <ScreenHeader navigation="close" label={t('label')} title={t('title')} />
+        <TrainingLockCard lock={lock} />
+      </Screen>
+    );
+  }
+  return <PlanGate>{profile && <MatchWarmUp profile={profile} />}</PlanGate>;
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import type { Match } from '@/domain/planning/types';
+import { findWarmUpMatchIndex } from '@/domain/programme/matchWarmUp';
+import { useServices } from '@/services/ServicesContext';
+import type { CalendarDate, TimeOfDay } from '@/types/records';
+
+import { useLocalValue } from './useLocalValue';
+import { useMatches } from './useMatches';
+import { useToday } from './useToday';
+
+interface KickoffOverrides {
+  date: CalendarDate;
+  timesByMatchId: Record<string, TimeOfDay>;
+}
+
+interface WarmUpMatch {
+  /** Today's match, with the kickoff time that the player set on this phone, if any. */
+  match: Match | undefined;
+  nextMatch: Match | undefined;
+  setKickoffTime: (matchId: string, time: TimeOfDay) => void;
+}
+
+export function useWarmUpMatch(): WarmUpMatch {
+  const { clock } = useServices();
+  const today = useToday();
+  const matches = useMatches();
+  const [overrides, setOverrides] = useLocalValue<KickoffOverrides>('kickoffOverrides');
+  // Chosen as of opening, so that the screen does not jump to a later game at kickoff.
+  const [openedAt] = useState(() => clock.now());
+
+  const timesByMatchId = overrides?.date === today ? overrides.timesByMatchId : {};
+  const todaysMatches = matches
+    .filter((match) => match.date === today)
+    .map((match) => ({ ...match, kickoffTime: timesByMatchId[match.id] ?? match.kickoffTime }));
+
+  return {
+    match: todaysMatches[findWarmUpMatchIndex(todaysMatches, openedAt)],
+    nextMatch: matches.find((match) => match.date > today),
+    setKickoffTime: (matchId, time) =>
+      setOverrides({ date: today, timesByMatchId: { ...timesByMatchId, [matchId]: time } }),
+  };
+}
