@@ -28,7 +28,7 @@ export class InMemoryRouter {
   /** Every request received, as `METHOD /path`. */
   readonly requestLog: string[] = [];
 
-  private readonly routes: { pattern: RegExp; handler: Handler }[] = [];
+  private routes: { pattern: RegExp; handler: Handler }[] = [];
 
   /** Adds a route such as `GET /teams/:teamId/fixtures`. It takes precedence over earlier ones. */
   addRoute<Body = unknown>(
@@ -41,11 +41,15 @@ export class InMemoryRouter {
     });
   }
 
-  /** Makes `route` answer with an error. */
-  refuseRoute(route: string, ...refusal: ConstructorParameters<typeof ApiRefusal>): void {
+  /** Makes `route` answer with an error. Returns the function that ends the refusal. */
+  refuseRoute(route: string, ...refusal: ConstructorParameters<typeof ApiRefusal>): () => void {
     this.addRoute(route, () => {
       throw new ApiRefusal(...refusal);
     });
+    const [refusingRoute] = this.routes;
+    return () => {
+      this.routes = this.routes.filter((candidate) => candidate !== refusingRoute);
+    };
   }
 
   readonly adapter = async (config: InternalAxiosRequestConfig): Promise<AxiosResponse> => {
