@@ -1,17 +1,17 @@
-import { getOpenPainReports } from '@/domain/safety/pain';
+import { getInheritedAssessment, getOpenPainReports } from '@/domain/safety/pain';
 import { useServices } from '@/services/ServicesContext';
 import type { PainReport } from '@/types/records';
 import { createId } from '@/utils/createId';
 
 import { useRecordActions, useRecords } from './useRecords';
 
-type PainAnswers = Pick<PainReport, 'area' | 'score' | 'redFlags' | 'replacedReportIds'>;
+type PainAnswers = Pick<PainReport, 'area' | 'score' | 'redFlags'>;
 
 interface PainReports {
   reports: PainReport[];
   openReports: PainReport[];
-  /** Returns the new report's id. */
-  reportPain: (answers: PainAnswers) => string;
+  /** Returns the new report's id. A `previousReport` makes it a follow-up that replaces that one. */
+  reportPain: (answers: PainAnswers, previousReport?: PainReport) => string;
   confirmAssessment: (report: PainReport) => void;
   resolveReport: (report: PainReport) => void;
 }
@@ -21,10 +21,17 @@ export function usePainReports(): PainReports {
   const { saveRecord } = useRecordActions();
   const reports = useRecords('painReports');
 
-  function reportPain(answers: PainAnswers): string {
+  function reportPain(answers: PainAnswers, previousReport?: PainReport): string {
     const id = createId();
     const reportedAt = clock.now().toISOString();
-    saveRecord('painReports', { ...answers, id, reportedAt, assessedAt: null, resolvedAt: null });
+    saveRecord('painReports', {
+      ...answers,
+      id,
+      reportedAt,
+      replacedReportIds: previousReport ? [previousReport.id] : [],
+      assessedAt: getInheritedAssessment(answers.redFlags, previousReport),
+      resolvedAt: null,
+    });
     return id;
   }
 

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,12 +8,13 @@ import { Icon } from '@/components/ui/Icon';
 import { ReasonLine } from '@/components/ui/ReasonLine';
 import { Text } from '@/components/ui/Text';
 import type { TrainingLock } from '@/domain/safety/types';
+import { useOpenSafetyTab } from '@/hooks/useOpenSafetyTab';
 import { splitInstant } from '@/utils/splitInstant';
 
 /** Takes the place of anything that the player could train from. It offers no override. */
 export function TrainingLockCard({ lock }: { lock: TrainingLock }): ReactElement {
   const { t } = useTranslation('safety');
-  const router = useRouter();
+  const openSafetyTab = useOpenSafetyTab();
   const tone = lock.kind === 'illness' ? 'warning' : 'danger';
 
   return (
@@ -41,7 +41,7 @@ export function TrainingLockCard({ lock }: { lock: TrainingLock }): ReactElement
       <Button
         label={t(`lock.${lock.kind}.action`)}
         variant={lock.kind === 'emergency' ? 'danger' : 'secondary'}
-        onPress={() => router.navigate('/safety')}
+        onPress={openSafetyTab}
       />
     </Card>
   );

@@ -10,14 +10,20 @@ export const ILLNESS_SYMPTOMS = {
   headCold: ['runnyNose', 'soreThroat', 'sneezing'],
 } as const;
 
-export type IllnessSeverity = keyof typeof ILLNESS_SYMPTOMS;
-export type IllnessSymptom = (typeof ILLNESS_SYMPTOMS)[IllnessSeverity][number];
+type IllnessSeverity = keyof typeof ILLNESS_SYMPTOMS;
+type IllnessSymptom = (typeof ILLNESS_SYMPTOMS)[IllnessSeverity][number];
 
 const STOMACH_PAUSE_HOURS = 48;
 const DEFAULT_PAUSE_HOURS = 24;
 
 function isInGroup(symptom: string, severity: IllnessSeverity): boolean {
   return ILLNESS_SYMPTOMS[severity].some((candidate) => candidate === symptom);
+}
+
+export function isIllnessSymptom(value: string): value is IllnessSymptom {
+  return Object.values(ILLNESS_SYMPTOMS)
+    .flat()
+    .some((symptom) => symptom === value);
 }
 
 /** An id from a newer app version counts as `belowNeck`, so it pauses training. */
@@ -35,6 +41,12 @@ export function isIllnessAwaitingAssessment(report: IllnessReport): boolean {
   return getIllnessSeverity(report.symptoms) === 'emergency' && report.assessedAt === null;
 }
 
+/** Returns which advice `report` gets: its severity's, until an emergency has been assessed. */
+export function getIllnessAdviceLevel(report: IllnessReport): IllnessSeverity | 'assessed' {
+  const severity = getIllnessSeverity(report.symptoms);
+  return severity === 'emergency' && report.assessedAt !== null ? 'assessed' : severity;
+}
+
 /** Returns how long training stays paused after the symptoms of `report` end. */
 export function getPauseHours(report: IllnessReport): number {
   if (isHeadCold(report)) return 0;
@@ -42,9 +54,9 @@ export function getPauseHours(report: IllnessReport): number {
   return hasStomachSymptom ? STOMACH_PAUSE_HOURS : DEFAULT_PAUSE_HOURS;
 }
 
-/** Returns when `report` stops affecting the plan, or null while its symptoms last. */
+/** Returns when `report` stops affecting the plan, or null until it has ended and any assessment is made. */
 export function getPauseEnd(report: IllnessReport): Instant | null {
-  if (report.endedAt === null) return null;
+  if (report.endedAt === null || isIllnessAwaitingAssessment(report)) return null;
   // A phone with a slow clock can write an `endedAt` that precedes `reportedAt`.
   const endedAt = isAfter(report.endedAt, report.reportedAt) ? report.endedAt : report.reportedAt;
   return addHours(endedAt, getPauseHours(report));
@@ -57,10 +69,6 @@ export function getPauseEnd(report: IllnessReport): Instant | null {
 export function getOpenIllnessReports(reports: IllnessReport[], now: Date): IllnessReport[] {
   return reports.filter((report) => {
     const pauseEnd = getPauseEnd(report);
-    return (
-      isIllnessAwaitingAssessment(report) ||
-      pauseEnd === null ||
-      isAfter(pauseEnd, now.toISOString())
-    );
+    return pauseEnd === null || isAfter(pauseEnd, now.toISOString());
   });
 }

@@ -1,5 +1,5 @@
 import { toCalendarDate } from '@/domain/calendar';
-import type { CalendarDate, PainReport } from '@/types/records';
+import type { CalendarDate, Instant, PainReport } from '@/types/records';
 
 import { getHighestTier, type RedFlagTier } from './redFlags';
 import type { PainRestriction } from './types';
@@ -7,17 +7,38 @@ import type { PainRestriction } from './types';
 const MINIMUM_SWAP_SCORE = 4;
 const MINIMUM_REMOVAL_SCORE = 7;
 
-export type PainSeverity = RedFlagTier | 'severe' | 'moderate' | 'mild';
+type ScoreLevel = 'severe' | 'moderate' | 'mild';
+type PainSeverity = RedFlagTier | ScoreLevel;
 
+export function getScoreLevel(score: number): ScoreLevel {
+  if (score >= MINIMUM_REMOVAL_SCORE) return 'severe';
+  return score >= MINIMUM_SWAP_SCORE ? 'moderate' : 'mild';
+}
+
+/** Any red flag outranks the score. */
 export function getPainSeverity(report: Pick<PainReport, 'score' | 'redFlags'>): PainSeverity {
-  const tier = getHighestTier(report.redFlags);
-  if (tier !== null) return tier;
-  if (report.score >= MINIMUM_REMOVAL_SCORE) return 'severe';
-  return report.score >= MINIMUM_SWAP_SCORE ? 'moderate' : 'mild';
+  return getHighestTier(report.redFlags) ?? getScoreLevel(report.score);
 }
 
 export function isPainAwaitingAssessment(report: PainReport): boolean {
   return getPainSeverity(report) === 'emergency' && report.assessedAt === null;
+}
+
+/** Returns which advice `report` gets: its severity's, until an emergency has been assessed. */
+export function getPainAdviceLevel(report: PainReport): PainSeverity | 'assessed' {
+  const severity = getPainSeverity(report);
+  return severity === 'emergency' && report.assessedAt !== null ? 'assessed' : severity;
+}
+
+/** Returns the assessment that a follow-up keeps. A red flag that `previousReport` lacks needs a new one. */
+export function getInheritedAssessment(
+  redFlags: string[],
+  previousReport: PainReport | undefined,
+): Instant | null {
+  if (!previousReport) return null;
+  return redFlags.every((id) => previousReport.redFlags.includes(id))
+    ? previousReport.assessedAt
+    : null;
 }
 
 /**

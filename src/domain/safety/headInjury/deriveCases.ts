@@ -3,7 +3,7 @@ import type { CalendarDate, HeadInjuryEvent } from '@/types/records';
 
 import { compareInstants, isAfter } from '../instants';
 import { getNextStage, getPreviousStage, type Stage, TIMELINES } from './timelines';
-import { canAdvance, canClose } from './transitions';
+import { canAdvance, canClose, hasSymptomsSince } from './transitions';
 import type { ClosureKind, HeadInjuryCase } from './types';
 
 const HIGHEST_STAGE_AFTER_SYMPTOMS = 3;
@@ -48,10 +48,6 @@ function openCase(opening: HeadInjuryEvent, dateOfBirth: CalendarDate | null): H
     closure: null,
     appliedEvents: [],
   };
-}
-
-function hasSymptomsSince(injuryCase: HeadInjuryCase, date: CalendarDate): boolean {
-  return injuryCase.lastSymptomDate !== null && injuryCase.lastSymptomDate >= date;
 }
 
 function getStageAfterSymptoms(injuryCase: HeadInjuryCase, date: CalendarDate): Stage {

@@ -1,9 +1,9 @@
-import { addDays, countDaysBetween, toCalendarDate } from '@/domain/calendar';
-import type { CalendarDate } from '@/types/records';
+import { addDays, countDaysBetween, toCalendarDate, toTimeOfDay } from '@/domain/calendar';
+import type { CalendarDate, TimeOfDay } from '@/types/records';
 
 import { addHours, isAfter } from '../instants';
 import { FINAL_STAGE, getMinimumDate, type Stage, STAGES } from './timelines';
-import { canAdvance, getStageEnd, hasClearCheck } from './transitions';
+import { canAdvance, getStageEnd, hasClearCheck, hasSymptomsSince } from './transitions';
 import type { HeadInjuryCase, Timestamp } from './types';
 
 const REST_LIMIT_HOURS = 48;
@@ -16,7 +16,7 @@ export type StageProgress =
   | { stage: Stage; state: 'done' | 'current' }
   | { stage: Stage; state: 'upcoming'; earliestDate: CalendarDate };
 
-export type NextAction = 'check' | 'advance' | 'confirmClearance' | 'wait' | 'rest';
+type NextAction = 'check' | 'advance' | 'confirmClearance' | 'wait' | 'rest';
 
 export type CaseAdvice = 'firstDay' | 'endRest' | 'persistentSymptoms' | 'repeatInjury';
 
@@ -41,11 +41,24 @@ export function getStageProgress(injuryCase: HeadInjuryCase, today: CalendarDate
   });
 }
 
+/** Returns when the next stage opens. `time` is null where its date, not the 24 hours, decides. */
+export function getNextStageAvailability(
+  injuryCase: HeadInjuryCase,
+  today: CalendarDate,
+): { stage: Stage; date: CalendarDate; time: TimeOfDay | null } | null {
+  const nextStage = getStageProgress(injuryCase, today).find(
+    (progress) => progress.state === 'upcoming',
+  );
+  if (!nextStage) return null;
+  const stageEnd = new Date(getStageEnd(injuryCase));
+  const time = toCalendarDate(stageEnd) === nextStage.earliestDate ? toTimeOfDay(stageEnd) : null;
+  return { stage: nextStage.stage, date: nextStage.earliestDate, time };
+}
+
 export function getNextAction(injuryCase: HeadInjuryCase, timestamp: Timestamp): NextAction {
-  const { lastSymptomDate, stage } = injuryCase;
-  if (lastSymptomDate !== null && lastSymptomDate >= timestamp.date) return 'rest';
+  if (hasSymptomsSince(injuryCase, timestamp.date)) return 'rest';
   if (!hasClearCheck(injuryCase, timestamp.date)) return 'check';
-  if (stage === FINAL_STAGE) return 'confirmClearance';
+  if (injuryCase.stage === FINAL_STAGE) return 'confirmClearance';
   return canAdvance(injuryCase, timestamp) ? 'advance' : 'wait';
 }
 

@@ -6,6 +6,7 @@ import { SAFETY_SOURCES } from '../sources';
 
 export const STAGES = [1, 2, 3, 4, 5, 6] as const;
 export type Stage = (typeof STAGES)[number];
+export const CONTACT_STAGE = 5;
 export const FINAL_STAGE = 6;
 
 /** The earliest day of each stage, where the injury date is day 0. */

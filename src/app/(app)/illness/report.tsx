@@ -1,0 +1,16 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { IllnessForm } from '@/components/safety/illness/IllnessForm';
+import { useIllnessReports } from '@/hooks/useIllnessReports';
+
+export default function IllnessReportRoute(): ReactElement {
+  const router = useRouter();
+  const { reportIllness } = useIllnessReports();
+
+  function handleSubmit(symptoms: string[]): void {
+    router.replace({ pathname: '/illness/[id]', params: { id: reportIllness(symptoms) } });
+  }
+
+  return <IllnessForm onSubmit={handleSubmit} />;
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmergencySignsCard } from '@/components/safety/guidance/EmergencySignsCard';
+import { FirstDayCard } from '@/components/safety/guidance/FirstDayCard';
+import { GuidanceCountryField } from '@/components/safety/guidance/GuidanceCountryField';
+import { GuidanceLinks } from '@/components/safety/guidance/GuidanceLinks';
+import { UrgentCareCards } from '@/components/safety/guidance/UrgentCareCards';
+import { SafetyScreen } from '@/components/safety/SafetyScreen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+
+export default function HeadInjuryGuidanceRoute(): ReactElement {
+  const { t } = useTranslation('safety');
+  return (
+    <SafetyScreen>
+      <ScreenHeader
+        navigation="back"
+        label={t('guidance.label')}
+        title={t('guidance.headInjury.title')}
+        description={t('guidance.headInjury.description')}
+      />
+      <EmergencySignsCard />
+      <GuidanceCountryField />
+      <UrgentCareCards />
+      <FirstDayCard />
+      <GuidanceLinks />
+    </SafetyScreen>
+  );
+}
