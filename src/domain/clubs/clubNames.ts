@@ -9,7 +9,7 @@ const WORD_ABBREVIATIONS = new Map([
 ]);
 
 /** Returns the words of `text` in lower case, without accents or punctuation. */
-export function splitIntoWords(text: string): string[] {
+function splitIntoWords(text: string): string[] {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f.'’]/g, '')
@@ -23,4 +23,10 @@ export function normaliseClubName(name: string): string {
   const words = splitIntoWords(name).map((word) => WORD_ABBREVIATIONS.get(word) ?? word);
   const distinctiveWords = words.filter((word) => !GENERIC_WORDS.has(word));
   return (distinctiveWords.length > 0 ? distinctiveWords : words).join(' ');
+}
+
+/** Returns the first letters of up to two distinctive words of `name`. */
+export function getClubInitials(name: string): string {
+  const words = normaliseClubName(name).split(' ').slice(0, 2);
+  return words.map(([initial = '']) => initial.toUpperCase()).join('');
 }

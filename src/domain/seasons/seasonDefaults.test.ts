@@ -4,7 +4,12 @@ import { addDays } from '@/domain/calendar';
 import type { Country } from '@/types/records';
 import { createSeason, TODAY } from '@test/factories/records';
 
-import { createDefaultSeason, createNextSeason, suggestBreak } from './seasonDefaults';
+import {
+  createDefaultSeason,
+  createNextSeason,
+  selectTrainingNights,
+  suggestBreak,
+} from './seasonDefaults';
 import { validateSeason } from './seasonValidation';
 
 describe('createDefaultSeason', () => {
@@ -29,10 +34,10 @@ describe('createDefaultSeason', () => {
     });
   });
 
-  it('is valid and unfinished on every day, in every calendar', () => {
+  it('is valid and unfinished on every day, in every calendar', async () => {
     const countries = fc.constantFrom<Country>('england', 'australia', 'canada');
 
-    fc.assert(
+    await fc.assert(
       fc.property(countries, fc.nat(4000), (country, dayCount) => {
         const today = addDays(TODAY, dayCount);
         const season = createDefaultSeason(country, today);
@@ -66,4 +71,11 @@ describe('createNextSeason', () => {
 
 it('suggests a break after the last one', () => {
   expect(suggestBreak(createSeason(), TODAY)).toEqual({ start: '2027-01-11', end: '2027-01-24' });
+});
+
+it('gives a new training night the time of the first one', () => {
+  expect(selectTrainingNights([{ weekday: 1, time: '19:30' }], [1, 4])).toEqual([
+    { weekday: 1, time: '19:30' },
+    { weekday: 4, time: '19:30' },
+  ]);
 });

@@ -27,7 +27,7 @@ const SATURDAY = 5;
 const PRESEASON_DAY_COUNT = 56;
 const DAYS_IN_52_WEEKS = 364;
 
-export const DEFAULT_TRAINING_TIME = '19:00';
+const DEFAULT_TRAINING_TIME = '19:00';
 
 const DEFAULT_TRAINING_NIGHTS: TrainingNight[] = [
   { weekday: 1, time: DEFAULT_TRAINING_TIME },
@@ -97,4 +97,12 @@ export function suggestBreak(season: SeasonDates, today: CalendarDate): DateRang
     today > season.seasonStart ? today : season.seasonStart,
   );
   return createFortnight(addDays(latestDate, 14));
+}
+
+/** Returns a night for each of `weekdays`. A new one takes the time of the first existing night. */
+export function selectTrainingNights(nights: TrainingNight[], weekdays: number[]): TrainingNight[] {
+  const time = nights[0]?.time ?? DEFAULT_TRAINING_TIME;
+  return weekdays.map(
+    (weekday) => nights.find((night) => night.weekday === weekday) ?? { weekday, time },
+  );
 }

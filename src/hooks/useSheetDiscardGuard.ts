@@ -1,0 +1,24 @@
+import { useState } from 'react';
+
+import type { DiscardGuard } from './useDiscardGuard';
+
+interface SheetDiscardGuard {
+  /** For `DiscardSheet`. Hide the form's own sheet while it is asking: iOS shows one modal at a time. */
+  guard: DiscardGuard;
+  requestClose(): void;
+}
+
+/** Asks before a sheet with a changed form closes. */
+export function useSheetDiscardGuard(isDirty: boolean, onClose: () => void): SheetDiscardGuard {
+  const [isAsking, setIsAsking] = useState(false);
+  const stopAsking = (): void => setIsAsking(false);
+  return {
+    guard: {
+      isAsking,
+      confirmDiscard: onClose,
+      cancelDiscard: stopAsking,
+      allowLeaving: stopAsking,
+    },
+    requestClose: () => (isDirty ? setIsAsking(true) : onClose()),
+  };
+}
