@@ -1,5 +1,5 @@
-import { createFakeMotionSensor } from '../../dev/motionSensor.fake';
-import { createOscillationWaveform, recordWaveform } from '../../dev/motionTraces';
+import { createFakeMotionSensor } from '@dev/motionSensor.fake';
+import { createOscillationWaveform, recordWaveform } from '@dev/motionTraces';
 import { measureJump } from './measureJump';
 import type { MotionSensor } from './motionSensor';
 

@@ -108,8 +108,8 @@ describe('for any history', () => {
       .map(([dayCount, answers]) => createCheckInHistory(dayCount, answers)),
   );
 
-  test('the score is finite', () => {
-    fc.assert(
+  test('the score is finite', async () => {
+    await fc.assert(
       fc.property(anyAnswers, anyBaseline, (answers, baseline) => {
         expect(Number.isFinite(assessReadiness(answers, baseline).score)).toBe(true);
       }),
@@ -117,9 +117,9 @@ describe('for any history', () => {
     );
   });
 
-  test('a worse rating never gives a better colour', () => {
+  test('a worse rating never gives a better colour', async () => {
     const colourRanks = { red: 0, amber: 1, green: 2 };
-    fc.assert(
+    await fc.assert(
       fc.property(
         anyAnswers,
         anyBaseline,

@@ -5,7 +5,7 @@ import {
   createOscillationWaveform,
   interpolateKeyframes,
   recordWaveform,
-} from '../../../dev/motionTraces';
+} from '@dev/motionTraces';
 import { detectJump } from './detectJump';
 import type { MotionSample } from './types';
 
@@ -48,8 +48,8 @@ describe.each([
   { rateHz: 100, toleranceMs: 15 },
   { rateHz: 50, toleranceMs: 25 },
 ])('at $rateHz Hz the flight time is within $toleranceMs ms', ({ rateHz, toleranceMs }) => {
-  test('for a chest-held phone', () => {
-    fc.assert(
+  test('for a chest-held phone', async () => {
+    await fc.assert(
       fc.property(jumpShapes, recordings, (shape, recording) => {
         const samples = recordWaveform(createJumpWaveform(shape), { ...recording, rateHz });
 
@@ -59,8 +59,8 @@ describe.each([
     );
   });
 
-  test('for a rigidly held phone, whose trace has no trough', () => {
-    fc.assert(
+  test('for a rigidly held phone, whose trace has no trough', async () => {
+    await fc.assert(
       fc.property(flightTimes, recordings, (flightSeconds, recording) => {
         const waveform = interpolateKeyframes([
           [0, 1],
@@ -80,8 +80,8 @@ describe.each([
     );
   });
 
-  test('for a two-peak push-off and a toe-then-heel landing', () => {
-    fc.assert(
+  test('for a two-peak push-off and a toe-then-heel landing', async () => {
+    await fc.assert(
       fc.property(flightTimes, recordings, (flightSeconds, recording) => {
         const waveform = interpolateKeyframes([
           [0, 1],
@@ -107,8 +107,8 @@ describe.each([
     );
   });
 
-  test('for a phone that pitches forward by up to 40 degrees during the jump', () => {
-    fc.assert(
+  test('for a phone that pitches forward by up to 40 degrees during the jump', async () => {
+    await fc.assert(
       fc.property(
         flightTimes,
         createRange(0, 0.7),
@@ -160,8 +160,8 @@ test('finds no jump in an empty recording', () => {
 test.each([
   { movement: 'walking', frequencies: createRange(1.4, 2.4), amplitudes: createRange(0.2, 0.8) },
   { movement: 'a shaken phone', frequencies: createRange(2, 8), amplitudes: createRange(0.8, 5) },
-])('finds no jump in $movement', ({ frequencies, amplitudes }) => {
-  fc.assert(
+])('finds no jump in $movement', async ({ frequencies, amplitudes }) => {
+  await fc.assert(
     fc.property(
       frequencies,
       amplitudes,
@@ -177,8 +177,8 @@ test.each([
   );
 });
 
-test('finds no jump in a squat', () => {
-  fc.assert(
+test('finds no jump in a squat', async () => {
+  await fc.assert(
     fc.property(
       createRange(0.1, 0.7),
       createRange(1.3, 2.4),

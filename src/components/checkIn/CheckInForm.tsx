@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
+import { useCheckInFlow } from '@/hooks/useCheckInFlow';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import type { CheckIn } from '@/types/records';
+
+import { JumpStep } from './JumpStep';
+import { RatingsStep } from './RatingsStep';
+
+interface CheckInFormProps {
+  /** Today's check-in, when it is being redone. */
+  previous: CheckIn | null;
+  onSaved: () => void;
+}
+
+export function CheckInForm({ previous, onSaved }: CheckInFormProps): ReactElement {
+  const flow = useCheckInFlow(previous);
+  const guard = useDiscardGuard(flow.isDirty);
+
+  function handleSubmit(): void {
+    guard.allowLeaving();
+    flow.save();
+    onSaved();
+  }
+
+  return (
+    <>
+      {flow.step === 'jumps' ? (
+        <JumpStep onFinish={flow.finishJumps} />
+      ) : (
+        <RatingsStep flow={flow} onSubmit={handleSubmit} />
+      )}
+      <DiscardSheet guard={guard} />
+    </>
+  );
+}

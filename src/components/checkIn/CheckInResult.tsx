@@ -1,0 +1,53 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CheckInReminderOffer } from '@/components/reminders/CheckInReminderOffer';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { selectBaseline } from '@/domain/readiness/baseline';
+import { useRecords } from '@/hooks/useRecords';
+import type { CheckIn } from '@/types/records';
+
+import { DayAdvice } from './DayAdvice';
+import { ReadinessVerdict } from './ReadinessVerdict';
+import { SupportOffers } from './SupportOffers';
+
+interface CheckInResultProps {
+  checkIn: CheckIn;
+  onRedo: () => void;
+}
+
+export function CheckInResult({ checkIn, onRedo }: CheckInResultProps): ReactElement {
+  const { t } = useTranslation(['checkIn', 'common']);
+  const router = useRouter();
+  const baseline = selectBaseline(useRecords('checkIns'), checkIn.date);
+
+  return (
+    <Screen footer={<Button label={t('result.done')} onPress={() => router.dismissTo('/')} />}>
+      <ScreenHeader navigation="close" label={t('label')} title={t('result.title')} />
+      <ReadinessVerdict checkIn={checkIn} baseline={baseline} />
+      <DayAdvice checkIn={checkIn} />
+      <SupportOffers ratings={checkIn} />
+      <CheckInReminderOffer />
+      <View className="flex-row flex-wrap justify-center gap-x-6">
+        <TextButton label={t('result.redo')} icon="refresh" size="small" onPress={onRedo} />
+        <TextButton
+          label={t('result.howItWorks')}
+          icon="information-circle-outline"
+          size="small"
+          onPress={() =>
+            router.push({ pathname: '/rules/[id]', params: { id: 'readiness.baseline' } })
+          }
+        />
+      </View>
+      <Text variant="caption" tone="muted" className="text-center">
+        {t('common:disclaimer')}
+      </Text>
+    </Screen>
+  );
+}

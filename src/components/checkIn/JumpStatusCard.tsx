@@ -1,0 +1,42 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/constants/theme';
+import type { JumpPhase } from '@/hooks/useJumpTest';
+
+import { JumpFigure } from './JumpFigure';
+
+const PHASE_TONES: Record<JumpPhase, Tone> = {
+  idle: 'default',
+  countdown: 'default',
+  settling: 'default',
+  ready: 'accent',
+  counted: 'success',
+  noJump: 'warning',
+  notStill: 'warning',
+  outOfRange: 'warning',
+};
+
+export function JumpStatusCard({ phase }: { phase: JumpPhase }): ReactElement {
+  const { t } = useTranslation('checkIn');
+  const title = t(`jumps.phases.${phase}.title`);
+
+  useEffect(() => {
+    if (phase !== 'idle') AccessibilityInfo.announceForAccessibility(title);
+  }, [phase, title]);
+
+  return (
+    <Card className="grow items-center justify-center">
+      <JumpFigure isAirborne={phase === 'ready'} />
+      <Text variant="heading" tone={PHASE_TONES[phase]} className="mt-2 text-center">
+        {title}
+      </Text>
+      <Text tone="muted" className="text-center">
+        {t(`jumps.phases.${phase}.message`)}
+      </Text>
+    </Card>
+  );
+}

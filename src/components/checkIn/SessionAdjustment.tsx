@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { ReasonLine } from '@/components/ui/ReasonLine';
+import { Text } from '@/components/ui/Text';
+import type { PlannedSession } from '@/domain/planning/types';
+import { READINESS_OVERRIDE_KEY } from '@/domain/readiness/reasons';
+import { usePlanAccess } from '@/hooks/usePlanAccess';
+import { usePlanActions } from '@/hooks/usePlanActions';
+import { useRecordActions } from '@/hooks/useRecords';
+import type { CheckIn } from '@/types/records';
+import { formatSlotSummary, getExerciseName } from '@/utils/exerciseText';
+
+interface SessionAdjustmentProps {
+  session: PlannedSession;
+  checkIn: CheckIn;
+}
+
+/** What the check-in changed in a session that has not started, with the way to undo it. */
+export function SessionAdjustment({ session, checkIn }: SessionAdjustmentProps): ReactElement {
+  const { t } = useTranslation('checkIn');
+  const { overrideSession } = usePlanActions();
+  const { saveRecord } = useRecordActions();
+  const isPlanOpen = usePlanAccess() === 'open';
+  const reason = session.reasons.find(({ overrideKey }) => overrideKey === READINESS_OVERRIDE_KEY);
+  const adjustableSlots = session.slots.filter(
+    ({ protectedCategory }) => protectedCategory === null,
+  );
+
+  return (
+    <>
+      {isPlanOpen && checkIn.colour === 'amber' && (
+        <View className="gap-1.5">
+          {adjustableSlots.map((slot) => (
+            <View
+              key={slot.id}
+              accessible
+              className="flex-row flex-wrap items-center justify-between gap-x-3"
+            >
+              <Text>{getExerciseName(slot.exerciseId)}</Text>
+              <Text variant="figureSmall" tone="muted">
+                {formatSlotSummary(slot)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {reason && <ReasonLine reason={reason} onOverride={(key) => overrideSession(session, key)} />}
+      {checkIn.overridden && (
+        <Notice
+          message={t('advice.overridden')}
+          action={{
+            label: t('advice.undoOverride'),
+            onPress: () => saveRecord('checkIns', { ...checkIn, overridden: false }),
+          }}
+        />
+      )}
+    </>
+  );
+}
