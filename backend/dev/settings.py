@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Self
 
-from pydantic import AwareDatetime, SecretStr, model_validator
+from pydantic import AwareDatetime, Field, SecretStr, model_validator
 
 from eighty.settings import Settings
 
@@ -18,6 +18,7 @@ class DevSettings(Settings):
     public_url: str = ""
     media_directory: Path = BACKEND_DIRECTORY / "instance" / "media"
     operator_token: SecretStr | None = SecretStr("development-operator-token-not-for-production")
+    passkey_redirect_uris: list[str] = Field(["eighty://passkey", "http://localhost/passkey"])
     # A Playwright run signs in hundreds of players from one IP address.
     rate_limits_enabled: bool = False
 

@@ -1,9 +1,13 @@
 """The application factory."""
 
+from typing import Any
+
 from apiflask import APIFlask
 from flask_compress import Compress
 from flask_jwt_extended import JWTManager
+from werkzeug.middleware.proxy_fix import ProxyFix
 
+from eighty import health
 from eighty.accounts import routes as account_routes
 from eighty.auth import routes as auth_routes
 from eighty.database import db
@@ -11,11 +15,19 @@ from eighty.entitlements import commands as entitlement_commands
 from eighty.entitlements import routes as entitlement_routes
 from eighty.entitlements.receipts import ReceiptVerifier
 from eighty.errors import MEGABYTE, register_error_handlers
+from eighty.export import routes as export_routes
 from eighty.json_provider import JsonProvider
 from eighty.limiter import limiter
+from eighty.logs import get_route_pattern, register_request_logging
 from eighty.mail.message import MailSender
+from eighty.media import routes as media_routes
 from eighty.openapi import configure_openapi
+from eighty.parents import pages as parent_pages
+from eighty.parents import routes as parent_routes
+from eighty.passkeys import pages as passkey_pages
+from eighty.passkeys import routes as passkey_routes
 from eighty.realtime import configure_realtime
+from eighty.security_headers import add_security_headers
 from eighty.services import EXTENSION_NAME, Clock, Services
 from eighty.settings import Settings
 from eighty.sync import routes as sync_routes
@@ -27,17 +39,31 @@ BLUEPRINTS = (
     account_routes.blueprint,
     auth_routes.blueprint,
     entitlement_routes.blueprint,
+    export_routes.blueprint,
+    health.blueprint,
+    media_routes.blueprint,
+    parent_pages.blueprint,
+    parent_routes.blueprint,
+    passkey_pages.blueprint,
+    passkey_routes.blueprint,
     sync_routes.blueprint,
     *team_routes.BLUEPRINTS,
 )
 COMMAND_GROUPS = (entitlement_commands.commands, club_commands, team_commands)
 
 
+class Application(APIFlask):
+    json_provider_class = JsonProvider
+
+    def log_exception(self, exc_info: Any) -> None:
+        """Log the route's pattern, where Flask would log a path that can hold a token."""
+        self.logger.error("Unhandled exception on %s", get_route_pattern(), exc_info=exc_info)
+
+
 def create_app(
     settings: Settings, *, clock: Clock, mail_sender: MailSender, receipt_verifier: ReceiptVerifier
 ) -> APIFlask:
-    app = APIFlask("eighty", title="Eighty", version="1.0.0", spec_path=None, docs_path=None)
-    app.json = JsonProvider(app)
+    app = Application("eighty", title="Eighty", version="1.0.0", spec_path=None, docs_path=None)
     app.extensions[EXTENSION_NAME] = Services(settings, clock, mail_sender, receipt_verifier)
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(),
@@ -48,6 +74,12 @@ def create_app(
         COMPRESS_ALGORITHM="gzip",
         COMPRESS_LEVEL=4,
     )
+
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
+    register_request_logging(app)
+    app.after_request(add_security_headers)
 
     db.init_app(app)
     limiter.init_app(app)

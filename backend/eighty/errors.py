@@ -4,8 +4,10 @@ import logging
 from collections.abc import Mapping
 
 from apiflask import APIFlask, HTTPError
-from flask import Response, jsonify, request
+from flask import Response, jsonify, make_response, render_template, request
+from kombu.exceptions import OperationalError as BrokerError
 from pydantic import ValidationError
+from redis import RedisError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import RequestEntityTooLarge, TooManyRequests
@@ -62,8 +64,12 @@ def remove_error_prefix(message: str) -> str:
 
 
 def render_api_error(error: ApiError) -> Response:
-    body = ErrorResponse(code=error.code, message=error.message, fields=error.fields)
-    response = jsonify(body.model_dump())
+    """Render `error` as JSON, or as a page where a browser navigated to the URL."""
+    if request.accept_mimetypes.best == "text/html":
+        response = make_response(render_template("pages/error.html", status=error.status))
+    else:
+        body = ErrorResponse(code=error.code, message=error.message, fields=error.fields)
+        response = jsonify(body.model_dump())
     response.status_code = error.status
     if error.status == 401:
         response.headers["WWW-Authenticate"] = "Bearer"
@@ -90,12 +96,15 @@ def render_body_too_large(_error: RequestEntityTooLarge) -> Response:
 
 
 def render_rate_limited(error: TooManyRequests) -> Response:
-    message = f"Too many tries. The limit is {error.description}."
+    # Flask-Limiter describes a limit as "5 per 15 minute" or "5 per 1 hour".
+    count, _, period_length, unit = str(error.description).split()
+    period = unit if period_length == "1" else f"{period_length} {unit}s"
+    message = f"Too many tries. The limit is {count} every {period}."
     return render_api_error(ApiError(429, "rate_limited", message))
 
 
-def render_database_unavailable(error: Exception) -> Response:
-    logger.error("Database operation failed", exc_info=error)
+def render_unavailable(error: Exception) -> Response:
+    logger.error("A PostgreSQL or Redis operation failed", exc_info=error)
     return render_api_error(ApiError(503, "unavailable", "Eighty is busy. Try again in a moment."))
 
 
@@ -104,5 +113,5 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(RequestEntityTooLarge, render_body_too_large)
     app.register_error_handler(TooManyRequests, render_rate_limited)
-    app.register_error_handler(OperationalError, render_database_unavailable)
-    app.register_error_handler(PoolTimeoutError, render_database_unavailable)
+    for error_type in (OperationalError, PoolTimeoutError, RedisError, BrokerError):
+        app.register_error_handler(error_type, render_unavailable)

@@ -11,7 +11,7 @@ from eighty.errors import ErrorResponse
 NESTED_SCHEMA_REFERENCE = re.compile(r"(#/components/schemas/)\w+\.")
 
 
-def flatten_schema_names(document: dict[str, Any]) -> dict[str, Any]:
+def flatten_schema_names(document: object) -> dict[str, Any]:
     """Rename each `Parent.Child` schema to `Child`, so that a model has one generated type."""
     flattened: dict[str, Any] = json.loads(NESTED_SCHEMA_REFERENCE.sub(r"\1", json.dumps(document)))
     schemas: dict[str, Any] = {}

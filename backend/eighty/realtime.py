@@ -4,8 +4,8 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from flask import Flask
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import SocketIO, join_room
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from eighty.auth.tokens import authenticate_token
 from eighty.errors import ApiError
@@ -17,11 +17,11 @@ socketio = SocketIO()
 
 
 def notify_users(user_ids: Iterable[UUID]) -> None:
-    """Emit `changed` to each user's sockets. Call it after the commit, or the pull finds nothing."""
+    """Emit `changed` to each user's sockets. Call it after the commit."""
     rooms = [str(user_id) for user_id in user_ids]
     # An empty list of rooms would broadcast to every socket.
     if rooms:
-        socketio.emit("changed", to=rooms)
+        socketio.emit("changed", to=rooms)  # type: ignore[arg-type]
 
 
 @socketio.on("connect")
@@ -35,7 +35,7 @@ def join_user_room(auth: object = None) -> None:
 
 
 def configure_realtime(app: Flask, settings: Settings) -> None:
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]
         app,
         async_mode=settings.socket_async_mode,
         message_queue=settings.redis_url,

@@ -23,7 +23,7 @@ MAX_EMAIL_LENGTH = 254
 # Versions and timestamps must be exact in a JavaScript number.
 MAX_SAFE_INTEGER = 2**53 - 1
 
-ISO_DATE_PREFIX = re.compile(r"(19|2[01])\d\d-\d\d-\d\d(T|$)", re.ASCII)
+ISO_DATE = re.compile(r"(19|2[01])[0-9]{2}-[0-9]{2}-[0-9]{2}")
 CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f\u2028\u2029]")
 
 
@@ -62,9 +62,14 @@ class ResponseModel(BaseModel):
 
 def require_iso_date(value: object) -> object:
     """Reject the Unix timestamps that pydantic would coerce, and years outside 1900 to 2199."""
-    if isinstance(value, date) or (isinstance(value, str) and ISO_DATE_PREFIX.match(value)):
+    if isinstance(value, date) or (isinstance(value, str) and ISO_DATE.fullmatch(value)):
         return value
     raise ValueError("Enter a date between 1900 and 2199.")
+
+
+def require_iso_instant(value: object) -> object:
+    require_iso_date(value.partition("T")[0] if isinstance(value, str) else value)
+    return value
 
 
 def reject_control_characters(text: str) -> str:
@@ -83,7 +88,7 @@ def normalize_email(address: str) -> str:
 
 
 CalendarDate = Annotated[date, Strict(False), BeforeValidator(require_iso_date)]
-Instant = Annotated[datetime, AwareDatetime, Strict(False), BeforeValidator(require_iso_date)]
+Instant = Annotated[datetime, AwareDatetime, Strict(False), BeforeValidator(require_iso_instant)]
 TimeOfDay = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 Uuid = Annotated[UUID, Strict(False)]
 Version = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]

@@ -3,7 +3,7 @@
 from collections.abc import Callable, Iterable
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from threading import Barrier
 from typing import Any, TypeVar
 from uuid import UUID
@@ -13,6 +13,7 @@ from flask.testing import FlaskClient
 from werkzeug.test import TestResponse
 
 START_TIME = datetime(2026, 10, 12, 8, 0, tzinfo=UTC)
+BORN_14_YEARS_AGO = date(2012, 6, 1)
 
 ResultT = TypeVar("ResultT")
 

@@ -1,4 +1,4 @@
-"""Entitlements come from a verified receipt, a partner link or an operator, never a client's claim."""
+"""An entitlement comes only from a verified receipt, a partner link or an operator."""
 
 from datetime import UTC, timedelta
 
@@ -80,7 +80,8 @@ def grant_club_month(user: User) -> bool:
     This locks the user's row, so call it before locking a team. The caller commits and notifies.
     """
     lock_user(user)
-    if not is_adult(user) or db.session.get(EntitlementGrant, (user.id, "partnerLink")):
+    earlier_grant = db.session.get(EntitlementGrant, (user.id, "partnerLink"))
+    if not is_adult(user) or earlier_grant is not None:
         return False
     expires_at = get_now() + relativedelta(months=1)
     db.session.add(

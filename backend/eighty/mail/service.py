@@ -17,4 +17,4 @@ def queue_mail(to: str, subject: str, template_name: str, **context: object) -> 
     text = render_template(f"mail/{template_name}.txt", **context)
     html = render_template(f"mail/{template_name}.html", subject=subject, **context)
     # `argsrepr` keeps the address and the body out of Celery's logs and monitoring events.
-    deliver_mail.apply_async((to, subject, text, html), argsrepr="(redacted)")
+    deliver_mail.apply_async((to, subject, text, html), argsrepr="(redacted)")  # type: ignore[call-arg]

@@ -8,8 +8,9 @@ from eighty.accounts.locking import lock_user
 from eighty.accounts.models import User
 from eighty.database import db
 from eighty.errors import ApiError
+from eighty.parents.head_injury_mail import mail_head_injury_events
 from eighty.realtime import notify_users
-from eighty.sync.collections import COLLECTIONS, Collection
+from eighty.sync.collections import COLLECTIONS, HEAD_INJURY_EVENTS, Collection
 from eighty.sync.schemas import Versions
 from eighty.sync.store import (
     PageJson,
@@ -62,6 +63,11 @@ def push_records(
             winners[record["id"]] = changes[record["id"]] = record
     if changes:
         write_records(user.id, collection.name, list(changes.values()))
+    if collection is HEAD_INJURY_EVENTS:
+        # Before the commit: if the queue is down the phone retries, and the mail is not lost.
+        mail_head_injury_events(
+            user, [event["data"] for event in changes.values() if event["data"]]
+        )
     db.session.commit()
 
     if changes:

@@ -22,7 +22,7 @@ def get_record_model(collection: Collection) -> type[SyncRecord[Any]]:
 
 
 def validate_record(collection: Collection, candidate: object) -> RecordJson | Rejection:
-    """Return `candidate` unchanged if it is valid, so that phones get back exactly what was sent."""
+    """Return a valid `candidate` unchanged, so that phones get back exactly what was sent."""
     try:
         record = get_record_model(collection).model_validate(candidate, by_name=False)
     except ValidationError as error:

@@ -134,7 +134,7 @@ def test_a_sixth_code_for_one_address_is_refused_with_the_limit(client: FlaskCli
     responses = [client.post("/auth/code", json={"email": EMAIL}) for _ in range(6)]
 
     assert [response.status_code for response in responses] == [204] * 5 + [429]
-    assert read_json(responses[5])["message"] == "Too many tries. The limit is 5 per 15 minute."
+    assert read_json(responses[5])["message"] == "Too many tries. The limit is 5 every 15 minutes."
     assert "Retry-After" in responses[5].headers
 
 
