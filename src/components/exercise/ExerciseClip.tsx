@@ -24,8 +24,9 @@ function ClipPlayer({ url, label, onRetry }: ClipPlayerProps): ReactElement {
   const player = useVideoPlayer({ uri: url, useCaching: true }, (createdPlayer) => {
     createdPlayer.loop = true;
     createdPlayer.muted = true;
-    // The player's own music must keep going.
+    // Music from another app must keep playing.
     createdPlayer.audioMixingMode = 'mixWithOthers';
+    if (!isMotionReduced) createdPlayer.play();
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 
@@ -47,7 +48,6 @@ function ClipPlayer({ url, label, onRetry }: ClipPlayerProps): ReactElement {
         // A surface view ignores the card's rounded corners on Android.
         surfaceType="textureView"
         playsInline
-        onFirstFrameRender={isMotionReduced ? undefined : () => player.play()}
       />
     </Card>
   );

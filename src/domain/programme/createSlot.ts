@@ -46,7 +46,7 @@ function applyYouthExercise(slot: ExerciseSlot): ExerciseSlot {
   return youthReplacementId ? replaceSlotExercise(slot, getExercise(youthReplacementId)) : slot;
 }
 
-function applyLocation(slot: ExerciseSlot, equipment: TrainingLocation): ExerciseSlot {
+export function applyLocation(slot: ExerciseSlot, equipment: TrainingLocation): ExerciseSlot {
   const exercise = getExercise(slot.exerciseId);
   if (exercise.locations.includes(equipment)) return slot;
 
@@ -95,7 +95,8 @@ export function createSlot(
       : prescription,
   );
   if (age < YOUTH_AGE_LIMIT) {
-    const youthSlot = applyLocation(applyYouthExercise(slot), equipment);
+    // The second pass covers a home exercise whose gym counterpart is a barbell lift.
+    const youthSlot = applyYouthExercise(applyLocation(applyYouthExercise(slot), equipment));
     return applyRpeCap(applyYouthDose(youthSlot), YOUTH_RPE_CAP);
   }
   const localSlot = applyLocation(slot, equipment);

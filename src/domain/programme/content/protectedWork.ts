@@ -1,5 +1,3 @@
-import type { ProtectedCategory } from '@/types/records';
-
 import type { ExerciseDose, ProtectedDose } from './types';
 
 export type ProtectedWork = Pick<ExerciseDose, 'exerciseId' | 'sets' | 'target'>;
@@ -62,12 +60,3 @@ export const SPEED_BLOCKS = {
   ],
   strides: [{ exerciseId: 'strideRun', sets: 4, target: 50, restSeconds: 50 }],
 } satisfies Record<string, ExerciseDose[]>;
-
-/** The categories that every session holds, unless a pain report removes one. */
-export const REQUIRED_CATEGORIES = [
-  'hamstring',
-  'neck',
-  'shoulder',
-  'trunk',
-  'scrum',
-] as const satisfies ProtectedCategory[];
