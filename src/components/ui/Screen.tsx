@@ -13,7 +13,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 const GUTTER = 16;
 const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', android: 'on-drag' } as const);
 
-interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> {
+interface ScreenProps extends Pick<
+  ScrollViewProps,
+  'refreshControl' | 'scrollEnabled' | 'onScroll' | 'scrollEventThrottle'
+> {
   children: ReactNode;
   /** Stays in view below the content and above the keyboard. */
   footer?: ReactNode;

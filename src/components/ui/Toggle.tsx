@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { playHaptic } from '@/services/haptics';
+import { joinClassNames } from '@/utils/joinClassNames';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 
-export interface ToggleProps {
+interface ToggleProps {
   label: string;
   description?: string;
   icon?: IconName;
@@ -15,7 +16,24 @@ export interface ToggleProps {
   disabled?: boolean;
 }
 
-/** A list row with the platform's switch. */
+function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
+  return (
+    <View
+      className={joinClassNames(
+        'h-8 w-[52px] justify-center rounded-full border-2 px-0.5',
+        isOn
+          ? 'items-end border-accent-text bg-accent'
+          : 'items-start border-text-muted bg-surface-raised',
+      )}
+    >
+      <View
+        className={joinClassNames('h-6 w-6 rounded-full', isOn ? 'bg-on-accent' : 'bg-text-muted')}
+      />
+    </View>
+  );
+}
+
+/** A list row that is one switch, so that the whole row is the touch target. */
 export function Toggle({
   label,
   description,
@@ -24,24 +42,27 @@ export function Toggle({
   onChange,
   disabled,
 }: ToggleProps): ReactElement {
-  const colors = useThemeColors();
+  function handlePress(): void {
+    playHaptic('selection');
+    onChange(!value);
+  }
+
   return (
-    <ListRow
-      title={label}
-      subtitle={description}
-      icon={icon}
-      trailing={
-        <Switch
-          aria-label={label}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          hitSlop={12}
-          trackColor={{ false: colors.border, true: colors.accentBorder }}
-          thumbColor={value ? colors.accent : colors.textMuted}
-          ios_backgroundColor={colors.border}
-        />
-      }
-    />
+    <Pressable
+      role="switch"
+      aria-checked={value}
+      aria-label={label}
+      accessibilityHint={description}
+      disabled={disabled}
+      onPress={handlePress}
+      className={joinClassNames('active:opacity-60', disabled && 'opacity-40')}
+    >
+      <ListRow
+        title={label}
+        subtitle={description}
+        icon={icon}
+        trailing={<SwitchTrack isOn={value} />}
+      />
+    </Pressable>
   );
 }

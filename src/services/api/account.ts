@@ -1,12 +1,9 @@
-import type { Account, CalendarDate, Country } from '@/types/records';
+import type { components } from '@/types/api.generated';
+import type { Account } from '@/types/records';
 
 import { apiClient } from './client';
 
-export interface AccountUpdate {
-  firstName: string;
-  dateOfBirth: CalendarDate;
-  country: Country;
-}
+export type AccountUpdate = components['schemas']['AccountUpdate'];
 
 export async function putAccount(details: AccountUpdate): Promise<Account> {
   return (await apiClient.put<Account>('/account', details)).data;

@@ -1,11 +1,8 @@
-import type { Account } from '@/types/records';
+import type { components } from '@/types/api.generated';
 
 import { apiClient } from './client';
 
-export interface SignIn {
-  token: string;
-  account: Account;
-}
+export type SignIn = components['schemas']['SignIn'];
 
 export async function requestPasscode(email: string): Promise<void> {
   await apiClient.post('/auth/code', { email });

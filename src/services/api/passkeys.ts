@@ -1,17 +1,14 @@
-import type { Instant } from '@/types/records';
+import type { components } from '@/types/api.generated';
 
 import type { SignIn } from './auth';
 import { apiClient } from './client';
 
-export interface Passkey {
-  id: string;
-  name: string;
-  createdAt: Instant;
-  lastUsedAt: Instant | null;
-}
+type Schemas = components['schemas'];
+
+export type Passkey = Schemas['Passkey'];
 
 export async function listPasskeys(): Promise<Passkey[]> {
-  return (await apiClient.get<{ passkeys: Passkey[] }>('/passkeys')).data.passkeys;
+  return (await apiClient.get<Schemas['PasskeyList']>('/passkeys')).data.passkeys;
 }
 
 export async function deletePasskey(id: string): Promise<void> {
@@ -19,7 +16,7 @@ export async function deletePasskey(id: string): Promise<void> {
 }
 
 export async function createRegistrationTicket(): Promise<string> {
-  return (await apiClient.post<{ ticket: string }>('/passkeys/tickets')).data.ticket;
+  return (await apiClient.post<Schemas['RegistrationTicket']>('/passkeys/tickets')).data.ticket;
 }
 
 export async function exchangePasskeyCode(code: string, codeVerifier: string): Promise<SignIn> {
