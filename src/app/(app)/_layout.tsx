@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { SignedInOnly } from '@/components/root/SignedInOnly';
 import { StorageFailureBanner } from '@/components/sync/StorageFailureBanner';
 import { PlanProvider } from '@/components/week/PlanProvider';
@@ -14,6 +15,7 @@ export default function AppLayout(): ReactElement {
       <StorageFailureBanner />
       <PlanProvider>
         <Stack screenOptions={{ headerShown: false }} />
+        <ReminderScheduler />
       </PlanProvider>
     </SignedInOnly>
   );
