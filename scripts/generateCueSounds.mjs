@@ -10,6 +10,14 @@ const FADE_SECONDS = 0.01;
 
 const CUES = {
   stepChange: [{ hertz: 880, seconds: 0.16 }],
+  accepted: [
+    { hertz: 660, seconds: 0.1 },
+    { hertz: 990, seconds: 0.16 },
+  ],
+  rejected: [
+    { hertz: 330, seconds: 0.16 },
+    { hertz: 220, seconds: 0.26 },
+  ],
   timerEnd: [
     { hertz: 880, seconds: 0.12 },
     { hertz: 0, seconds: 0.05 },

@@ -15,6 +15,8 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('../../assets/sounds/stepChange.wav', () => 1);
 jest.mock('../../assets/sounds/timerEnd.wav', () => 2);
+jest.mock('../../assets/sounds/accepted.wav', () => 3);
+jest.mock('../../assets/sounds/rejected.wav', () => 4);
 
 beforeEach(() => jest.clearAllMocks());
 

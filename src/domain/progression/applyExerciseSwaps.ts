@@ -22,3 +22,16 @@ export function applyExerciseSwaps(
     return replaceSlotExercise(slot, replacement);
   });
 }
+
+/**
+ * Returns the swap that puts `replacementId` wherever the plan now shows `shownId`. Swaps do not
+ * chain, so an exercise that is itself a replacement resolves to the one that it replaced.
+ */
+export function createExerciseSwap(
+  swaps: ExerciseSwap[],
+  shownId: string,
+  replacementId: string,
+): ExerciseSwap {
+  const id = swaps.find((swap) => swap.replacementId === shownId)?.id ?? shownId;
+  return { id, replacementId };
+}

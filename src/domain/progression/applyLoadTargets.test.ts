@@ -93,7 +93,7 @@ describe('the effort rule', () => {
     expect(planSlot(context).targetKg).toBe(105);
   });
 
-  test('always gives a loadable target within 10% or one step of a loadable result', () => {
+  test('always gives a loadable target within 10% or one step of a loadable result', async () => {
     const result = fc.record({
       stepCount: fc.integer({ min: 8, max: 160 }),
       rpe: fc.integer({ min: 1, max: 10 }),
@@ -109,7 +109,7 @@ describe('the effort rule', () => {
       expect(targetKg).toBeGreaterThanOrEqual(20);
       expect(Math.abs(targetKg - kg)).toBeLessThanOrEqual(Math.max(2.5, kg * 0.1));
     });
-    fc.assert(property, { seed: 80 });
+    await fc.assert(property, { seed: 80 });
   });
 });
 

@@ -4,17 +4,19 @@ export interface LoadScale {
   stepKg: number;
   /** The mass of the implement with nothing added. */
   emptyKg: number;
+  /** A heavier entry is taken for a typing error. */
+  maxKg: number;
 }
 
 const LOAD_SCALES: Partial<Record<Implement, LoadScale>> = {
-  barbell: { stepKg: 2.5, emptyKg: 20 },
-  trapBar: { stepKg: 2.5, emptyKg: 25 },
-  landmine: { stepKg: 2.5, emptyKg: 0 },
-  dumbbell: { stepKg: 2, emptyKg: 2 },
-  cable: { stepKg: 2.5, emptyKg: 2.5 },
-  medicineBall: { stepKg: 1, emptyKg: 2 },
-  sled: { stepKg: 5, emptyKg: 0 },
-  backpack: { stepKg: 1, emptyKg: 0 },
+  barbell: { stepKg: 2.5, emptyKg: 20, maxKg: 500 },
+  trapBar: { stepKg: 2.5, emptyKg: 25, maxKg: 500 },
+  landmine: { stepKg: 2.5, emptyKg: 0, maxKg: 200 },
+  dumbbell: { stepKg: 2, emptyKg: 2, maxKg: 100 },
+  cable: { stepKg: 2.5, emptyKg: 2.5, maxKg: 200 },
+  medicineBall: { stepKg: 1, emptyKg: 2, maxKg: 30 },
+  sled: { stepKg: 5, emptyKg: 0, maxKg: 500 },
+  backpack: { stepKg: 1, emptyKg: 0, maxKg: 50 },
 };
 
 const MAX_INCREASE_FRACTION = 0.1;
@@ -24,7 +26,7 @@ export function getLoadScale(implement: Implement): LoadScale | null {
   return LOAD_SCALES[implement] ?? null;
 }
 
-function roundToStep(kg: number, stepKg: number): number {
+export function roundToStep(kg: number, stepKg: number): number {
   return Math.round(kg / stepKg) * stepKg;
 }
 

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OneRmList } from '@/components/session/OneRmList';
+import { OneRmModePicker } from '@/components/session/OneRmModePicker';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useOneRmContext } from '@/hooks/useOneRmContext';
+
+export default function OneRepMaxesRoute(): ReactElement {
+  const { t } = useTranslation('session', { keyPrefix: 'oneRm' });
+  const { context, isLoading } = useOneRmContext();
+  return (
+    <Screen>
+      <ScreenHeader navigation="back" label={t('label')} title={t('title')} />
+      <OneRmModePicker />
+      {isLoading ? <Skeleton height={56} count={6} /> : <OneRmList context={context} />}
+      <Text variant="caption" tone="muted" className="px-1">
+        {t('usage')}
+      </Text>
+    </Screen>
+  );
+}

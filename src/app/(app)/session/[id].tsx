@@ -1,0 +1,24 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AwaitingApproval } from '@/components/account/AwaitingApproval';
+import { LockedSessionScreen } from '@/components/session/LockedSessionScreen';
+import { PlayerScreen } from '@/components/session/player/PlayerScreen';
+import { SessionNotFound } from '@/components/session/SessionNotFound';
+import { usePlanAccess } from '@/hooks/usePlanAccess';
+import { useRecord } from '@/hooks/useRecords';
+import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+
+/** A started session can be finished without a subscription, so there is no paywall here. */
+export default function SessionRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const session = useRecord('sessions', id);
+  const { lock } = useSafetyStatus();
+  const planAccess = usePlanAccess();
+
+  if (!session) return <SessionNotFound />;
+  if (session.finishedAt) return <Redirect href={{ pathname: '/summary/[id]', params: { id } }} />;
+  if (lock) return <LockedSessionScreen session={session} lock={lock} />;
+  if (planAccess === 'awaitingApproval') return <AwaitingApproval navigation="close" />;
+  return <PlayerScreen session={session} />;
+}

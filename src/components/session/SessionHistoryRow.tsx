@@ -1,0 +1,38 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import type { SessionWithSets } from '@/domain/session/sessionHistory';
+import { calculateSessionTotals } from '@/domain/session/sessionTotals';
+import { formatMinutes } from '@/utils/format';
+import { formatDate } from '@/utils/formatDate';
+import { getSessionTitle } from '@/utils/sessionText';
+
+/** A past session, which opens its summary. `sets` are that session's own. */
+export function SessionHistoryRow({ session, sets }: SessionWithSets): ReactElement {
+  const { t } = useTranslation('session');
+  const router = useRouter();
+  const { durationSeconds, setCount, volumeKg } = calculateSessionTotals(session, sets);
+  const details = [
+    session.finishedAt ? formatMinutes(durationSeconds / 60) : t('summary.unfinished'),
+    t('history.setCount', { count: setCount }),
+    volumeKg > 0 && t('history.volume', { volume: volumeKg }),
+  ];
+
+  return (
+    <ListRow
+      title={getSessionTitle(session.template)}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={
+        <View className="min-w-10 items-center">
+          <Text variant="label">{formatDate(session.date, 'shortWeekday')}</Text>
+          <Text variant="figureMedium">{formatDate(session.date, 'dayOfMonth')}</Text>
+        </View>
+      }
+      onPress={() => router.push({ pathname: '/summary/[id]', params: { id: session.id } })}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { getWarmUpProgress, sumStepSeconds } from '@/domain/programme/warmUp';
+import { useCountdown } from '@/hooks/useCountdown';
+import { useCue } from '@/hooks/useCue';
+import type { WarmUpTimer } from '@/hooks/useWarmUpTimer';
+import { formatDuration } from '@/utils/format';
+
+/** The current step of the timed warm-up. It moves on by itself, with a cue. */
+export function WarmUpView({ timer }: { timer: WarmUpTimer }): ReactElement | null {
+  const { t } = useTranslation(['session', 'matchWarmUp']);
+  const playCue = useCue();
+  const { steps, state } = timer;
+  const runningSeconds = useCountdown(
+    state.status === 'running' ? state.deadlineMs : null,
+    ({ isLate }) => {
+      timer.finish();
+      if (!isLate) playCue('timerEnd');
+    },
+  );
+  const totalSeconds = sumStepSeconds(steps);
+  // A pain report can remove steps while the timer runs.
+  const remainingSeconds = Math.min(
+    totalSeconds,
+    state.status === 'paused' ? state.remainingSeconds : runningSeconds,
+  );
+  const progress = getWarmUpProgress(steps, totalSeconds - remainingSeconds);
+  const stepIndex = progress?.stepIndex;
+
+  const previousStepIndex = useRef(stepIndex);
+  useEffect(() => {
+    if (stepIndex !== undefined && stepIndex !== previousStepIndex.current) playCue('stepChange');
+    previousStepIndex.current = stepIndex;
+  }, [stepIndex, playCue]);
+
+  const step = progress && steps[progress.stepIndex];
+  if (!progress || !step) return null;
+  const nextStep = steps[progress.stepIndex + 1];
+
+  return (
+    <>
+      <View className="px-1">
+        <Text variant="label">
+          {t('warmUp.label', { number: progress.stepIndex + 1, count: steps.length })}
+        </Text>
+        <Text variant="title" role="heading" aria-live="polite">
+          {t(`matchWarmUp:steps.${step.id}.title`)}
+        </Text>
+      </View>
+      <Card variant="accent" className="grow items-center justify-center gap-5 py-6">
+        <ProgressRing
+          progress={progress.remainingSeconds / step.seconds}
+          label={t('warmUp.progress')}
+          size={216}
+          strokeWidth={12}
+        >
+          <Text variant="figureHero" role="timer">
+            {formatDuration(progress.remainingSeconds)}
+          </Text>
+          <Text variant="label" maxFontSizeMultiplier={1.3}>
+            {t('warmUp.totalLeft', { duration: formatDuration(remainingSeconds) })}
+          </Text>
+        </ProgressRing>
+        <Text className="text-center">{t(`matchWarmUp:steps.${step.id}.cue`)}</Text>
+      </Card>
+      <Card padding="compact" className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="shrink">
+          <Text variant="label">{t('player.upNext')}</Text>
+          <Text variant="bodyStrong">
+            {nextStep ? t(`matchWarmUp:steps.${nextStep.id}.title`) : t('warmUp.firstExercise')}
+          </Text>
+        </View>
+        <TextButton
+          label={t('warmUp.nextStep')}
+          icon="play-skip-forward"
+          onPress={() => timer.seek(remainingSeconds - progress.remainingSeconds)}
+        />
+      </Card>
+    </>
+  );
+}

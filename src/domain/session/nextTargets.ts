@@ -1,0 +1,28 @@
+import { getExercise } from '@/domain/programme/catalogue';
+import { applyLoadTargets, clearLoadTargets } from '@/domain/progression/applyLoadTargets';
+import { findLatestResult, getSessionClass } from '@/domain/progression/liftHistory';
+import { isProgressionReason } from '@/domain/progression/reasons';
+import type { OneRmContext } from '@/domain/progression/types';
+import type { ExerciseSlot, Session } from '@/types/records';
+
+/**
+ * Returns the lifts of `session` as they will be next time, with progression's reasons alone.
+ * A lift that has been trained again since is left out, because its target no longer follows from `session`.
+ */
+export function findNextTargets(session: Session, context: OneRmContext): ExerciseSlot[] {
+  const sessionClass = getSessionClass(session.template);
+  const lifts = session.slots.filter((slot) => {
+    const latest = findLatestResult(
+      context.history,
+      slot.exerciseId,
+      (result) => result.sessionClass === sessionClass,
+    );
+    const isLatest = latest?.sessionId === session.id && latest.slot.id === slot.id;
+    return isLatest && getExercise(slot.exerciseId).progression === 'load';
+  });
+
+  const loadContext = { ...context, template: session.template, overrides: [] };
+  return applyLoadTargets(lifts.map(clearLoadTargets), loadContext)
+    .map((slot) => ({ ...slot, reasons: slot.reasons.filter(isProgressionReason) }))
+    .filter((slot) => slot.targetKg !== null);
+}

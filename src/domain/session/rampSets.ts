@@ -1,0 +1,33 @@
+import { getExercise, isGymLift } from '@/domain/programme/catalogue';
+import { getLoadScale, roundLoad } from '@/domain/progression/loadSteps';
+import type { ExerciseSlot } from '@/types/records';
+
+export interface RampSet {
+  kg: number;
+  reps: number;
+}
+
+/** A fraction of 0 is the empty bar. */
+const BAR_RAMP = [
+  { fraction: 0, reps: 8 },
+  { fraction: 0.5, reps: 5 },
+  { fraction: 0.7, reps: 3 },
+  { fraction: 0.85, reps: 2 },
+];
+
+/** Returns the lighter sets that lead up to a main lift. They are not logged and count towards nothing. */
+export function buildRampSets({ block, exerciseId, targetKg }: ExerciseSlot): RampSet[] {
+  const exercise = getExercise(exerciseId);
+  const scale = getLoadScale(exercise.implement);
+  if (block !== 'main' || targetKg === null || !scale || !isGymLift(exercise)) return [];
+
+  const steps = exercise.implement === 'dumbbell' ? BAR_RAMP.slice(1, 3) : BAR_RAMP;
+  const rampSets: RampSet[] = [];
+  for (const { fraction, reps } of steps) {
+    const kg = roundLoad(targetKg * fraction, scale);
+    const previousKg = rampSets.at(-1)?.kg ?? -Infinity;
+    // A single step from one set to the next is not worth a set.
+    if (kg < targetKg && kg - previousKg > scale.stepKg) rampSets.push({ kg, reps });
+  }
+  return rampSets;
+}

@@ -1,0 +1,40 @@
+import { getMonth } from '@/domain/calendar';
+import type { Session, SetLog } from '@/types/records';
+
+export interface SessionWithSets {
+  session: Session;
+  sets: SetLog[];
+}
+
+export interface HistoryMonth {
+  /** `YYYY-MM`. */
+  month: string;
+  sessions: SessionWithSets[];
+}
+
+function compareNewestFirst(first: Session, second: Session): number {
+  return Date.parse(second.startedAt) - Date.parse(first.startedAt);
+}
+
+/** Returns the unfinished sessions, newest first. Two phones can each have started one. */
+export function listUnfinishedSessions(sessions: Session[]): Session[] {
+  return sessions.filter((session) => session.finishedAt === null).sort(compareNewestFirst);
+}
+
+/** Returns the sessions that are finished or hold a set, by month, newest first. */
+export function groupHistoryByMonth(sessions: Session[], sets: SetLog[]): HistoryMonth[] {
+  const setsBySession = new Map<string, SetLog[]>(sessions.map(({ id }) => [id, []]));
+  for (const set of sets) setsBySession.get(set.sessionId)?.push(set);
+
+  const months = new Map<string, HistoryMonth>();
+  for (const session of [...sessions].sort(compareNewestFirst)) {
+    const sessionSets = setsBySession.get(session.id) ?? [];
+    if (session.finishedAt === null && sessionSets.length === 0) continue;
+
+    const month = getMonth(session.date);
+    const group = months.get(month) ?? { month, sessions: [] };
+    group.sessions.push({ session, sets: sessionSets });
+    months.set(month, group);
+  }
+  return [...months.values()];
+}

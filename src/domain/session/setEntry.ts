@@ -1,0 +1,109 @@
+import { getExercise } from '@/domain/programme/catalogue';
+import type { Measure } from '@/domain/programme/types';
+import { getLoadScale, roundToStep, type LoadScale } from '@/domain/progression/loadSteps';
+import type { ExerciseSlot, SessionTemplate, SetLog } from '@/types/records';
+import { parseDecimal } from '@/utils/parseDecimal';
+
+export type EntryFieldName = 'kg' | Measure;
+
+/** The figures of one set; null where the exercise has no such figure. */
+export type SetValues = Pick<SetLog, EntryFieldName>;
+
+/** The text of each field, as typed. */
+export type SetEntry = Record<EntryFieldName, string>;
+
+/** Every field runs from 0 to `max`. */
+export interface EntryField {
+  name: EntryFieldName;
+  step: number;
+  max: number;
+  isInteger: boolean;
+}
+
+const MEASURE_FIELDS: Record<Measure, EntryField> = {
+  reps: { name: 'reps', step: 1, max: 100, isInteger: true },
+  seconds: { name: 'seconds', step: 5, max: 3600, isInteger: true },
+  metres: { name: 'metres', step: 5, max: 5000, isInteger: true },
+};
+
+/** A player who is finding a first load stops adding weight at this effort. */
+const FIRST_LOAD_RPE = 7;
+/** The load to add for each point of effort below that. */
+const FIRST_LOAD_INCREASE_FRACTION = 0.15;
+
+export const NO_SET_VALUES: SetValues = { kg: null, reps: null, seconds: null, metres: null };
+
+function getEntryScale(slot: ExerciseSlot, template: SessionTemplate): LoadScale | null {
+  return template === 'recovery' ? null : getLoadScale(getExercise(slot.exerciseId).implement);
+}
+
+export function listEntryFields(slot: ExerciseSlot, template: SessionTemplate): EntryField[] {
+  const measureField = MEASURE_FIELDS[getExercise(slot.exerciseId).measure];
+  const scale = getEntryScale(slot, template);
+  if (!scale) return [measureField];
+  return [{ name: 'kg', step: scale.stepKg, max: scale.maxKg, isInteger: false }, measureField];
+}
+
+/** Returns null for text that is not a possible value of `field`. */
+export function parseEntryValue(text: string, field: EntryField): number | null {
+  const value = parseDecimal(text);
+  if (value === null || value > field.max) return null;
+  return field.isInteger && !Number.isInteger(value) ? null : value;
+}
+
+export function parseSetEntry(entry: SetEntry, fields: EntryField[]): SetValues {
+  const values = { ...NO_SET_VALUES };
+  for (const field of fields) values[field.name] = parseEntryValue(entry[field.name], field);
+  return values;
+}
+
+export function toSetEntry({ kg, reps, seconds, metres }: SetValues): SetEntry {
+  return {
+    kg: String(kg ?? ''),
+    reps: String(reps ?? ''),
+    seconds: String(seconds ?? ''),
+    metres: String(metres ?? ''),
+  };
+}
+
+/** Moves `text` to the next multiple of the field's step in `direction`, within its range. */
+export function stepEntryValue(text: string, field: EntryField, direction: 1 | -1): string {
+  const stepCount = (parseDecimal(text) ?? 0) / field.step;
+  const nextStepCount = direction === 1 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
+  return String(Math.min(field.max, Math.max(0, nextStepCount * field.step)));
+}
+
+export function getTargetValues(slot: ExerciseSlot): SetValues {
+  return {
+    kg: slot.targetKg,
+    reps: slot.targetReps,
+    seconds: slot.targetSeconds,
+    metres: slot.targetMetres,
+  };
+}
+
+function suggestLoad(slot: ExerciseSlot, scale: LoadScale, previousSet: SetLog | null): number {
+  if (!previousSet || previousSet.kg === null) return slot.targetKg ?? scale.emptyKg;
+
+  const isFindingLoad =
+    slot.targetKg === null && getExercise(slot.exerciseId).progression === 'load';
+  const spareEffort = Math.min(2, FIRST_LOAD_RPE - (previousSet.rpe ?? FIRST_LOAD_RPE));
+  if (!isFindingLoad || spareEffort <= 0) return previousSet.kg;
+
+  const increaseKg = previousSet.kg * spareEffort * FIRST_LOAD_INCREASE_FRACTION;
+  const roundedKg = Math.max(spareEffort * scale.stepKg, roundToStep(increaseKg, scale.stepKg));
+  return Math.min(scale.maxKg, previousSet.kg + roundedKg);
+}
+
+/**
+ * Returns the values that a set opens with: the target, at the load of the set before it. With no
+ * target load, that load rises until a set reaches RPE 7. Effort is never suggested.
+ */
+export function suggestSetValues(
+  slot: ExerciseSlot,
+  template: SessionTemplate,
+  previousSet: SetLog | null,
+): SetValues {
+  const scale = getEntryScale(slot, template);
+  return { ...getTargetValues(slot), kg: scale && suggestLoad(slot, scale, previousSet) };
+}
