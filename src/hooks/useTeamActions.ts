@@ -41,8 +41,9 @@ export function useJoinTeamByCode(): Mutation<Team, string> {
   return useSyncedMutation(joinTeamByCode);
 }
 
-export function useLeaveTeam(teamId: string): Mutation<void> {
-  return useSyncedMutation(() => leaveTeam(teamId));
+/** `onLeft` runs before the sync that removes the team, and with it the caller's screen. */
+export function useLeaveTeam(teamId: string, onLeft: () => void): Mutation<void> {
+  return useSyncedMutation(() => leaveTeam(teamId).then(onLeft));
 }
 
 export function useClaimTeam(teamId: string): Mutation<Team> {

@@ -2,6 +2,7 @@ import { countDaysBetween } from '@/domain/calendar';
 import type { DateRange, Season } from '@/types/records';
 
 import type { SeasonSettings } from './seasonDefaults';
+import { getSeasonRange } from './seasonList';
 
 export interface SeasonProblem {
   field:
@@ -25,10 +26,6 @@ export interface SeasonProblem {
 
 const MAX_PRESEASON_DAY_COUNT = 183;
 const MAX_SEASON_DAY_COUNT = 364;
-
-function getSeasonRange(season: SeasonSettings): DateRange {
-  return { start: season.preseasonStart, end: season.seasonEnd };
-}
 
 function doRangesOverlap(first: DateRange, second: DateRange): boolean {
   return first.start <= second.end && second.start <= first.end;

@@ -1,0 +1,54 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClaimTeamNotice } from '@/components/teams/ClaimTeamNotice';
+import { LeaveTeamButton } from '@/components/teams/LeaveTeamButton';
+import { OrganiserTools } from '@/components/teams/OrganiserTools';
+import { ShareCodeCard } from '@/components/teams/ShareCodeCard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useTeams } from '@/hooks/useTeams';
+
+export default function TeamScreen(): ReactElement {
+  const { t } = useTranslation('teams');
+  const router = useRouter();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const team = useTeams().find((row) => row.team.id === id)?.team;
+
+  if (!team) {
+    return (
+      <Screen>
+        <ScreenHeader navigation="back" fallbackHref="/teams" title={t('list.title')} />
+        <EmptyState
+          icon="people"
+          tone="muted"
+          title={t('team.missingTitle')}
+          message={t('team.missingMessage')}
+          action={{ label: t('list.find'), onPress: () => router.replace('/teams/find') }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        navigation="back"
+        fallbackHref="/teams"
+        label={team.clubName}
+        title={team.name}
+        description={t('playerCount', { count: team.memberCount })}
+      />
+      {!team.hasOrganiser && <ClaimTeamNotice team={team} />}
+      <ShareCodeCard team={team} />
+      {team.isOrganiser && <OrganiserTools team={team} />}
+      {team.hasOrganiser && !team.isOrganiser && (
+        <Notice icon="clipboard" message={t('team.memberNote')} />
+      )}
+      <LeaveTeamButton team={team} />
+    </Screen>
+  );
+}

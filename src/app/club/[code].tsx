@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { LinkLanding } from '@/components/teams/LinkLanding';
+
+export default function ClubLinkScreen(): ReactElement {
+  const { code } = useLocalSearchParams<{ code: string }>();
+  return <LinkLanding codeText={code} />;
+}

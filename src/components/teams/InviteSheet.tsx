@@ -1,0 +1,28 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Sheet } from '@/components/ui/Sheet';
+import type { Team } from '@/types/records';
+
+import { ShareCodeCard } from './ShareCodeCard';
+
+interface InviteSheetProps {
+  visible: boolean;
+  teams: Team[];
+  onClose: () => void;
+}
+
+export function InviteSheet({ visible, teams, onClose }: InviteSheetProps): ReactElement {
+  const { t } = useTranslation('teams');
+  return (
+    <Sheet visible={visible} title={t('share.title')} onClose={onClose}>
+      {teams.map((team) => (
+        <Fragment key={team.id}>
+          <SectionLabel>{t('fullName', { club: team.clubName, team: team.name })}</SectionLabel>
+          <ShareCodeCard team={team} />
+        </Fragment>
+      ))}
+    </Sheet>
+  );
+}
