@@ -1,8 +1,9 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { toTimeOfDay } from '@/domain/calendar';
 import { getStepStart, type MatchWarmUpStep } from '@/domain/programme/matchWarmUp';
 import { useMatchWarmUpStep } from '@/hooks/useMatchWarmUpStep';
@@ -20,6 +21,8 @@ export function TimedWarmUp({ steps, kickoff }: TimedWarmUpProps): ReactElement 
   const { t } = useTranslation('matchWarmUp');
   const router = useRouter();
   const stepIndex = useMatchWarmUpStep(steps, kickoff);
+  const [joinedStepIndex] = useState(stepIndex);
+  const hasJustJoinedLate = stepIndex > 0 && stepIndex === joinedStepIndex;
   const [firstStep] = steps;
   const currentStep = steps[stepIndex];
 
@@ -27,6 +30,7 @@ export function TimedWarmUp({ steps, kickoff }: TimedWarmUpProps): ReactElement 
     <>
       {stepIndex < 0 && firstStep && <WaitingCard startsAt={getStepStart(firstStep, kickoff)} />}
       {currentStep && <CurrentStepCard step={currentStep} steps={steps} kickoff={kickoff} />}
+      {currentStep && hasJustJoinedLate && <Notice tone="warning" message={t('lateNotice')} />}
       {stepIndex === steps.length && (
         <EmptyState
           icon="american-football"

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
@@ -13,12 +12,12 @@ import { formatMinutes } from '@/utils/format';
 interface TimelineRowProps {
   step: MatchWarmUpStep;
   time: string;
-  status: 'done' | 'current' | 'upcoming';
+  status: 'past' | 'current' | 'upcoming';
 }
 
 function TimelineRow({ step, time, status }: TimelineRowProps): ReactElement {
   const { t } = useTranslation('matchWarmUp');
-  const tone = ({ done: 'muted', current: 'accent', upcoming: 'default' } as const)[status];
+  const tone = ({ past: 'muted', current: 'accent', upcoming: 'default' } as const)[status];
   return (
     <View accessible className="flex-row gap-3 py-3">
       <Text variant="figure" tone={tone} className="min-w-12">
@@ -29,12 +28,9 @@ function TimelineRow({ step, time, status }: TimelineRowProps): ReactElement {
           <Text variant="bodyStrong" tone={tone} className="shrink">
             {t(`steps.${step.id}.title`)}
           </Text>
-          <View className="flex-row items-center gap-1">
-            {status === 'done' && <Icon name="checkmark" size={16} tone="success" />}
-            <Text variant="figureSmall" tone={status === 'current' ? 'accent' : 'muted'}>
-              {status === 'upcoming' ? formatMinutes(step.seconds / 60) : t(`stepStatus.${status}`)}
-            </Text>
-          </View>
+          <Text variant="figureSmall" tone={status === 'current' ? 'accent' : 'muted'}>
+            {status === 'current' ? t('now') : formatMinutes(step.seconds / 60)}
+          </Text>
         </View>
         {status === 'upcoming' && (
           <Text variant="caption" tone="muted">
@@ -48,7 +44,7 @@ function TimelineRow({ step, time, status }: TimelineRowProps): ReactElement {
 
 function getStatus(stepIndex: number, currentStepIndex: number): TimelineRowProps['status'] {
   if (stepIndex === currentStepIndex) return 'current';
-  return stepIndex < currentStepIndex ? 'done' : 'upcoming';
+  return stepIndex < currentStepIndex ? 'past' : 'upcoming';
 }
 
 interface WarmUpTimelineProps {

@@ -70,6 +70,15 @@ test.each(['hamstring', 'knee', 'calf', 'ankle'] as const)('every sprint lists t
   ).toEqual([]);
 });
 
+test.each(['hamstring', 'groin', 'lowerBack'] as const)('every jump lists the %s', (area) => {
+  const incompleteIds = listIds(
+    ({ category, region, bodyAreas }) =>
+      category === 'power' && region === 'lower' && !bodyAreas.includes(area),
+  );
+
+  expect(incompleteIds).toEqual([]);
+});
+
 test('getExercise names an unknown id in its error', () => {
   expect(() => getExercise('tyreFlip')).toThrow('Exercise id "tyreFlip" is not in the catalogue.');
 });

@@ -2,14 +2,14 @@ import { toLocalInstant } from '@/domain/calendar';
 import type { Fixture, PositionGroup, Profile } from '@/types/records';
 
 import { MATCH_WARM_UP } from './content/warmUps';
-import type { WarmUpStep, WarmUpStepId } from './types';
+import type { TimedStep, WarmUpStepId } from './types';
 import { sumStepSeconds } from './warmUp';
 
 export const MATCH_WARM_UP_LEAD_MINUTES = sumStepSeconds(MATCH_WARM_UP) / 60;
 
 const FORWARD_GROUPS: PositionGroup[] = ['frontRow', 'secondRow', 'backRow'];
 
-export interface MatchWarmUpStep extends WarmUpStep {
+export interface MatchWarmUpStep extends TimedStep {
   /** Seconds from the start of this step to kickoff. */
   leadSeconds: number;
 }

@@ -133,8 +133,11 @@ export type WarmUpStepId =
   | 'settle';
 
 /** A step of a timed warm-up. Its title and cue are in the `matchWarmUp` namespace under `steps.<id>`. */
-export interface WarmUpStep {
+export interface TimedStep {
   id: WarmUpStepId;
   seconds: number;
+}
+
+export interface WarmUpStep extends TimedStep {
   bodyAreas: BodyArea[];
 }

@@ -2,7 +2,7 @@ import type { BodyArea, SessionTemplate } from '@/types/records';
 
 import { loadsAnyArea } from './alternatives';
 import { SESSION_WARM_UP } from './content/warmUps';
-import type { WarmUpStep } from './types';
+import type { TimedStep, WarmUpStep } from './types';
 
 export interface WarmUpProgress {
   stepIndex: number;
@@ -19,7 +19,7 @@ export function getSessionWarmUp(
   return SESSION_WARM_UP.filter((step) => !loadsAnyArea(step, avoidedAreas));
 }
 
-export function sumStepSeconds(steps: WarmUpStep[]): number {
+export function sumStepSeconds(steps: TimedStep[]): number {
   return steps.reduce((total, step) => total + step.seconds, 0);
 }
 

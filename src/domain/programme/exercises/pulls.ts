@@ -24,7 +24,7 @@ export const PULLS: ExerciseFamily = {
       counterpartId: 'bandRow',
       implement: 'dumbbell',
       primaryAreas: ['upperBack', 'arm'],
-      supportingAreas: ['shoulder', 'wrist', 'trunk'],
+      supportingAreas: ['shoulder', 'wrist', 'trunk', 'lowerBack'],
       measure: 'reps',
       standardTarget: 10,
       isPerSide: true,

@@ -1,0 +1,188 @@
+import { openURL } from 'expo-linking';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { useVideoPlayer } from 'expo-video';
+import { EventEmitter } from 'node:events';
+
+import type { components } from '@/types/api.generated';
+import type { InMemoryApi } from '@dev/inMemoryApi/InMemoryApi';
+import { createPainReport } from '@test/factories/safety';
+import { createTraining } from '@test/factories/training';
+import { advanceTime, renderApp } from '@test/support/renderApp';
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
+
+const SQUAT_URL = '/exercise/backSquat';
+const SQUAT_CUE = /sit down between your heels/;
+const CLIP_LABEL = 'Demonstration of Back squat';
+
+function addSquatClip(api: InMemoryApi) {
+  const clipList: components['schemas']['ClipList'] = {
+    clips: [{ id: 'clip', exerciseId: 'backSquat' }],
+  };
+  api.addRoute('GET /media', () => clipList);
+}
+
+/** Returns the emitter of the video player that the next clip gets. */
+function mockVideoPlayer() {
+  const emitter = new EventEmitter();
+  const player = {
+    status: 'loading',
+    addListener(name, listener) {
+      emitter.on(name, listener);
+      return { remove: () => emitter.off(name, listener) };
+    },
+  };
+  jest.mocked(useVideoPlayer).mockReturnValue(player as never);
+  return emitter;
+}
+
+function createRecords(dates: string[]) {
+  const trainings = dates.map((date) => createTraining({ date, sets: [{}] }));
+  return {
+    sessions: trainings.map(({ session }) => session),
+    sets: trainings.flatMap(({ sets }) => sets),
+  };
+}
+
+describe('exercise detail', () => {
+  test('shows the cues when the server has no clip', async () => {
+    await renderApp({ url: SQUAT_URL });
+
+    expect(await screen.findByText(SQUAT_CUE)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(CLIP_LABEL)).toBeNull();
+  });
+
+  test('lights the trained areas on the body map', async () => {
+    await renderApp({ url: '/exercise/nordicCurl' });
+
+    expect(await screen.findByRole('img', { name: /Hamstring/ })).toBeOnTheScreen();
+  });
+
+  test('plays the clip that the server lists', async () => {
+    mockVideoPlayer();
+    await renderApp({ url: SQUAT_URL, prepareApi: addSquatClip });
+
+    await screen.findByLabelText(CLIP_LABEL);
+
+    expect(jest.mocked(useVideoPlayer).mock.lastCall?.[0]).toMatchObject({
+      uri: 'http://localhost/media/clip',
+    });
+  });
+
+  test('points to the cues when the clip fails', async () => {
+    const emitter = mockVideoPlayer();
+    await renderApp({ url: SQUAT_URL, prepareApi: addSquatClip });
+    await screen.findByLabelText(CLIP_LABEL);
+
+    await act(() => void emitter.emit('statusChange', { status: 'error' }));
+
+    expect(screen.getByText(/The clip didn’t load/)).toBeOnTheScreen();
+    expect(screen.getByText(SQUAT_CUE)).toBeOnTheScreen();
+  });
+
+  test('says so when nothing is logged', async () => {
+    await renderApp({ url: SQUAT_URL });
+
+    expect(await screen.findByText(/Nothing logged yet/)).toBeOnTheScreen();
+  });
+
+  test('shows logged sets and the estimated max', async () => {
+    await renderApp({ url: SQUAT_URL, records: createRecords(['2026-10-05']) });
+
+    expect(await screen.findByText('100 kg × 5')).toBeOnTheScreen();
+    expect(screen.getByText('117 kg')).toBeOnTheScreen();
+  });
+
+  test('reaches sessions from an earlier season on request', async () => {
+    const dates = ['2025-11-03', '2026-09-21', '2026-09-28', '2026-10-05'];
+    await renderApp({ url: SQUAT_URL, records: createRecords(dates) });
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Show earlier sessions' }));
+
+    expect(screen.getByText('3 Nov 2025')).toBeOnTheScreen();
+  });
+
+  test('opens an alternative', async () => {
+    const app = await renderApp({ url: SQUAT_URL });
+
+    await fireEvent.press(await screen.findByText('Front squat'));
+
+    expect(app.getPathname()).toBe('/exercise/frontSquat');
+  });
+
+  test('under a pain report, warns and lists only alternatives that spare the area', async () => {
+    await renderApp({
+      url: SQUAT_URL,
+      records: { painReports: [createPainReport({ area: 'lowerBack' })] },
+    });
+
+    expect(await screen.findByText(/reported pain: Lower back/)).toBeOnTheScreen();
+    expect(screen.queryByText('Front squat')).toBeNull();
+  });
+
+  test("opens the exercise's rule", async () => {
+    const app = await renderApp({ url: '/exercise/nordicCurl' });
+
+    await fireEvent.press(await screen.findByText('Nordic curls every week'));
+
+    expect(app.getPathname()).toBe('/rules/programme.nordicCurls');
+  });
+
+  test('explains an unknown exercise', async () => {
+    await renderApp({ url: '/exercise/tyreFlip' });
+
+    expect(await screen.findByText('Exercise not found')).toBeOnTheScreen();
+  });
+});
+
+describe('coaching rules, signed out', () => {
+  test('filters the list by a word', async () => {
+    await renderApp({ url: '/rules', isSignedIn: false });
+
+    await fireEvent.changeText(await screen.findByLabelText('Search the rules'), 'Copenhagen');
+
+    expect(screen.getByText('Groin strength')).toBeOnTheScreen();
+    expect(screen.queryByText('Lineout work')).toBeNull();
+  });
+
+  test('says so when no rule matches', async () => {
+    await renderApp({ url: '/rules', isSignedIn: false });
+
+    await fireEvent.changeText(await screen.findByLabelText('Search the rules'), '(cricket');
+
+    expect(screen.getByText('No rule matches')).toBeOnTheScreen();
+  });
+
+  test("opens a source's DOI", async () => {
+    jest.mocked(openURL).mockResolvedValue(true);
+    await renderApp({ url: '/rules/programme.calfStrength', isSignedIn: false });
+
+    await fireEvent.press(await screen.findByRole('button', { name: /^Open Calf muscle strain/ }));
+
+    expect(openURL).toHaveBeenCalledWith('https://doi.org/10.1136/bjsports-2016-097177');
+  });
+
+  test('says so when a DOI cannot be opened', async () => {
+    jest.mocked(openURL).mockRejectedValue(new Error('No handler for https.'));
+    await renderApp({ url: '/rules/programme.calfStrength', isSignedIn: false });
+
+    await fireEvent.press(await screen.findByRole('button', { name: /^Open Calf muscle strain/ }));
+    await advanceTime(0);
+
+    expect(screen.getByText(/Couldn’t open the link/)).toBeOnTheScreen();
+  });
+
+  test('labels a rule with no source as coaching judgement', async () => {
+    await renderApp({ url: '/rules/programme.lineoutRoles', isSignedIn: false });
+
+    expect(await screen.findByText('Coaching judgement')).toBeOnTheScreen();
+  });
+
+  test('leads from an unknown rule to the list', async () => {
+    const app = await renderApp({ url: '/rules/planning.unknown', isSignedIn: false });
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'All coaching rules' }));
+
+    expect(app.getPathname()).toBe('/rules');
+  });
+});
