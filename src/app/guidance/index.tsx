@@ -8,6 +8,7 @@ import { GuidanceLinks } from '@/components/safety/guidance/GuidanceLinks';
 import { UrgentCareCards } from '@/components/safety/guidance/UrgentCareCards';
 import { SafetyScreen } from '@/components/safety/SafetyScreen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 
 export default function HeadInjuryGuidanceRoute(): ReactElement {
   const { t } = useTranslation('safety');
@@ -22,6 +23,7 @@ export default function HeadInjuryGuidanceRoute(): ReactElement {
       <EmergencySignsCard />
       <GuidanceCountryField />
       <UrgentCareCards />
+      <SectionLabel>{t('guidance.firstDay.step')}</SectionLabel>
       <FirstDayCard />
       <GuidanceLinks />
     </SafetyScreen>

@@ -39,7 +39,7 @@ function IllnessRow({ report }: { report: IllnessReport }): ReactElement {
       title={t('illness.rowTitle', splitInstant(report.reportedAt))}
       subtitle={
         pauseEnd
-          ? t('lock.resumes', splitInstant(pauseEnd))
+          ? t('illness.pauseEnds', splitInstant(pauseEnd))
           : t(`illness.severity.${level}.summary`)
       }
       onPress={() => router.push({ pathname: '/illness/[id]', params: { id: report.id } })}

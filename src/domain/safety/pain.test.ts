@@ -1,6 +1,11 @@
 import { createPainReport } from '@test/factories/safety';
 
-import { getDueFollowUps, getPainRestrictions, getPainSeverity } from './pain';
+import {
+  getDueFollowUps,
+  getInheritedAssessment,
+  getPainRestrictions,
+  getPainSeverity,
+} from './pain';
 
 const RESOLVED_AT = '2026-10-13T08:00:00Z';
 
@@ -83,5 +88,24 @@ describe('getDueFollowUps', () => {
 
   it('asks nothing about pain that does not change the plan', () => {
     expect(getDueFollowUps([createPainReport({ score: 2 })], '2026-10-13')).toEqual([]);
+  });
+});
+
+describe('getInheritedAssessment', () => {
+  const assessedReport = createPainReport({
+    redFlags: ['neckImpact'],
+    assessedAt: '2026-10-12T18:00:00Z',
+  });
+
+  it('keeps the assessment for the same red flags', () => {
+    expect(getInheritedAssessment(['neckImpact'], assessedReport)).toBe('2026-10-12T18:00:00Z');
+  });
+
+  it('needs a new assessment for a new red flag', () => {
+    expect(getInheritedAssessment(['neckImpact', 'spinalSigns'], assessedReport)).toBeNull();
+  });
+
+  it('has none for a first report', () => {
+    expect(getInheritedAssessment(['neckImpact'], undefined)).toBeNull();
   });
 });

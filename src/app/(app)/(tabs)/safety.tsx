@@ -17,8 +17,8 @@ export default function SafetyRoute(): ReactElement {
   return (
     <SafetyScreen>
       {currentCase ? <ActiveCase injuryCase={currentCase} /> : <SafetyOverview />}
-      <ReportTiles />
       <OpenReports />
+      <ReportTiles />
       <SectionLabel>{t('support.label')}</SectionLabel>
       <SupportLines />
       <CaseList cases={cases.filter((injuryCase) => injuryCase !== currentCase)} />

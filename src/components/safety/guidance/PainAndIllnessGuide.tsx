@@ -31,8 +31,8 @@ export function PainAndIllnessGuide(): ReactElement {
       </AdviceCard>
       <AdviceCard
         tone="warning"
-        label={t('guidance.painAndIllness.sameDayLabel')}
-        title={t('guidance.emergency.title')}
+        label={t('guidance.emergency.label')}
+        title={t('guidance.painAndIllness.sameDayTitle')}
       >
         <BulletList
           tone="warning"
@@ -41,7 +41,7 @@ export function PainAndIllnessGuide(): ReactElement {
         <UrgentCareNumbers />
       </AdviceCard>
       <AdviceCard
-        label={t('guidance.painAndIllness.restLabel')}
+        label={t('guidance.emergency.label')}
         title={t('guidance.painAndIllness.restTitle')}
       >
         <BulletList items={PAUSING_SYMPTOMS.map((id) => t(`illnessSymptoms.${id}`))} />

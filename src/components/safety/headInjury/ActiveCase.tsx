@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationPermissionNotice } from '@/components/reminders/NotificationPermissionNotice';
 import { Button } from '@/components/ui/Button';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Notice } from '@/components/ui/Notice';
@@ -12,7 +13,6 @@ import type { HeadInjuryCase } from '@/domain/safety/headInjury/types';
 import { useHeadInjury } from '@/hooks/useHeadInjury';
 
 import { CaseActions } from './CaseActions';
-import { ReminderNotice } from './ReminderNotice';
 import { StageCard } from './StageCard';
 import { StageTimeline } from './StageTimeline';
 
@@ -50,7 +50,7 @@ export function ActiveCase({ injuryCase }: { injuryCase: HeadInjuryCase }): Reac
         <Notice message={t('headInjury.severalCases', { count: activeCaseCount })} />
       )}
       <StageTimeline injuryCase={injuryCase} today={timestamp.date} />
-      <ReminderNotice />
+      <NotificationPermissionNotice />
       <CaseActions caseId={injuryCase.id} />
     </>
   );

@@ -16,7 +16,11 @@ export function IllnessReturn({ resumesAt }: { resumesAt: Instant | null }): Rea
   return (
     <>
       {resumesAt ? (
-        <Notice tone="warning" icon="time" message={t('lock.resumes', splitInstant(resumesAt))} />
+        <Notice
+          tone="warning"
+          icon="time"
+          message={t('illness.pauseEnds', splitInstant(resumesAt))}
+        />
       ) : (
         <Notice tone="success" message={t('illness.ended.message')} />
       )}

@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function tickCheckbox(page: Page, name: string) {
+  await page.getByRole('checkbox', { name }).click();
+}
+
+/** Starts on the Safety tab and ends on its stage card. */
+export async function reportHeadInjury(page: Page) {
+  await pressButton(page, 'Possible head injury');
+  await pressButton(page, 'Confirm and lock training');
+  await pressButton(page, 'Next');
+  await page.getByRole('heading', { name: 'Urgent care' }).waitFor();
+  await pressButton(page, 'Next');
+  await pressButton(page, 'See my return timeline');
+}
+
+export async function completeClearCheck(page: Page) {
+  await pressButton(page, "Today's symptom check");
+  await pressButton(page, 'None of these');
+  await pressButton(page, 'No symptoms');
+}
