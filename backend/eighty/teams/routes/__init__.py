@@ -1,3 +1,3 @@
-from eighty.teams.routes import clubs, fixtures, teams
+from eighty.teams.routes import clubs, fixtures, pages, teams
 
-BLUEPRINTS = (clubs.blueprint, fixtures.blueprint, teams.blueprint)
+BLUEPRINTS = (clubs.blueprint, fixtures.blueprint, pages.blueprint, teams.blueprint)
