@@ -60,7 +60,7 @@ export function createProgressRecords(weekCount: number) {
       type: 'strength' as const,
       date: addDays(weekStart, weekday),
     }));
-    return { id: weekStart, weekStart, sessions, matchDates: [] };
+    return { id: weekStart, weekStart, sessions, matchDates: [], changes: [] };
   });
   const trainings = weekSummaries
     .flatMap(({ sessions }) => sessions)

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Rect, type RectProps } from 'react-native-svg';
 
 import { useThemeColors } from '@/hooks/useThemeColors';
 
@@ -28,21 +28,25 @@ export function BlockChart({ columns, summary }: BlockChartProps): ReactElement 
   const colors = useThemeColors();
   const [width, setWidth] = useState(0);
   const columnWidth = width / MAX_COLUMN_COUNT;
+  const blockWidth = Math.max(0, columnWidth - GAP);
   const plotHeight =
     Math.max(...columns.map(({ totalCount }) => totalCount)) * (BLOCK_HEIGHT + GAP);
   const height = plotHeight + GAP + AXIS_HEIGHT;
 
+  function getBaselineBox(index: number): RectProps {
+    return {
+      x: index * columnWidth + GAP / 2,
+      y: plotHeight,
+      width: blockWidth,
+      height: 3,
+      rx: 1.5,
+    };
+  }
+
   function renderCursor(index: number): ReactElement {
     return (
       <Svg width={width} height={height}>
-        <Rect
-          x={index * columnWidth + GAP / 2}
-          y={plotHeight}
-          width={Math.max(0, columnWidth - GAP)}
-          height={3}
-          rx={1.5}
-          fill={colors.text}
-        />
+        <Rect {...getBaselineBox(index)} fill={colors.text} />
       </Svg>
     );
   }
@@ -56,13 +60,16 @@ export function BlockChart({ columns, summary }: BlockChartProps): ReactElement 
       onWidthChange={setWidth}
     >
       <Svg width={width} height={height}>
+        {Array.from({ length: MAX_COLUMN_COUNT }, (_, index) => (
+          <Rect key={index} {...getBaselineBox(index)} fill={colors.border} />
+        ))}
         {columns.flatMap(({ totalCount, filledCount }, columnIndex) =>
           Array.from({ length: totalCount }, (_, blockIndex) => (
             <Rect
               key={`${columnIndex}:${blockIndex}`}
               x={columnIndex * columnWidth + GAP / 2}
               y={plotHeight - (blockIndex + 1) * (BLOCK_HEIGHT + GAP) + 0.5}
-              width={Math.max(0, columnWidth - GAP)}
+              width={blockWidth}
               height={BLOCK_HEIGHT}
               rx={4}
               fill={blockIndex < filledCount ? colors.accent : 'none'}

@@ -26,6 +26,8 @@ export interface Trend {
   band?: NormalBand | null;
   /** The labelled values, ascending. Omitted, they are chosen to fit the points. */
   valueTicks?: number[];
+  /** For values that mean nothing to the player as numbers. `valueTicks` still sets the least range. */
+  isValueAxisHidden?: boolean;
   /** Marked under the plot where they fall within `period`. */
   markerDates?: CalendarDate[];
 }
@@ -51,8 +53,9 @@ export function layOutTrend(trend: Trend, width: number): TrendLayout {
   const { points, period, band, markerDates = [] } = trend;
   const values = [...points.map(({ value }) => value), ...(band ? [band.low, band.high] : [])];
   const ticks = trend.valueTicks ?? listValueTicks(values);
+  const plotLeft = trend.isValueAxisHidden ? 0 : VALUE_AXIS_WIDTH;
   const dayDomain: Interval = [toDayNumber(period.start), toDayNumber(period.end)];
-  const xRange: Interval = [VALUE_AXIS_WIDTH + PLOT_INSET, width - PLOT_INSET];
+  const xRange: Interval = [plotLeft + PLOT_INSET, width - PLOT_INSET];
   const scaleDay = createLinearScale(dayDomain, xRange);
   const scaleValue = createLinearScale(
     [Math.min(...ticks, ...values), Math.max(...ticks, ...values)],
@@ -62,7 +65,7 @@ export function layOutTrend(trend: Trend, width: number): TrendLayout {
   const pointSpacing = (xRange[1] - xRange[0]) / points.length;
 
   return {
-    plotLeft: VALUE_AXIS_WIDTH,
+    plotLeft,
     dots: points.map(({ date, value, tone = 'accent' }) => ({
       x: getX(date),
       y: scaleValue(value),
@@ -70,7 +73,9 @@ export function layOutTrend(trend: Trend, width: number): TrendLayout {
     })),
     dotRadius: Math.min(MAX_DOT_RADIUS, Math.max(MIN_DOT_RADIUS, pointSpacing * 0.7)),
     band: band ? { top: scaleValue(band.high), bottom: scaleValue(band.low) } : null,
-    valueTicks: ticks.map((value) => ({ value, y: scaleValue(value) })),
+    valueTicks: trend.isValueAxisHidden
+      ? []
+      : ticks.map((value) => ({ value, y: scaleValue(value) })),
     dateTicks: listDateTicks(dayDomain).map((date) => ({ date, x: getX(date) })),
     markerPositions: markerDates.filter((date) => isInRange(date, period)).map(getX),
   };

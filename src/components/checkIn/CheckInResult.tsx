@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CheckInReminderOffer } from '@/components/reminders/CheckInReminderOffer';
+import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -11,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { selectBaseline } from '@/domain/readiness/baseline';
 import { useRecords } from '@/hooks/useRecords';
+import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 import type { CheckIn } from '@/types/records';
 
 import { DayAdvice } from './DayAdvice';
@@ -25,13 +27,16 @@ interface CheckInResultProps {
 export function CheckInResult({ checkIn, onRedo }: CheckInResultProps): ReactElement {
   const { t } = useTranslation(['checkIn', 'common']);
   const router = useRouter();
+  const { lock } = useSafetyStatus();
   const baseline = selectBaseline(useRecords('checkIns'), checkIn.date);
 
   return (
     <Screen footer={<Button label={t('result.done')} onPress={() => router.dismissTo('/')} />}>
       <ScreenHeader navigation="close" label={t('label')} title={t('result.title')} />
+      {/* The lock comes first, so that a green result cannot be read as permission to train. */}
+      {lock && <TrainingLockCard lock={lock} />}
       <ReadinessVerdict checkIn={checkIn} baseline={baseline} />
-      <DayAdvice checkIn={checkIn} />
+      {!lock && <DayAdvice checkIn={checkIn} />}
       <SupportOffers ratings={checkIn} />
       <CheckInReminderOffer />
       <View className="flex-row flex-wrap justify-center gap-x-6">

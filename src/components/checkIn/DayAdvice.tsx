@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
 import type { SoftTone } from '@/components/ui/softTones';
 import { Text } from '@/components/ui/Text';
 import { listAdviceTopics, type AdviceTopic } from '@/domain/readiness/guidance';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 import { useTodayPlan } from '@/hooks/useTodayPlan';
 import type { CheckIn } from '@/types/records';
 
@@ -24,12 +22,10 @@ const TOPIC_STYLES: Record<AdviceTopic, { icon: IconName; tone: SoftTone }> = {
   rest: { icon: 'moon', tone: 'muted' },
 };
 
-/** What the result means for the rest of today. A safety lock replaces all advice to train. */
+/** What the result means for the rest of today. */
 export function DayAdvice({ checkIn }: { checkIn: CheckIn }): ReactElement | null {
   const { t } = useTranslation('checkIn');
-  const { lock } = useSafetyStatus();
   const plan = useTodayPlan();
-  if (lock) return <TrainingLockCard lock={lock} />;
   if (!plan) return null;
 
   return (

@@ -1,16 +1,23 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Ellipse, G, Line, Path, Rect } from 'react-native-svg';
 
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 const JUMP_OFFSET = 26;
+/** The window's height that the rest of the jump screen needs. */
+const RESERVED_HEIGHT = 600;
+const MIN_HEIGHT = 96;
+const MAX_HEIGHT = 240;
 
 /** A player seen from the side, with the phone held flat to the chest. */
 export function JumpFigure({ isAirborne }: { isAirborne: boolean }): ReactElement {
   const colors = useThemeColors();
+  const windowHeight = useWindowDimensions().height;
+  const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, windowHeight - RESERVED_HEIGHT));
   const limb = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   return (
-    <Svg aria-hidden width={240} height={184} viewBox="0 0 240 184">
+    <Svg aria-hidden width="100%" height={height} viewBox="0 0 240 184">
       <Circle cx={120} cy={96} r={80} fill={colors.surfaceRaised} />
       <Line
         x1={16}

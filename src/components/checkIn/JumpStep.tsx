@@ -53,7 +53,7 @@ export function JumpStep({ onFinish }: { onFinish: (outcome: JumpOutcome) => voi
         title={t('jumps.title')}
       />
       <JumpStatusCard phase={test.phase} />
-      <JumpSlots jumpsCm={test.jumpsCm} />
+      {(test.phase !== 'idle' || test.jumpsCm.length > 0) && <JumpSlots jumpsCm={test.jumpsCm} />}
       <View className="gap-2 px-1">
         {INSTRUCTIONS.map(({ name, icon }) => (
           <View key={name} className="flex-row gap-2.5">

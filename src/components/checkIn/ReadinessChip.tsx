@@ -3,16 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
+import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 import { useTodayCheckIn } from '@/hooks/useTodayCheckIn';
 
 import { READINESS_STYLES } from './readinessStyles';
 
-/** Today's colour, which opens the result. It renders nothing before the check-in. */
+/**
+ * Today's colour, which opens the result. It renders nothing before the check-in, or under a lock,
+ * where green could be read as permission to train.
+ */
 export function ReadinessChip(): ReactElement | null {
   const { t } = useTranslation('checkIn');
   const router = useRouter();
   const checkIn = useTodayCheckIn();
-  if (!checkIn) return null;
+  const { lock } = useSafetyStatus();
+  if (!checkIn || lock) return null;
 
   const colour = t(`colours.${checkIn.colour}`);
   return (

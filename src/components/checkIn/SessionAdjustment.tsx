@@ -31,6 +31,7 @@ export function SessionAdjustment({ session, checkIn }: SessionAdjustmentProps):
 
   return (
     <>
+      {reason && <ReasonLine reason={reason} onOverride={(key) => overrideSession(session, key)} />}
       {isPlanOpen && checkIn.colour === 'amber' && (
         <View className="gap-1.5">
           {adjustableSlots.map((slot) => (
@@ -47,7 +48,7 @@ export function SessionAdjustment({ session, checkIn }: SessionAdjustmentProps):
           ))}
         </View>
       )}
-      {reason && <ReasonLine reason={reason} onOverride={(key) => overrideSession(session, key)} />}
+
       {checkIn.overridden && (
         <Notice
           message={t('advice.overridden')}

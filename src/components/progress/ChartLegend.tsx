@@ -21,14 +21,16 @@ export function ChartLegend({ title, entries }: ChartLegendProps): ReactElement 
       <Text variant="label" role="heading" className="grow">
         {title}
       </Text>
-      {entries.map(({ swatch, label }) => (
-        <View key={swatch} aria-hidden className="flex-row items-center gap-1.5">
-          <View className={SWATCH_CLASS_NAMES[swatch]} />
-          <Text variant="caption" tone="muted">
-            {label}
-          </Text>
-        </View>
-      ))}
+      <View aria-hidden className="shrink flex-row flex-wrap gap-x-3">
+        {entries.map(({ swatch, label }) => (
+          <View key={swatch} className="flex-row items-center gap-1.5">
+            <View className={SWATCH_CLASS_NAMES[swatch]} />
+            <Text variant="caption" tone="muted">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function OptionChips<Value extends string>({
 
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -my-1.5 grow-0">
-      <View role="radiogroup" aria-label={label} className="flex-row gap-1.5 px-4">
+      <View role="radiogroup" aria-label={label} className="flex-row gap-1 px-4">
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -41,7 +41,7 @@ export function OptionChips<Value extends string>({
             >
               <View
                 className={joinClassNames(
-                  'rounded-full px-3 py-1.5',
+                  'items-center rounded-full px-2.5 py-1.5',
                   isSelected ? 'bg-text' : 'bg-surface-raised',
                 )}
               >

@@ -16,6 +16,14 @@ import { formatDate } from '@/utils/formatDate';
 import { getRatingWord } from '@/utils/ratingText';
 
 const RATING_TICKS = [1, 2, 3, 4, 5];
+const VALUE_TICKS: Record<ReadinessMetric, number[] | undefined> = {
+  score: [-2, 1],
+  sleep: RATING_TICKS,
+  soreness: RATING_TICKS,
+  energy: RATING_TICKS,
+  mood: RATING_TICKS,
+  jump: undefined,
+};
 
 interface ReadinessChartProps extends ReadinessTrend {
   metric: ReadinessMetric;
@@ -66,7 +74,8 @@ export function ReadinessChart({
       points={points.map((point) => ({ ...point, tone: getTone(point) }))}
       period={period}
       band={band}
-      valueTicks={metric === 'score' || metric === 'jump' ? undefined : RATING_TICKS}
+      valueTicks={VALUE_TICKS[metric]}
+      isValueAxisHidden={metric === 'score'}
       markerDates={matchDates}
       summary={t('readiness.summary', {
         metric: metricLabel,

@@ -28,6 +28,7 @@ function createWeekSummary(...dates: [string, ...string[]]): WeekSummary {
     weekStart: dates[0],
     sessions: dates.map((date) => ({ key: `${date}:strength:0`, type: 'strength', date })),
     matchDates: [],
+    changes: [],
   };
 }
 

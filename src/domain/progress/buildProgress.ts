@@ -9,6 +9,7 @@ import {
   type StrengthChange,
 } from '@/domain/progression/strengthTrend';
 import type { OneRmContext } from '@/domain/progression/types';
+import type { SessionWithSets } from '@/domain/session/sessionHistory';
 import type {
   CalendarDate,
   CheckIn,
@@ -55,7 +56,7 @@ export interface Progress {
   checkInCount: number;
   matchDates: CalendarDate[];
   /** Newest first. */
-  recentSessions: { session: Session; sets: SetLog[] }[];
+  recentSessions: SessionWithSets[];
 }
 
 /** Derives everything that the Progress tab shows from the player's whole history. */

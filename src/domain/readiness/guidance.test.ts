@@ -2,6 +2,7 @@ import { createSafetyReason } from '@/domain/safety/reasons';
 import type { PainRestriction, SafetyStatus } from '@/domain/safety/types';
 import { createMatch } from '@test/factories/planning';
 import { createAnswers, createDayPlan, createPlannedSession } from '@test/factories/readiness';
+import { createPainRestriction } from '@test/factories/safety';
 
 import { findJumpRestriction, listAdviceTopics, listSupportOffers } from './guidance';
 
@@ -14,14 +15,7 @@ const CLEAR_STATUS: SafetyStatus = {
 const CLUB_NIGHT = { weekday: 0, time: '19:00' };
 
 function createPainStatus(overrides: Partial<PainRestriction>): SafetyStatus {
-  const restriction: PainRestriction = {
-    reportId: 'report',
-    area: 'knee',
-    score: 5,
-    action: 'swap',
-    hasRedFlag: false,
-  };
-  return { ...CLEAR_STATUS, painRestrictions: [{ ...restriction, ...overrides }] };
+  return { ...CLEAR_STATUS, painRestrictions: [createPainRestriction(overrides)] };
 }
 
 describe('findJumpRestriction', () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AwaitingApproval } from '@/components/account/AwaitingApproval';
 import { AdherenceCard } from '@/components/progress/AdherenceCard';
 import { ReadinessCard } from '@/components/progress/ReadinessCard';
+import { RecentSessions } from '@/components/progress/RecentSessions';
 import { RecordList } from '@/components/progress/RecordList';
 import { SeasonChangeList } from '@/components/progress/SeasonChangeList';
 import { SeasonTotalTiles } from '@/components/progress/SeasonTotalTiles';
@@ -31,6 +32,7 @@ export default function ProgressScreen(): ReactElement {
           <AdherenceCard weeks={progress.weeks} />
           <SeasonChangeList lifts={progress.lifts} />
           <RecordList records={progress.records} />
+          <RecentSessions sessions={progress.recentSessions} />
         </>
       ) : (
         <>
