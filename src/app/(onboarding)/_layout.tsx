@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { SignedInOnly } from '@/components/root/SignedInOnly';
 import { useAuthStore } from '@/store/authStore';
 
+export const unstable_settings = { anchor: 'onboarding/index' };
+
 const STEPS_THAT_NEED_AGE = ['parent', 'position', 'training', 'strength', 'club', 'week'];
 
 export default function OnboardingLayout(): ReactElement {

@@ -1,7 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { MessageScreen } from '@/components/ui/MessageScreen';
@@ -11,7 +10,7 @@ import { i18n } from '@/locales/i18n';
 import { reportError } from '@/services/crashReports';
 import { usePreferencesStore } from '@/store/preferencesStore';
 
-/** The root error boundary. It replaces the root layout, so it brings its own providers. */
+/** The root error boundary. It replaces the root layout, so it brings its own theme. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation(['ui', 'common'], { i18n });
   const theme = usePreferencesStore((state) => state.theme);
@@ -19,20 +18,18 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   useEffect(() => reportError(error), [error]);
 
   return (
-    <SafeAreaProvider>
-      <ThemeProvider preference={theme}>
-        <MessageScreen
-          label={t('crash.label')}
-          title={t('crash.title')}
-          message={t('crash.message')}
-          isKickWide
-          footer={
-            <Button label={t('common:actions.retry')} icon="refresh" onPress={() => void retry()} />
-          }
-        >
-          <Notice icon="medkit" message={t('crash.emergency')} />
-        </MessageScreen>
-      </ThemeProvider>
-    </SafeAreaProvider>
+    <ThemeProvider preference={theme}>
+      <MessageScreen
+        label={t('crash.label')}
+        title={t('crash.title')}
+        message={t('crash.message')}
+        isKickWide
+        footer={
+          <Button label={t('common:actions.retry')} icon="refresh" onPress={() => void retry()} />
+        }
+      >
+        <Notice icon="medkit" message={t('crash.emergency')} />
+      </MessageScreen>
+    </ThemeProvider>
   );
 }

@@ -19,6 +19,7 @@ import { showToast } from '@/store/toastStore';
 
 import { OfferPicker } from './OfferPicker';
 import { PurchaseButton } from './PurchaseButton';
+import { WeekOutline } from './WeekOutline';
 
 const BENEFITS = [
   { key: 'fixtures', icon: 'calendar' },
@@ -70,6 +71,7 @@ export function Paywall({ navigation, onSubscribed }: PaywallProps): ReactElemen
         label={t(hasLapsed ? 'paywall.expiredLabel' : 'paywall.label')}
         title={t('paywall.title')}
       />
+      <WeekOutline />
       <View className="gap-1.5 px-1">
         {BENEFITS.map(({ key, icon }) => (
           <View key={key} className="flex-row items-center gap-2.5">
