@@ -1,10 +1,9 @@
-import { toCalendarDate } from '@/domain/calendar';
+import { getWeekStart, toCalendarDate } from '@/domain/calendar';
 import { buildSession } from '@/domain/programme/buildSession';
 import { estimateSessionMinutes } from '@/domain/programme/sessionDuration';
 import { applyLoadTargets } from '@/domain/progression/applyLoadTargets';
 import { applyReadiness } from '@/domain/readiness/applyReadiness';
 import { applyPainRestrictions } from '@/domain/safety/applyPainRestrictions';
-import type { TrainingLock } from '@/domain/safety/types';
 import type { ExerciseSlot } from '@/types/records';
 
 import type { BuiltWeekSession } from './buildWeekSessions';
@@ -54,9 +53,13 @@ function applyLoads(session: BuiltWeekSession, input: PlanInput): BuiltWeekSessi
   return { ...session, slots };
 }
 
-/** Locks an unfinished session on any day up to the last of `lock`. */
-function applyLock(session: PlannedSession, lock: TrainingLock | null): PlannedSession {
+/** Locks an unfinished session on any day up to the last of the lock. Earlier weeks' misses stand. */
+function applyLock(
+  session: PlannedSession,
+  { safety: { lock }, today }: PlanInput,
+): PlannedSession {
   if (!lock || session.status === 'done' || session.status === 'skipped') return session;
+  if (session.status === 'missed' && session.date < getWeekStart(today)) return session;
   if (lock.until !== null && session.date > toCalendarDate(new Date(lock.until))) return session;
   return { ...session, status: 'locked', isMovable: false, reasons: [lock.reason] };
 }
@@ -77,5 +80,5 @@ export function adjustSession(session: BuiltWeekSession, input: PlanInput): Plan
   const adjustedSession = session.started
     ? session
     : applyLoads(applyPain(applyCheckIn(session, input), input), input);
-  return applyLock(toPlannedSession(adjustedSession), input.safety.lock);
+  return applyLock(toPlannedSession(adjustedSession), input);
 }

@@ -44,3 +44,8 @@ export function getNewPrehabKey(weekStart: CalendarDate, decisions: Decision[]):
 export function isPrehabDecision(decision: Decision): boolean {
   return decision.id.includes(':prehab:');
 }
+
+/** Returns the week part of a session key. */
+export function getKeyWeekStart(sessionKey: string): CalendarDate {
+  return sessionKey.split(':')[0] ?? '';
+}

@@ -1,5 +1,7 @@
+import { toLocalInstant, toTimeOfDay } from '@/domain/calendar';
 import type { FixtureEntry } from '@/domain/fixtures/fixtureList';
-import type { CalendarDate } from '@/types/records';
+import { MATCH_WARM_UP_LEAD_MINUTES } from '@/domain/programme/matchWarmUp';
+import type { CalendarDate, TimeOfDay } from '@/types/records';
 
 import type { Match } from './types';
 
@@ -21,4 +23,11 @@ export function listMatches(entries: FixtureEntry[]): Match[] {
 /** Returns the first of the sorted `matches` that is later than `date`. */
 export function findNextMatch(matches: Match[], date: CalendarDate): Match | null {
   return matches.find((match) => match.date > date) ?? null;
+}
+
+/** Returns null while the kick-off is unknown. */
+export function getWarmUpStartTime({ date, kickoffTime }: Match): TimeOfDay | null {
+  if (kickoffTime === null) return null;
+  const kickoff = toLocalInstant(date, kickoffTime);
+  return toTimeOfDay(new Date(kickoff.getTime() - MATCH_WARM_UP_LEAD_MINUTES * 60_000));
 }

@@ -40,3 +40,11 @@ export function findCatchUpDay(week: WeekPlan, session: PlannedSession): DayPlan
 export function findFreeTomorrow(week: WeekPlan, session: PlannedSession): DayPlan | null {
   return listLaterDays(week, session).find((day) => day.weekday === session.weekday + 1) ?? null;
 }
+
+/** Returns the session that the player moved to the day after `day` and could move back. */
+export function findPostponedSession(week: WeekPlan, day: DayPlan): PlannedSession | null {
+  const session = week.days[day.weekday + 1]?.sessions.find(
+    ({ isMovable, decision, date }) => isMovable && decision?.movedTo === date,
+  );
+  return session && findMoveRefusal(week, session, day) === null ? session : null;
+}

@@ -48,3 +48,19 @@ export function planSeason(input: PlanInput, season: Season): WeekOverview[] {
     };
   });
 }
+
+export interface PhaseBlock {
+  phase: WeekOverview['phase'];
+  weeks: WeekOverview[];
+}
+
+/** Groups consecutive `weeks` of the same phase. */
+export function groupByPhase(weeks: WeekOverview[]): PhaseBlock[] {
+  const blocks: PhaseBlock[] = [];
+  for (const week of weeks) {
+    const lastBlock = blocks.at(-1);
+    if (lastBlock?.phase === week.phase) lastBlock.weeks.push(week);
+    else blocks.push({ phase: week.phase, weeks: [week] });
+  }
+  return blocks;
+}

@@ -1,3 +1,4 @@
+import { countDaysBetween, getWeekStart } from '@/domain/calendar';
 import type { CalendarDate, Reason } from '@/types/records';
 
 import { adjustSession } from './adjustSession';
@@ -6,6 +7,15 @@ import { listRamps } from './ramps';
 import { createPlanningReason, isWeekOverride } from './reasons';
 import { scheduleWeeks } from './scheduleWeeks';
 import type { PlanInput, WeekPlan, WeekSchedule } from './types';
+
+/** A future week costs every week before it, so the plan stops five years ahead. */
+const MAXIMUM_DAYS_AHEAD = 5 * 365;
+
+/** Returns true if `text`, which may come from a link, is a Monday that `planWeek` accepts. */
+export function isPlannableWeekStart(text: string, today: CalendarDate): boolean {
+  // An unparseable `text` gives NaN, which fails the comparison.
+  return countDaysBetween(today, text) <= MAXIMUM_DAYS_AHEAD && getWeekStart(text) === text;
+}
 
 /** Returns the reasons that concern the whole week, each sentence once. */
 function listWeekReasons(

@@ -63,6 +63,7 @@ export const planningReasonDefinitions = {
   },
   'planning.recoveryVersion': { ruleId: 'planning.recovery' },
   'planning.prehabForPain': { ruleId: 'planning.prehab' },
+  'planning.movedToTomorrow': { ruleId: 'readiness.red' },
   'planning.moveReleased': REPLANNING,
 
   // Why a week differs from its usual form.

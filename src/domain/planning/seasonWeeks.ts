@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getWeekStart } from '@/domain/calendar';
+import { addDays, countDaysBetween, getWeekStart, isInRange } from '@/domain/calendar';
 import type { Phase } from '@/domain/programme/types';
 import type { CalendarDate, Season } from '@/types/records';
 
@@ -7,6 +7,12 @@ import type { SeasonWeek } from './types';
 const FULL_PRESEASON_WEEKS = 6;
 const FINAL_PRESEASON_WEEKS = 2;
 const MINIMUM_EARLY_PRESEASON_WEEKS = 2;
+
+export function sortSeasons(seasons: Season[]): Season[] {
+  return [...seasons].sort((first, second) =>
+    first.preseasonStart < second.preseasonStart ? -1 : 1,
+  );
+}
 
 /**
  * Returns the season that governs the days `start` to `end`: the latest to have begun that is not
@@ -17,9 +23,7 @@ export function findSeason(
   start: CalendarDate,
   end: CalendarDate = start,
 ): Season | null {
-  const sorted = [...seasons].sort((first, second) =>
-    first.preseasonStart < second.preseasonStart ? -1 : 1,
-  );
+  const sorted = sortSeasons(seasons);
   const unfinished = sorted.filter((season) => season.seasonEnd >= start);
   const begun = unfinished.filter((season) => season.preseasonStart <= end);
   return begun.at(-1) ?? unfinished[0] ?? sorted.at(-1) ?? null;
@@ -67,4 +71,20 @@ export function getSeasonWeek(season: Season, weekStart: CalendarDate): SeasonWe
   const weekCount = countWeeksBetween(season.seasonStart, season.seasonEnd) + 1;
   const phase = getInSeasonPhase(weekIndex, weekCount);
   return { season, period: 'inSeason', phase, weekNumber: weekIndex + 1, weekCount };
+}
+
+/** A stretch of the year in which the season is not running, and the date that ends or ended it. */
+export interface SeasonPause {
+  kind: 'beforePreseason' | 'beforeSeason' | 'break' | 'over';
+  date: CalendarDate;
+}
+
+/** Returns null on a day when `season` is running. */
+export function findSeasonPause(season: Season, today: CalendarDate): SeasonPause | null {
+  if (today > season.seasonEnd) return { kind: 'over', date: season.seasonEnd };
+  if (today < season.preseasonStart)
+    return { kind: 'beforePreseason', date: season.preseasonStart };
+  const currentBreak = season.breaks.find((range) => isInRange(today, range));
+  if (currentBreak) return { kind: 'break', date: currentBreak.end };
+  return today < season.seasonStart ? { kind: 'beforeSeason', date: season.seasonStart } : null;
 }

@@ -39,3 +39,11 @@ export function getTodayPlan(week: WeekPlan, matches: Match[], today: CalendarDa
     nextMatch: findNextMatch(matches, today),
   };
 }
+
+export type RestAdvice = 'beforeGame' | 'afterGame' | 'inBreak' | 'default';
+
+export function getRestAdvice(day: DayPlan): RestAdvice {
+  if (day.daysToMatch === 1) return 'beforeGame';
+  if (day.daysSinceMatch === 1) return 'afterGame';
+  return day.isInBreak ? 'inBreak' : 'default';
+}

@@ -71,3 +71,8 @@ export function summariseWeek(week: WeekSchedule, previous: WeekSummary | undefi
 export function getSummarySignature({ sessions, matchDates }: WeekSummary): string {
   return [...sessions.map(({ key, type, date }) => `${key} ${type} ${date}`), ...matchDates].join();
 }
+
+/** Tells the causes among a summary's `changes` from their effects on sessions. */
+export function isFixtureChange({ code }: Reason): boolean {
+  return code.startsWith('planning.game');
+}

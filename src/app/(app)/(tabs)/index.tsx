@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { PasskeyOfferCard } from '@/components/auth/PasskeyOfferCard';
+import { CheckInPrompt } from '@/components/checkIn/CheckInPrompt';
+import { PainFollowUpCard } from '@/components/safety/PainFollowUpCard';
+import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
+import { ActiveSessionCard } from '@/components/session/ActiveSessionCard';
+import { SyncStatusLine } from '@/components/sync/SyncStatusLine';
+import { SeasonOutlook } from '@/components/today/SeasonOutlook';
+import { TodayAgenda } from '@/components/today/TodayAgenda';
+import { TodayHeader } from '@/components/today/TodayHeader';
+import { WeekStrip } from '@/components/today/WeekStrip';
+import { Screen } from '@/components/ui/Screen';
+import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+import { useTodayPlan } from '@/hooks/useTodayPlan';
+
+export default function TodayRoute(): ReactElement | null {
+  const plan = useTodayPlan();
+  const { lock } = useSafetyStatus();
+  if (!plan) return null;
+
+  return (
+    <Screen>
+      <TodayHeader />
+      <WeekStrip week={plan.week} />
+      {lock ? <TrainingLockCard lock={lock} /> : <ActiveSessionCard />}
+      <CheckInPrompt />
+      <PainFollowUpCard />
+      <TodayAgenda plan={plan} />
+      <SeasonOutlook plan={plan} />
+      <PasskeyOfferCard />
+      <SyncStatusLine isHiddenWhenHealthy />
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { WeekOverview } from '@/domain/planning/planSeason';
+import type { CalendarDate } from '@/types/records';
+import { formatDate } from '@/utils/formatDate';
+import { joinClassNames } from '@/utils/joinClassNames';
+
+import { getVolumeClassName } from './volumeStyles';
+
+interface SeasonWeekRowProps {
+  week: WeekOverview;
+  largestSetCount: number;
+  currentWeekStart: CalendarDate;
+}
+
+export function SeasonWeekRow({
+  week,
+  largestSetCount,
+  currentWeekStart,
+}: SeasonWeekRowProps): ReactElement {
+  const { t } = useTranslation(['season', 'week']);
+  const router = useRouter();
+  const { weekStart, matches, sessionCount, doneCount, setCount } = week;
+  const isCurrent = weekStart === currentWeekStart;
+
+  const opponents = matches.map(({ home, opponent }) =>
+    t(home ? 'week:match.home' : 'week:match.away', { opponent }),
+  );
+  const title = opponents.join(', ') || t(week.kind === 'break' ? 'break' : 'noGame');
+
+  function describeSessions(): string {
+    if (sessionCount === 0) return t('noSessions');
+    return weekStart > currentWeekStart
+      ? t('sessions', { count: sessionCount })
+      : t('done', { doneCount, sessionCount });
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[
+        t('weekOf', { date: weekStart }),
+        title,
+        describeSessions(),
+        t('sets', { count: setCount }),
+      ].join('. ')}
+      onPress={() => router.dismissTo({ pathname: '/week', params: { start: weekStart } })}
+      className="min-h-14 flex-row items-center gap-3 py-2 active:opacity-60"
+    >
+      <View className="min-w-9 items-center">
+        <Text variant="label" tone={isCurrent ? 'accent' : 'muted'}>
+          {formatDate(weekStart, 'shortMonth')}
+        </Text>
+        <Text variant="figureMedium" tone={isCurrent ? 'accent' : 'default'}>
+          {formatDate(weekStart, 'dayOfMonth')}
+        </Text>
+      </View>
+      <View className="flex-1">
+        <View className="flex-row items-center gap-1">
+          <Text
+            variant="bodyStrong"
+            tone={matches.length > 0 ? 'default' : 'muted'}
+            className="shrink"
+          >
+            {title}
+          </Text>
+          {matches.some(({ importance }) => importance === 'big') && (
+            <Icon name="star" size={14} tone="accent" />
+          )}
+        </View>
+        <Text variant="caption" tone={isCurrent ? 'accent' : 'muted'}>
+          {isCurrent ? `${t('chart.thisWeek')} · ${describeSessions()}` : describeSessions()}
+        </Text>
+      </View>
+      {setCount > 0 && (
+        <View className="items-end gap-1">
+          <Text variant="figureSmall" tone="muted">
+            {t('sets', { count: setCount })}
+          </Text>
+          <View className="h-1.5 w-16 rounded-full bg-surface-raised">
+            <View
+              className={joinClassNames(
+                'h-1.5 rounded-full',
+                getVolumeClassName(week, currentWeekStart),
+              )}
+              style={{ width: `${(100 * setCount) / largestSetCount}%` }}
+            />
+          </View>
+        </View>
+      )}
+    </Pressable>
+  );
+}

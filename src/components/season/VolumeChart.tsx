@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { WeekOverview } from '@/domain/planning/planSeason';
+import type { CalendarDate } from '@/types/records';
+import { formatDate } from '@/utils/formatDate';
+import { joinClassNames } from '@/utils/joinClassNames';
+
+import { getVolumeClassName, VOLUME_CLASS_NAMES } from './volumeStyles';
+
+const CHART_HEIGHT = 88;
+const MINIMUM_BAR_HEIGHT = 3;
+const AXIS_LABEL_COUNT = 4;
+
+interface VolumeChartProps {
+  weeks: WeekOverview[];
+  largestSetCount: number;
+  currentWeekStart: CalendarDate;
+}
+
+function LegendItem({ label, className }: { label: string; className: string }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View className={joinClassNames('h-2 w-2', className)} />
+      <Text variant="micro" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** One bar a week, with a dot below it for each game. */
+export function VolumeChart({
+  weeks,
+  largestSetCount,
+  currentWeekStart,
+}: VolumeChartProps): ReactElement {
+  const { t } = useTranslation('season');
+  const axisWeeks = Array.from(
+    { length: AXIS_LABEL_COUNT },
+    (_, index) => weeks[Math.round((index * (weeks.length - 1)) / (AXIS_LABEL_COUNT - 1))],
+  );
+
+  return (
+    <Card
+      accessible
+      role="img"
+      aria-label={t('chart.label', { count: weeks.length })}
+      className="gap-2"
+    >
+      <Text variant="label">{t('chart.title')}</Text>
+      <View className="flex-row gap-0.5">
+        {weeks.map((week) => (
+          <View key={week.weekStart} className="flex-1 items-center gap-0.5">
+            <View className="mb-1 w-full justify-end" style={{ height: CHART_HEIGHT }}>
+              <View
+                className={joinClassNames(
+                  'rounded-[2px]',
+                  getVolumeClassName(week, currentWeekStart),
+                )}
+                style={{
+                  height: Math.max(
+                    MINIMUM_BAR_HEIGHT,
+                    (CHART_HEIGHT * week.setCount) / largestSetCount,
+                  ),
+                }}
+              />
+            </View>
+            {week.matches.map(({ id }) => (
+              <View key={id} className="h-1 w-1 rounded-full bg-text" />
+            ))}
+          </View>
+        ))}
+      </View>
+      <View className="flex-row justify-between">
+        {axisWeeks.map((week, index) => (
+          <Text key={index} variant="figureSmall" tone="muted">
+            {week && formatDate(week.weekStart, 'shortMonth')}
+          </Text>
+        ))}
+      </View>
+      <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+        <LegendItem label={t('chart.thisWeek')} className={VOLUME_CLASS_NAMES.current} />
+        <LegendItem label={t('chart.break')} className={VOLUME_CLASS_NAMES.break} />
+        <LegendItem label={t('chart.game')} className="rounded-full bg-text" />
+      </View>
+    </Card>
+  );
+}

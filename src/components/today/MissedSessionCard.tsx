@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { SESSION_ICONS } from '@/components/week/sessionIcons';
+import { findCatchUpDay } from '@/domain/planning/moves';
+import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
+import { usePlanCommands } from '@/hooks/usePlanCommands';
+import { useToday } from '@/hooks/useToday';
+
+import { DayCard } from './DayCard';
+
+interface MissedSessionCardProps {
+  week: WeekPlan;
+  session: PlannedSession;
+}
+
+export function MissedSessionCard({ week, session }: MissedSessionCardProps): ReactElement {
+  const { t } = useTranslation(['today', 'week']);
+  const today = useToday();
+  const { move, skip } = usePlanCommands();
+  const catchUpDate = findCatchUpDay(week, session)?.date;
+
+  return (
+    <DayCard
+      icon={SESSION_ICONS[session.type]}
+      tone="warning"
+      label={t('missed.label', { date: session.date })}
+      title={t(`week:templates.${session.template}`)}
+      message={t(catchUpDate ? 'missed.catchUp' : 'missed.noDay')}
+    >
+      <View className="flex-row flex-wrap gap-2">
+        {catchUpDate && (
+          <Button
+            label={
+              catchUpDate === today
+                ? t('missed.moveToToday')
+                : t('missed.moveTo', { date: catchUpDate })
+            }
+            size="small"
+            className="grow"
+            onPress={() => move(session, catchUpDate)}
+          />
+        )}
+        <Button
+          label={t('week:skip.action')}
+          variant="secondary"
+          size="small"
+          className="grow"
+          onPress={() => skip(session)}
+        />
+      </View>
+    </DayCard>
+  );
+}

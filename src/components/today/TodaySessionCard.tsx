@@ -1,0 +1,58 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { getSessionHref } from '@/components/week/getSessionHref';
+import { SessionReasons } from '@/components/week/SessionReasons';
+import type { PlannedSession } from '@/domain/planning/types';
+import { useReasonText } from '@/hooks/useReasonText';
+import { formatMinutes } from '@/utils/format';
+
+import { SessionOutline } from './SessionOutline';
+import { StartSessionButton } from './StartSessionButton';
+
+/** The preview lists the rest, so that the start button stays in reach. */
+const SHOWN_REASON_COUNT = 3;
+
+export function TodaySessionCard({ session }: { session: PlannedSession }): ReactElement {
+  const { t } = useTranslation(['today', 'week', 'common']);
+  const router = useRouter();
+  const getReasonText = useReasonText();
+  const placement = getReasonText(session.placement);
+  const painSwaps = session.slots
+    .flatMap((slot) => slot.reasons)
+    .filter(({ code }) => code.startsWith('safety.'));
+
+  return (
+    <Card variant="accent" className="gap-2.5">
+      <Pressable
+        role="button"
+        onPress={() => router.push(getSessionHref(session))}
+        className="gap-2 active:opacity-60"
+      >
+        <View>
+          <Text variant="label" tone="accent">
+            {session.isMorning ? `${t('session.thisMorning')} · ${placement}` : placement}
+          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="heading" className="shrink">
+              {t(`week:templates.${session.template}`)}
+            </Text>
+            <Text variant="figureSmall" tone="muted">
+              {`${formatMinutes(session.minutes)} · ${t(`common:equipment.${session.equipment}`)}`}
+            </Text>
+          </View>
+        </View>
+        <SessionOutline slots={session.slots} />
+      </Pressable>
+      <SessionReasons
+        session={session}
+        reasons={[...session.reasons, ...painSwaps].slice(0, SHOWN_REASON_COUNT)}
+      />
+      <StartSessionButton session={session} />
+    </Card>
+  );
+}

@@ -1,0 +1,141 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Icon } from '@/components/ui/Icon';
+import type { PlannedSession } from '@/domain/planning/types';
+import type { EdgeScroll } from '@/hooks/useEdgeScroll';
+import type { SessionDrag } from '@/hooks/useSessionDrag';
+
+import { SessionCard } from './SessionCard';
+
+const HOLD_MILLISECONDS = 300;
+/** Less than a scroll view's own threshold, so that the handle wins the touch. */
+const HANDLE_ACTIVATION_DISTANCE = 3;
+const RETURN_TIMING = { duration: 160 };
+/** The lifted card shrinks, to show the outline of the day beneath it. */
+const LIFTED_SCALE = 0.94;
+
+interface DraggableSessionProps {
+  session: PlannedSession;
+  isHighlighted: boolean;
+  drag: SessionDrag;
+  edgeScroll: EdgeScroll;
+  onOpen: () => void;
+  onChooseDay: () => void;
+}
+
+/** A session that drags at once by its handle, or by its body after a short hold. */
+export function DraggableSession({
+  session,
+  isHighlighted,
+  drag,
+  edgeScroll,
+  onOpen,
+  onChooseDay,
+}: DraggableSessionProps): ReactElement {
+  const { t } = useTranslation('week');
+  const { offset: scrollOffset, followFinger } = edgeScroll;
+  const cardHeight = useRef(0);
+  const isLifted = useSharedValue(false);
+  const fingerY = useSharedValue(0);
+  const initialScrollOffset = useSharedValue(0);
+  const translationY = useSharedValue(0);
+
+  function handleMove(distance: number): void {
+    drag.move(session, cardHeight.current / 2 + distance);
+  }
+
+  function handleRelease(distance: number, isCancelled: boolean): void {
+    edgeScroll.stop();
+    if (isCancelled) drag.cancel();
+    else drag.drop(session, cardHeight.current / 2 + distance);
+  }
+
+  // The card stays under the finger while the screen scrolls beneath it.
+  useAnimatedReaction(
+    () => (isLifted.get() ? fingerY.get() + scrollOffset.get() - initialScrollOffset.get() : null),
+    (distance) => {
+      if (distance === null) return;
+      translationY.set(distance);
+      scheduleOnRN(handleMove, distance);
+    },
+  );
+
+  const callbacks: PanGestureConfig = {
+    onActivate: () => {
+      'worklet';
+      initialScrollOffset.set(scrollOffset.get());
+      fingerY.set(0);
+      isLifted.set(true);
+    },
+    onUpdate: (event) => {
+      'worklet';
+      fingerY.set(event.translationY);
+      scheduleOnRN(followFinger, event.absoluteY, event.translationY);
+    },
+    onDeactivate: (event) => {
+      'worklet';
+      const distance = event.translationY + scrollOffset.get() - initialScrollOffset.get();
+      isLifted.set(false);
+      translationY.set(withTiming(0, RETURN_TIMING));
+      scheduleOnRN(handleRelease, distance, event.canceled);
+    },
+  };
+  const bodyGesture = usePanGesture({ ...callbacks, activateAfterLongPress: HOLD_MILLISECONDS });
+  const handleGesture = usePanGesture({
+    ...callbacks,
+    minDistance: HANDLE_ACTIVATION_DISTANCE,
+    testID: `drag-${session.key}`,
+  });
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: translationY.get() }, { scale: isLifted.get() ? LIFTED_SCALE : 1 }],
+  }));
+
+  // A pointer's release after a drag also counts as a press, which must open nothing.
+  const isAtRest = () => translationY.get() === 0;
+
+  return (
+    <GestureDetector gesture={bodyGesture} touchAction="pan-y">
+      <Animated.View
+        style={[{ zIndex: 1 }, animatedStyle]}
+        onLayout={(event) => {
+          cardHeight.current = event.nativeEvent.layout.height;
+        }}
+      >
+        <SessionCard
+          session={session}
+          isHighlighted={isHighlighted}
+          onPress={() => isAtRest() && onOpen()}
+          handle={
+            <GestureDetector gesture={handleGesture}>
+              <View collapsable={false} className="self-stretch">
+                <Pressable
+                  role="button"
+                  aria-label={t('move.handle', { name: t(`templates.${session.template}`) })}
+                  onPress={() => isAtRest() && onChooseDay()}
+                  className="w-12 flex-1 items-center justify-center active:opacity-60"
+                >
+                  <Icon name="reorder-three" size={24} tone="muted" />
+                </Pressable>
+              </View>
+            </GestureDetector>
+          }
+        />
+      </Animated.View>
+    </GestureDetector>
+  );
+}

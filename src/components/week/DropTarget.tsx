@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useReasonText } from '@/hooks/useReasonText';
+import type { Reason } from '@/types/records';
+import { joinClassNames } from '@/utils/joinClassNames';
+
+interface DropTargetProps {
+  /** Null for a day that would take the session. */
+  refusal: Reason | null;
+  isHovered: boolean;
+}
+
+/** Marks a day during a drag: lit if it is legal, else dimmed and labelled with the reason. */
+export function DropTarget({ refusal, isHovered }: DropTargetProps): ReactElement {
+  const getReasonText = useReasonText();
+  if (!refusal) {
+    return (
+      <View
+        key="legal"
+        testID="legal-day"
+        className={joinClassNames(
+          'pointer-events-none absolute inset-0 rounded-lg border-2 border-accent-text',
+          isHovered ? 'bg-accent/30' : 'border-dashed bg-accent/10',
+        )}
+      />
+    );
+  }
+  return (
+    <View
+      key="refused"
+      className={joinClassNames(
+        'pointer-events-none absolute inset-0 flex-row items-center gap-2.5 rounded-lg border-2 px-3',
+        isHovered
+          ? 'border-dashed border-danger bg-background'
+          : 'border-background bg-background/90',
+      )}
+    >
+      <Icon name="close-circle" size={18} tone={isHovered ? 'danger' : 'muted'} />
+      <Text
+        variant="caption"
+        tone={isHovered ? 'danger' : 'muted'}
+        numberOfLines={2}
+        className="flex-1"
+      >
+        {getReasonText(refusal)}
+      </Text>
+    </View>
+  );
+}

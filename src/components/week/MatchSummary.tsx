@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { Match } from '@/domain/planning/types';
+import { getWarmUpStartTime } from '@/domain/planning/matches';
+
+interface MatchSummaryProps {
+  match: Match;
+  isNotCleared: boolean;
+}
+
+/** The opponent and kick-off, for a card of the `match` variant. */
+export function MatchSummary({ match, isNotCleared }: MatchSummaryProps): ReactElement {
+  const { t } = useTranslation('week');
+  const warmUpTime = getWarmUpStartTime(match);
+  const timing = warmUpTime
+    ? t('match.warmUpStarts', { time: warmUpTime })
+    : t('match.kickoffUnknown');
+
+  return (
+    <View className="flex-row items-center gap-3">
+      <Icon name="american-football" size={22} tone="inverse" />
+      <View className="flex-1 items-start">
+        <Text variant="subheading" tone="inverse">
+          {t(match.home ? 'match.home' : 'match.away', { opponent: match.opponent })}
+        </Text>
+        {isNotCleared ? (
+          <Chip label={t('notCleared')} tone="danger" icon="close-circle" />
+        ) : (
+          <Text variant="caption" tone="inverse">
+            {match.importance === 'big' ? `${t('match.big')} · ${timing}` : timing}
+          </Text>
+        )}
+      </View>
+      {match.kickoffTime && (
+        <Text variant="figure" tone="inverse">
+          {match.kickoffTime}
+        </Text>
+      )}
+    </View>
+  );
+}

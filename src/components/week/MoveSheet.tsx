@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
+import { usePlanCommands } from '@/hooks/usePlanCommands';
+
+import { DayPickerSheet } from './DayPickerSheet';
+
+interface MoveSheetProps {
+  week: WeekPlan;
+  session: PlannedSession;
+  onClose: () => void;
+}
+
+/** "Move to…": the way to move a session without dragging. */
+export function MoveSheet({ week, session, onClose }: MoveSheetProps): ReactElement {
+  const { t } = useTranslation('week');
+  const { move } = usePlanCommands();
+  return (
+    <DayPickerSheet
+      week={week}
+      subject={session}
+      title={t('move.title')}
+      label={t(`templates.${session.template}`)}
+      onSelect={(date) => move(session, date)}
+      onClose={onClose}
+    />
+  );
+}

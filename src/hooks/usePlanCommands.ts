@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import type { PlannedSession } from '@/domain/planning/types';
+import { showToast } from '@/store/toastStore';
+import type { CalendarDate } from '@/types/records';
+
+import { usePlanActions } from './usePlanActions';
+
+interface PlanCommands {
+  move(session: PlannedSession, date: CalendarDate): void;
+  skip(session: PlannedSession): void;
+  reset(session: PlannedSession): void;
+  addPrehab(weekStart: CalendarDate, date: CalendarDate): void;
+  removePrehab(session: PlannedSession): void;
+  overrideSession(session: PlannedSession, overrideKey: string): void;
+  overrideWeek(weekStart: CalendarDate, overrideKey: string): void;
+}
+
+/** Returns the plan actions that confirm themselves in a toast with Undo. */
+export function usePlanCommands(): PlanCommands {
+  const { t } = useTranslation('week');
+  const actions = usePlanActions();
+  const getName = ({ template }: PlannedSession) => t(`templates.${template}`);
+
+  return {
+    move: (session, date) =>
+      showToast({
+        message: t('move.moved', { name: getName(session), date }),
+        onUndo: actions.moveSession(session, date),
+      }),
+    skip: (session) =>
+      showToast({
+        message: t('skip.done', { name: getName(session) }),
+        onUndo: actions.skipSession(session),
+      }),
+    reset: (session) =>
+      showToast({ message: t('preview.resetDone'), onUndo: actions.resetSession(session) }),
+    addPrehab: (weekStart, date) =>
+      showToast({
+        message: t('prehab.added', { date }),
+        onUndo: actions.addPrehab(weekStart, date),
+      }),
+    removePrehab: (session) =>
+      showToast({ message: t('prehab.removed'), onUndo: actions.resetSession(session) }),
+    overrideSession: (session, overrideKey) =>
+      showToast({
+        message: t('overrides.applied'),
+        onUndo: actions.overrideSession(session, overrideKey),
+      }),
+    overrideWeek: (weekStart, overrideKey) =>
+      showToast({
+        message: t('overrides.applied'),
+        onUndo: actions.overrideWeek(weekStart, overrideKey),
+      }),
+  };
+}
