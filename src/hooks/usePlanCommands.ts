@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PlannedSession } from '@/domain/planning/types';
 import { showToast } from '@/store/toastStore';
 import type { CalendarDate } from '@/types/records';
+import { getSessionTitle } from '@/utils/sessionText';
 
 import { usePlanActions } from './usePlanActions';
 
@@ -20,7 +21,7 @@ interface PlanCommands {
 export function usePlanCommands(): PlanCommands {
   const { t } = useTranslation('week');
   const actions = usePlanActions();
-  const getName = ({ template }: PlannedSession) => t(`templates.${template}`);
+  const getName = ({ template }: PlannedSession) => getSessionTitle(template);
 
   return {
     move: (session, date) =>

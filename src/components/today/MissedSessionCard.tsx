@@ -8,6 +8,7 @@ import { findCatchUpDay } from '@/domain/planning/moves';
 import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
 import { usePlanCommands } from '@/hooks/usePlanCommands';
 import { useToday } from '@/hooks/useToday';
+import { getSessionTitle } from '@/utils/sessionText';
 
 import { DayCard } from './DayCard';
 
@@ -27,7 +28,7 @@ export function MissedSessionCard({ week, session }: MissedSessionCardProps): Re
       icon={SESSION_ICONS[session.type]}
       tone="warning"
       label={t('missed.label', { date: session.date })}
-      title={t(`week:templates.${session.template}`)}
+      title={getSessionTitle(session.template)}
       message={t(catchUpDate ? 'missed.catchUp' : 'missed.noDay')}
     >
       <View className="flex-row flex-wrap gap-2">

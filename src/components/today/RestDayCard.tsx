@@ -6,6 +6,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { getSessionHref } from '@/components/week/getSessionHref';
 import { SESSION_ICONS } from '@/components/week/sessionIcons';
 import { getRestAdvice, type TodayPlan } from '@/domain/planning/todayPlan';
+import { getSessionTitle } from '@/utils/sessionText';
 
 import { DayCard } from './DayCard';
 
@@ -25,7 +26,7 @@ export function RestDayCard({ plan }: { plan: TodayPlan }): ReactElement {
       {nextSession && (
         <TextButton
           label={t('rest.next', {
-            name: t(`week:templates.${nextSession.template}`),
+            name: getSessionTitle(nextSession.template),
             date: nextSession.date,
           })}
           icon={SESSION_ICONS[nextSession.type]}

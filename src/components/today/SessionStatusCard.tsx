@@ -8,6 +8,7 @@ import { SESSION_ICONS } from '@/components/week/sessionIcons';
 import type { PlannedSession } from '@/domain/planning/types';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import { usePlanActions } from '@/hooks/usePlanActions';
+import { getSessionTitle } from '@/utils/sessionText';
 
 import { DayCard } from './DayCard';
 import { TodaySessionCard } from './TodaySessionCard';
@@ -18,7 +19,7 @@ export function SessionStatusCard({ session }: { session: PlannedSession }): Rea
   const router = useRouter();
   const isPlanOpen = usePlanAccess() === 'open';
   const { unskipSession } = usePlanActions();
-  const title = t(`week:templates.${session.template}`);
+  const title = getSessionTitle(session.template);
 
   if (session.status === 'done') {
     return (

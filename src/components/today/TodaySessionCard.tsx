@@ -10,6 +10,7 @@ import { SessionReasons } from '@/components/week/SessionReasons';
 import type { PlannedSession } from '@/domain/planning/types';
 import { useReasonText } from '@/hooks/useReasonText';
 import { formatMinutes } from '@/utils/format';
+import { getSessionTitle } from '@/utils/sessionText';
 
 import { SessionOutline } from './SessionOutline';
 import { StartSessionButton } from './StartSessionButton';
@@ -39,7 +40,7 @@ export function TodaySessionCard({ session }: { session: PlannedSession }): Reac
           </Text>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <Text variant="heading" className="shrink">
-              {t(`week:templates.${session.template}`)}
+              {getSessionTitle(session.template)}
             </Text>
             <Text variant="figureSmall" tone="muted">
               {`${formatMinutes(session.minutes)} · ${t(`common:equipment.${session.equipment}`)}`}

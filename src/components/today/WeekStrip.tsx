@@ -10,6 +10,7 @@ import type { DayPlan, PlannedSession, WeekPlan } from '@/domain/planning/types'
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import { useToday } from '@/hooks/useToday';
 import { formatDate } from '@/utils/formatDate';
+import { getSessionTitle } from '@/utils/sessionText';
 
 import { DayMarker } from './DayMarker';
 
@@ -26,7 +27,7 @@ export function WeekStrip({ week }: { week: WeekPlan }): ReactElement {
   function describeDay(day: DayPlan): string {
     const session = findSession(day);
     const events = [
-      session && t(`week:templates.${session.template}`),
+      session && getSessionTitle(session.template),
       day.matches.length > 0 && t('strip.game'),
       day.clubNight && t('week:clubTraining'),
     ].filter(Boolean);

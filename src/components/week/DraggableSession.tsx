@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
-  type PanGestureConfig,
+  type PanGestureActiveEvent,
 } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedReaction,
@@ -18,6 +18,7 @@ import { Icon } from '@/components/ui/Icon';
 import type { PlannedSession } from '@/domain/planning/types';
 import type { EdgeScroll } from '@/hooks/useEdgeScroll';
 import type { SessionDrag } from '@/hooks/useSessionDrag';
+import { getSessionTitle } from '@/utils/sessionText';
 
 import { SessionCard } from './SessionCard';
 
@@ -74,31 +75,36 @@ export function DraggableSession({
     },
   );
 
-  const callbacks: PanGestureConfig = {
-    onActivate: () => {
-      'worklet';
-      initialScrollOffset.set(scrollOffset.get());
-      fingerY.set(0);
-      isLifted.set(true);
-    },
-    onUpdate: (event) => {
-      'worklet';
-      fingerY.set(event.translationY);
-      scheduleOnRN(followFinger, event.absoluteY, event.translationY);
-    },
-    onDeactivate: (event) => {
-      'worklet';
-      const distance = event.translationY + scrollOffset.get() - initialScrollOffset.get();
-      isLifted.set(false);
-      translationY.set(withTiming(0, RETURN_TIMING));
-      scheduleOnRN(handleRelease, distance, event.canceled);
-    },
+  const onActivate = () => {
+    'worklet';
+    initialScrollOffset.set(scrollOffset.get());
+    fingerY.set(0);
+    isLifted.set(true);
   };
-  const bodyGesture = usePanGesture({ ...callbacks, activateAfterLongPress: HOLD_MILLISECONDS });
+  const onUpdate = (event: PanGestureActiveEvent) => {
+    'worklet';
+    fingerY.set(event.translationY);
+    scheduleOnRN(followFinger, event.absoluteY, event.translationY);
+  };
+  const onDeactivate = (event: PanGestureActiveEvent & { canceled: boolean }) => {
+    'worklet';
+    const distance = event.translationY + scrollOffset.get() - initialScrollOffset.get();
+    isLifted.set(false);
+    translationY.set(withTiming(0, RETURN_TIMING));
+    scheduleOnRN(handleRelease, distance, event.canceled);
+  };
+  const bodyGesture = usePanGesture({
+    activateAfterLongPress: HOLD_MILLISECONDS,
+    onActivate,
+    onUpdate,
+    onDeactivate,
+  });
   const handleGesture = usePanGesture({
-    ...callbacks,
     minDistance: HANDLE_ACTIVATION_DISTANCE,
     testID: `drag-${session.key}`,
+    onActivate,
+    onUpdate,
+    onDeactivate,
   });
 
   const animatedStyle = useAnimatedStyle(() => ({
@@ -125,7 +131,7 @@ export function DraggableSession({
               <View collapsable={false} className="self-stretch">
                 <Pressable
                   role="button"
-                  aria-label={t('move.handle', { name: t(`templates.${session.template}`) })}
+                  aria-label={t('move.handle', { name: getSessionTitle(session.template) })}
                   onPress={() => isAtRest() && onChooseDay()}
                   className="w-12 flex-1 items-center justify-center active:opacity-60"
                 >

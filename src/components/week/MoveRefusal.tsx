@@ -9,6 +9,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import type { PlannedSession } from '@/domain/planning/types';
 import { useReasonText } from '@/hooks/useReasonText';
 import type { Reason } from '@/types/records';
+import { getSessionTitle } from '@/utils/sessionText';
 
 interface MoveRefusalProps {
   session: PlannedSession;
@@ -22,7 +23,7 @@ export function MoveRefusal({ session, reason, onOverride }: MoveRefusalProps): 
   const router = useRouter();
   const getReasonText = useReasonText();
   const { overrideKey, ruleId } = reason;
-  const outcome = t('move.stays', { name: t(`templates.${session.template}`), date: session.date });
+  const outcome = t('move.stays', { name: getSessionTitle(session.template), date: session.date });
   const message = `${getReasonText(reason)} ${outcome}`;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);

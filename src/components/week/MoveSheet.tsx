@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
 import { usePlanCommands } from '@/hooks/usePlanCommands';
+import { getSessionTitle } from '@/utils/sessionText';
 
 import { DayPickerSheet } from './DayPickerSheet';
 
@@ -21,7 +22,7 @@ export function MoveSheet({ week, session, onClose }: MoveSheetProps): ReactElem
       week={week}
       subject={session}
       title={t('move.title')}
-      label={t(`templates.${session.template}`)}
+      label={getSessionTitle(session.template)}
       onSelect={(date) => move(session, date)}
       onClose={onClose}
     />

@@ -10,6 +10,7 @@ import type { PlannedSession, PlannedSessionStatus } from '@/domain/planning/typ
 import { useReasonText } from '@/hooks/useReasonText';
 import { formatMinutes } from '@/utils/format';
 import { formatDate } from '@/utils/formatDate';
+import { getSessionTitle } from '@/utils/sessionText';
 
 import { SESSION_ICONS } from './sessionIcons';
 
@@ -44,7 +45,7 @@ export function SessionCard({
   handle,
 }: SessionCardProps): ReactElement {
   const { t } = useTranslation('week');
-  const name = t(`templates.${session.template}`);
+  const name = getSessionTitle(session.template);
   const subtitle = useSessionSubtitle(session);
   const statusIcon = STATUS_ICONS[session.status];
   const isDimmed = ['skipped', 'missed', 'locked'].includes(session.status);

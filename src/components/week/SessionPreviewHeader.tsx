@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { PlannedSession } from '@/domain/planning/types';
 import { formatDate } from '@/utils/formatDate';
+import { getSessionTitle } from '@/utils/sessionText';
 
 export function SessionPreviewHeader({
   session,
@@ -16,7 +17,7 @@ export function SessionPreviewHeader({
       navigation="back"
       fallbackHref="/week"
       label={session && formatDate(session.date, 'longDate')}
-      title={session ? t(`templates.${session.template}`) : t('preview.missing.header')}
+      title={session ? getSessionTitle(session.template) : t('preview.missing.header')}
     />
   );
 }
