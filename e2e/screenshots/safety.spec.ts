@@ -1,5 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { createSaturdayFixtures } from '@test/factories/records';
 import {
   createCaseEvents,
   createHeadInjuryEvent,
@@ -28,7 +29,10 @@ async function captureBottom(page: Page, name: string) {
 }
 
 test('reporting a head injury', async ({ page }) => {
-  await launchApp(page, { player: await createPlayer(), path: '/safety' });
+  await launchApp(page, {
+    player: await createPlayer({ records: { extraFixtures: createSaturdayFixtures() } }),
+    path: '/safety',
+  });
   await captureWithHeading(page, 'Knock to the head?', 'tab');
   await pressButton(page, 'Possible head injury');
   await captureWithHeading(page, 'Possible head injury', 'head-report');

@@ -14,14 +14,14 @@ import {
 
 const HALF_TRANSFORMS = ['scale(1 1)', 'scale(-1 1)'];
 const UNLIT_OPACITY = 0.28;
-const SECONDARY_OPACITY = 0.5;
+const SECONDARY_OPACITY = 0.26;
 /** An invisible stroke that gives the gaps between regions to the nearest one. */
 const TOUCH_STROKE_WIDTH = 4;
 
 export interface BodyFigureProps {
   view: BodyView;
   highlightedAreas: BodyArea[];
-  /** Lit at half strength, such as the areas that only support an exercise. */
+  /** Lit faintly, such as the areas that only support an exercise. */
   secondaryAreas?: BodyArea[];
   highlightColor: string;
   height: number;
