@@ -96,7 +96,8 @@ export function useFixtureForm(initialList: string, original?: Fixture): Fixture
     playHaptic('success');
     setLastAdded(fixture);
     setId(createId());
-    form.reset({ ...createNextDraft(fixture), list }, { keepFieldsRef: true });
+    const nextDraft = createNextDraft(selectListFixtures(entries, list), fixture);
+    form.reset({ ...nextDraft, list }, { keepFieldsRef: true });
     form.setFocus('opponent');
   }
 

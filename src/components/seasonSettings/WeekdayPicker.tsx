@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +9,9 @@ import { formatWeekday } from '@/utils/formatDate';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+// Seven 44 px targets with their gaps and the screen's gutters.
+const SINGLE_ROW_WIDTH = 352;
 
 const SELECTED_STYLES = {
   club: { className: 'border-club bg-club-soft', tone: 'club', icon: 'lock-closed' },
@@ -28,6 +31,8 @@ export function WeekdayPicker({
   onChange,
   ...fieldProps
 }: WeekdayPickerProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = width / fontScale >= SINGLE_ROW_WIDTH;
   const selectedStyle = SELECTED_STYLES[variant];
 
   function toggleWeekday(toggledWeekday: number): void {
@@ -41,7 +46,7 @@ export function WeekdayPicker({
 
   return (
     <Field {...fieldProps}>
-      <View className="flex-row flex-wrap gap-1">
+      <View className="flex-row flex-wrap gap-0.5">
         {WEEKDAYS.map((weekday) => {
           const isSelected = value.includes(weekday);
           const tone = isSelected ? selectedStyle.tone : 'muted';
@@ -53,7 +58,8 @@ export function WeekdayPicker({
               aria-label={`${fieldProps.label}, ${formatWeekday(weekday)}`}
               onPress={() => toggleWeekday(weekday)}
               className={joinClassNames(
-                'min-h-14 min-w-11 max-w-20 grow items-center justify-center gap-0.5 rounded-md border-2 border-b-4 px-0.5 py-1 active:opacity-60',
+                'min-h-14 items-center justify-center gap-0.5 rounded-md border-2 border-b-4 px-0.5 py-1 active:opacity-60',
+                fitsOneRow ? 'flex-1' : 'w-[24%]',
                 isSelected ? selectedStyle.className : 'border-border bg-surface',
               )}
             >

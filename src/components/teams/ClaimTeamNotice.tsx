@@ -4,30 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useClaimTeam } from '@/hooks/useTeamActions';
 import { useTeamErrorMessage } from '@/hooks/useTeamErrorMessage';
-import { showToast } from '@/store/toastStore';
 import type { Team } from '@/types/records';
 
-/** Offers a team without an organiser to one of its members. */
-export function ClaimTeamNotice({ team }: { team: Team }): ReactElement {
+/** Offers a team without an organiser to one of its members. Renders nothing for any other team. */
+export function ClaimTeamNotice({ team }: { team: Team }): ReactElement | null {
   const { t } = useTranslation('teams');
   const getErrorMessage = useTeamErrorMessage();
   const claimTeam = useClaimTeam(team.id);
 
-  // Either outcome can give the team an organiser and so remove this notice, hence the toasts.
-  function submitClaim(): void {
-    claimTeam.mutateAsync().then(
-      () => showToast({ message: t('team.claimed') }),
-      (error: unknown) => showToast({ message: getErrorMessage(error) }),
-    );
-  }
+  if (team.hasOrganiser) return null;
 
   return (
     <Notice
       tone="warning"
       icon="clipboard"
       title={t('team.claimTitle', { team: team.name })}
-      message={t('team.claimMessage')}
-      action={{ label: t('team.claim'), onPress: submitClaim }}
+      message={claimTeam.error ? getErrorMessage(claimTeam.error) : t('team.claimMessage')}
+      action={{
+        label: t(claimTeam.isPending ? 'team.claiming' : 'team.claim'),
+        onPress: () => claimTeam.mutate(),
+      }}
     />
   );
 }

@@ -1,11 +1,10 @@
 import { Redirect, useRouter } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { Card } from '@/components/ui/Card';
+import { MessageScreen } from '@/components/ui/MessageScreen';
 import { Text } from '@/components/ui/Text';
 import { parseJoinCode } from '@/domain/clubs/joinCodes';
 import { useAppStage } from '@/hooks/useAppStage';
@@ -30,32 +29,21 @@ export function LinkLanding({ codeText }: { codeText: string }): ReactElement {
   }
 
   return (
-    <Screen
+    <MessageScreen
+      label={t('common:appName')}
+      title={t(`link.${code?.kind ?? 'invalid'}.title`)}
+      message={t(`link.${code?.kind ?? 'invalid'}.message`)}
+      isKickWide={code === null}
       footer={<Button label={t('common:actions.continue')} onPress={() => router.replace('/')} />}
     >
-      <View className="grow justify-center">
-        {code ? (
-          <EmptyState
-            icon={code.kind === 'club' ? 'gift' : 'people'}
-            title={t(`link.${code.kind}.title`)}
-            message={t(`link.${code.kind}.message`)}
-          >
-            <View className="gap-1 rounded-md bg-surface-raised p-3">
-              <CodeText code={code.value} />
-              <Text variant="caption" tone="muted" className="text-center">
-                {t('link.codeSaved')}
-              </Text>
-            </View>
-          </EmptyState>
-        ) : (
-          <EmptyState
-            icon="unlink"
-            tone="warning"
-            title={t('link.invalidTitle')}
-            message={t('link.invalidMessage')}
-          />
-        )}
-      </View>
-    </Screen>
+      {code && (
+        <Card className="gap-1">
+          <CodeText code={code.value} />
+          <Text variant="caption" tone="muted" className="text-center">
+            {t('link.codeSaved')}
+          </Text>
+        </Card>
+      )}
+    </MessageScreen>
   );
 }

@@ -25,6 +25,14 @@ export function normaliseClubName(name: string): string {
   return (distinctiveWords.length > 0 ? distinctiveWords : words).join(' ');
 }
 
+/** Like `normaliseClubName`, but also drops a generic word that is still being typed ("Holt Rug"). */
+export function normaliseClubQuery(query: string): string {
+  const name = normaliseClubName(query);
+  const [, earlierWords, lastWord] = /^(.+) (\S+)$/.exec(name) ?? [];
+  if (earlierWords === undefined || lastWord === undefined) return name;
+  return [...GENERIC_WORDS].some((word) => word.startsWith(lastWord)) ? earlierWords : name;
+}
+
 /** Returns the first letters of up to two distinctive words of `name`. */
 export function getClubInitials(name: string): string {
   const words = normaliseClubName(name).split(' ').slice(0, 2);

@@ -17,6 +17,7 @@ describe('searchClubs', () => {
     ['a missing letter', 'riversde', 'Riverside Rugby Football Club'],
     ['swapped letters', 'rivreside', 'Riverside Rugby Football Club'],
     ['"RFC" in place of the full words', 'Riverside RFC', 'Riverside Rugby Football Club'],
+    ['a half-typed "Rugby"', 'holt rug', 'Holt RFC'],
     ['the town', 'norwich', 'Riverside Rugby Football Club'],
     ['a name typed without its accent', 'beziers', 'Béziers R.U.F.C.'],
     ['"Saint" in place of "St."', 'saint marys', "St. Mary's College RFC"],

@@ -1,6 +1,6 @@
 import Fuse from 'fuse.js';
 
-import { normaliseClubName } from './clubNames';
+import { normaliseClubName, normaliseClubQuery } from './clubNames';
 
 interface NamedClub {
   name: string;
@@ -23,6 +23,8 @@ const MAX_CANDIDATE_COUNT = 80;
 // Fuse's match error, from 0 (exact) to 1: about two wrong letters in five, and one in five.
 const SEARCH_THRESHOLD = 0.4;
 const SIMILARITY_THRESHOLD = 0.25;
+// Beside a close match, a far looser one is noise.
+const MAX_SCORE_GAP = 0.2;
 // Fuse matches a longer pattern in chunks, each costing as much as a whole search.
 const MAX_QUERY_LENGTH = 32;
 
@@ -57,7 +59,7 @@ function selectCandidates<Club>(index: ClubIndex<Club>, query: string): ClubInde
 
 /** Returns the clubs that match `query` by name or town, best first. */
 export function searchClubs<Club>(index: ClubIndex<Club>, query: string): Club[] {
-  const normalisedQuery = normaliseClubName(query).slice(0, MAX_QUERY_LENGTH);
+  const normalisedQuery = normaliseClubQuery(query).slice(0, MAX_QUERY_LENGTH);
   if (normalisedQuery === '') {
     return [];
   }
@@ -67,8 +69,11 @@ export function searchClubs<Club>(index: ClubIndex<Club>, query: string): Club[]
     // A match at the start of the name outranks the same match further along.
     distance: 400,
     ignoreFieldNorm: true,
+    includeScore: true,
   });
-  const matches = fuse.search(normalisedQuery).map((result) => result.item);
+  const results = fuse.search(normalisedQuery);
+  const worstScore = (results[0]?.score ?? 0) + MAX_SCORE_GAP;
+  const matches = results.filter(({ score = 0 }) => score <= worstScore).map(({ item }) => item);
   const exactMatches = matches.filter((entry) => entry.normalisedName === normalisedQuery);
   const otherMatches = matches.filter((entry) => entry.normalisedName !== normalisedQuery);
   return [...exactMatches, ...otherMatches].slice(0, MAX_RESULT_COUNT).map((entry) => entry.club);

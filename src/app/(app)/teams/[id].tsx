@@ -42,7 +42,7 @@ export default function TeamScreen(): ReactElement {
         title={team.name}
         description={t('playerCount', { count: team.memberCount })}
       />
-      {!team.hasOrganiser && <ClaimTeamNotice team={team} />}
+      <ClaimTeamNotice team={team} />
       <ShareCodeCard team={team} />
       {team.isOrganiser && <OrganiserTools team={team} />}
       {team.hasOrganiser && !team.isOrganiser && (
