@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { needsSearchSet } from '@/domain/progression/firstLoad';
+import { addSet } from '@/domain/session/sessionEdits';
 import {
   findNextPosition,
   getRestSeconds,
@@ -66,9 +68,14 @@ export function useSessionPlayer(storedSession: Session): SessionPlayer {
   }
 
   function completeSet(position: SetPosition, result: SetResult | null): void {
-    if (!isSlotStored(position.slot)) saveRecord('sessions', session);
     const set = saveSet(position, result);
-    const next = findNextPosition(session.slots, [...sets, set], position);
+    const nextSession = needsSearchSet(position.slot, set)
+      ? addSet(restricted.started, position.slot.id)
+      : session;
+    if (nextSession !== session || !isSlotStored(position.slot))
+      saveRecord('sessions', nextSession);
+
+    const next = findNextPosition(nextSession.slots, [...sets, set], position);
     selectSlot(next?.slot.id ?? null);
 
     const restSeconds = result ? getRestSeconds(position, next) : 0;

@@ -1,5 +1,9 @@
+import { buildSession } from '@/domain/programme/buildSession';
+import { applyLoadTargets } from '@/domain/progression/applyLoadTargets';
 import { buildLiftHistory } from '@/domain/progression/liftHistory';
 import type { LoadContext } from '@/domain/progression/types';
+import { suggestSetValues } from '@/domain/session/setEntry';
+import { listPositions } from '@/domain/session/setOrder';
 import type {
   CalendarDate,
   ExerciseSlot,
@@ -9,6 +13,7 @@ import type {
   SetLog,
 } from '@/types/records';
 
+import { createSessionRequest } from './programme';
 import { createSession, createSetLog, createSlot, TODAY } from './records';
 
 export const LAST_WEEK = '2026-10-05';
@@ -69,16 +74,56 @@ export function createLoadContext(
   { oneRms = [], ...overrides }: ContextOptions = {},
 ): LoadContext {
   return {
-    history: buildLiftHistory({
-      sessions: trainings.map((training) => training.session),
-      sets: trainings.flatMap((training) => training.sets),
-      oneRms,
-    }),
+    history: buildLiftHistory({ ...toRecords(trainings), oneRms }),
     today: TODAY,
     age: 25,
     oneRmMode: 'estimated',
     template: 'strengthA',
     overrides: [],
     ...overrides,
+  };
+}
+
+/** Returns a strength session that started at 07:55 BST on `TODAY`, with loads that follow from `trainings`. */
+export function createStartedSession(
+  trainings: Training[] = [],
+  overrides: Partial<Session> = {},
+): Session {
+  const template = overrides.template ?? 'strengthA';
+  const { slots } = buildSession(createSessionRequest({ template }));
+  return createSession({
+    slots: applyLoadTargets(slots, createLoadContext(trainings, { template })),
+    startedAt: `${overrides.date ?? TODAY}T06:55:00Z`,
+    finishedAt: null,
+    ...overrides,
+  });
+}
+
+/** Returns logs for the first `setCount` sets of `session`, on target and 100 seconds apart. */
+export function createLoggedSets(
+  session: Session,
+  setCount: number,
+  overrides: Partial<SetLog> = {},
+): SetLog[] {
+  return listPositions(session.slots, [])
+    .slice(0, setCount)
+    .map(({ slot, setNumber }, index) =>
+      createSetLog({
+        ...suggestSetValues(slot, session.template, null),
+        sessionId: session.id,
+        slotId: slot.id,
+        exerciseId: slot.exerciseId,
+        date: session.date,
+        setNumber,
+        loggedAt: new Date(Date.parse(session.startedAt) + (index + 1) * 100_000).toISOString(),
+        ...overrides,
+      }),
+    );
+}
+
+export function toRecords(trainings: Training[]): { sessions: Session[]; sets: SetLog[] } {
+  return {
+    sessions: trainings.map((training) => training.session),
+    sets: trainings.flatMap((training) => training.sets),
   };
 }

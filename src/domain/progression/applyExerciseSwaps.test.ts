@@ -1,6 +1,6 @@
 import { createSlot } from '@test/factories/records';
 
-import { applyExerciseSwaps } from './applyExerciseSwaps';
+import { applyExerciseSwaps, createExerciseSwap } from './applyExerciseSwaps';
 
 const swaps = [{ id: 'backSquat', replacementId: 'frontSquat' }];
 
@@ -27,4 +27,11 @@ test('ignores a replacement that is not in the catalogue', () => {
   const unknownSwaps = [{ id: 'backSquat', replacementId: 'unknownLift' }];
 
   expect(applyExerciseSwaps([createSlot()], unknownSwaps, 'gym')).toEqual([createSlot()]);
+});
+
+test('a second swap replaces the original exercise, not its replacement', () => {
+  expect(createExerciseSwap(swaps, 'frontSquat', 'gobletSquat')).toEqual({
+    id: 'backSquat',
+    replacementId: 'gobletSquat',
+  });
 });

@@ -151,6 +151,24 @@ describe('a first load', () => {
     });
   });
 
+  test('is still being found after a first session with no set at RPE 7', () => {
+    const training = createTraining({
+      slot: planSlot(createLoadContext()),
+      sets: repeatSet(3, { kg: 60, rpe: 5 }),
+    });
+
+    expect(planSlot(createLoadContext([training]))).toMatchObject({
+      targetKg: 65,
+      reasons: [{ code: 'progression.keepFinding' }],
+    });
+  });
+
+  test('of a fast lift is not worked up to RPE 7', () => {
+    const slot = planSlot(createLoadContext([], { template: 'power' }), { percentOneRm: 50 });
+
+    expect(slot.reasons).toMatchObject([{ code: 'progression.chooseFastLoad' }]);
+  });
+
   test('gives way to the load last lifted', () => {
     const context = createLoadContext([createTraining()], { oneRms: [createOneRm({ kg: 200 })] });
 

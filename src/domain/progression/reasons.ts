@@ -5,6 +5,8 @@ const OVERRIDE_KEY = 'load';
 
 export const progressionReasonDefinitions = {
   'progression.findLoad': { ruleId: 'progression.firstLoad' },
+  'progression.keepFinding': { ruleId: 'progression.firstLoad', overrideKey: OVERRIDE_KEY },
+  'progression.chooseFastLoad': { ruleId: 'progression.lightSessions' },
   'progression.seeded': { ruleId: 'progression.firstLoad' },
   'progression.newScheme': { ruleId: 'progression.firstLoad', overrideKey: OVERRIDE_KEY },
   'progression.heavierScheme': { ruleId: 'progression.firstLoad' },

@@ -1,5 +1,6 @@
 import { findTopLoad } from './assessResult';
 import { applyEffortRule, findLayoffTarget, findTopSuccessfulLoad, isStale } from './effortRule';
+import { isSearchUnfinished } from './firstLoad';
 import { findLatestResult, getSessionClass } from './liftHistory';
 import { roundLoad } from './loadSteps';
 import { findCurrentOneRm, getOneRmFraction } from './oneRm';
@@ -71,13 +72,16 @@ function continueScheme(lift: Lift, result: LiftResult, context: LoadContext): L
   );
   if (layoffTarget) return layoffTarget;
 
-  if (target.targetKg <= lastKg || target.targetKg <= findIncreaseLimit(lift, context)) {
-    return target;
+  if (target.targetKg <= lastKg) return target;
+  if (target.targetKg > findIncreaseLimit(lift, context)) {
+    const reason = createProgressionReason('progression.keptLight', exercise.id, { lastKg });
+    return { targetKg: lastKg, reason };
   }
-  return {
-    targetKg: lastKg,
-    reason: createProgressionReason('progression.keptLight', exercise.id, { lastKg }),
-  };
+  if (isSearchUnfinished(result)) {
+    const reason = createProgressionReason('progression.keepFinding', exercise.id, { lastKg });
+    return { ...target, reason };
+  }
+  return target;
 }
 
 /**
@@ -113,7 +117,10 @@ function startScheme(lift: Lift, context: LoadContext): Target {
     if (latest && latest.sessionClass === getSessionClass(context.template)) {
       return continueScheme(lift, latest, context);
     }
-    return { reason: createProgressionReason('progression.findLoad', exercise.id) };
+    const isFastLift =
+      getSessionClass(context.template) === 'power' && lift.slot.percentOneRm !== null;
+    const code = isFastLift ? 'progression.chooseFastLoad' : 'progression.findLoad';
+    return { reason: createProgressionReason(code, exercise.id) };
   }
 
   const code = latest ? 'progression.newScheme' : 'progression.seeded';

@@ -1,6 +1,7 @@
 import { getExercise } from '@/domain/programme/catalogue';
 import type { Measure } from '@/domain/programme/types';
-import { getLoadScale, roundToStep, type LoadScale } from '@/domain/progression/loadSteps';
+import { findNextSearchLoad, isFindingLoad } from '@/domain/progression/firstLoad';
+import { getLoadScale, type LoadScale } from '@/domain/progression/loadSteps';
 import type { ExerciseSlot, SessionTemplate, SetLog } from '@/types/records';
 import { parseDecimal } from '@/utils/parseDecimal';
 
@@ -25,11 +26,6 @@ const MEASURE_FIELDS: Record<Measure, EntryField> = {
   seconds: { name: 'seconds', step: 5, max: 3600, isInteger: true },
   metres: { name: 'metres', step: 5, max: 5000, isInteger: true },
 };
-
-/** A player who is finding a first load stops adding weight at this effort. */
-const FIRST_LOAD_RPE = 7;
-/** The load to add for each point of effort below that. */
-const FIRST_LOAD_INCREASE_FRACTION = 0.15;
 
 export const NO_SET_VALUES: SetValues = { kg: null, reps: null, seconds: null, metres: null };
 
@@ -85,19 +81,13 @@ export function getTargetValues(slot: ExerciseSlot): SetValues {
 function suggestLoad(slot: ExerciseSlot, scale: LoadScale, previousSet: SetLog | null): number {
   if (!previousSet || previousSet.kg === null) return slot.targetKg ?? scale.emptyKg;
 
-  const isFindingLoad =
-    slot.targetKg === null && getExercise(slot.exerciseId).progression === 'load';
-  const spareEffort = Math.min(2, FIRST_LOAD_RPE - (previousSet.rpe ?? FIRST_LOAD_RPE));
-  if (!isFindingLoad || spareEffort <= 0) return previousSet.kg;
-
-  const increaseKg = previousSet.kg * spareEffort * FIRST_LOAD_INCREASE_FRACTION;
-  const roundedKg = Math.max(spareEffort * scale.stepKg, roundToStep(increaseKg, scale.stepKg));
-  return Math.min(scale.maxKg, previousSet.kg + roundedKg);
+  const { kg, rpe } = previousSet;
+  return isFindingLoad(slot) ? findNextSearchLoad(kg, rpe, scale) : kg;
 }
 
 /**
- * Returns the values that a set opens with: the target, at the load of the set before it. With no
- * target load, that load rises until a set reaches RPE 7. Effort is never suggested.
+ * Returns the values that a set opens with: the target, at the load of the set before it. While
+ * the player is finding a first load, that load rises until a set reaches RPE 7. Effort is never suggested.
  */
 export function suggestSetValues(
   slot: ExerciseSlot,

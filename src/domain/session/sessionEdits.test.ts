@@ -1,0 +1,129 @@
+import { getExercise } from '@/domain/programme/catalogue';
+import type { PainRestriction } from '@/domain/safety/types';
+import type { Session } from '@/types/records';
+import {
+  createLoadContext,
+  createLoggedSets,
+  createStartedSession,
+  createTraining,
+} from '@test/factories/training';
+
+import {
+  changeEquipment,
+  listShorterLengths,
+  overrideLoadTarget,
+  restrictSession,
+  shortenSession,
+  swapExercise,
+  type StartedSession,
+} from './sessionEdits';
+
+const KNEE_REMOVAL: PainRestriction = {
+  reportId: 'report',
+  area: 'knee',
+  score: 8,
+  action: 'remove',
+  hasRedFlag: false,
+};
+
+/** A 60-minute strength session whose squat target is 105 kg. */
+function startSession(loggedSetCount: number): StartedSession {
+  const trainings = [
+    createTraining(),
+    createTraining({ slot: { exerciseId: 'frontSquat', targetKg: 80 } }),
+  ];
+  const session = createStartedSession(trainings);
+  return {
+    session,
+    sets: createLoggedSets(session, loggedSetCount),
+    loadContext: createLoadContext(trainings),
+  };
+}
+
+const listExerciseIds = (session: Session) => session.slots.map((slot) => slot.exerciseId);
+const listProtectedSlots = (session: Session) =>
+  session.slots.filter((slot) => slot.protectedCategory !== null);
+
+describe('swapExercise', () => {
+  test("gives the replacement its own history's load", () => {
+    const session = swapExercise(startSession(0), 'main', getExercise('frontSquat'));
+
+    expect(session.slots[0]).toMatchObject({ id: 'main', exerciseId: 'frontSquat', targetKg: 85 });
+  });
+
+  test('leaves logged sets with the old exercise and moves the rest', () => {
+    const session = swapExercise(startSession(1), 'main', getExercise('frontSquat'));
+
+    expect(session.slots.slice(0, 2)).toMatchObject([
+      { id: 'main', exerciseId: 'backSquat', targetSets: 1 },
+      { id: 'main-2', exerciseId: 'frontSquat', targetSets: 2 },
+    ]);
+  });
+
+  test('changes no other slot', () => {
+    const started = startSession(0);
+
+    const session = swapExercise(started, 'main', getExercise('frontSquat'));
+
+    expect(session.slots.slice(1)).toEqual(started.session.slots.slice(1));
+  });
+});
+
+describe('changeEquipment', () => {
+  test('leaves no gym-only exercise to do at home', () => {
+    const session = changeEquipment(startSession(0), 'home');
+
+    expect(
+      listExerciseIds(session).filter((id) => !getExercise(id).locations.includes('home')),
+    ).toEqual([]);
+  });
+
+  test('keeps a finished exercise', () => {
+    const session = changeEquipment(startSession(3), 'home');
+
+    expect(listExerciseIds(session).slice(0, 2)).toEqual(['backSquat', 'backpackPushUp']);
+  });
+});
+
+describe('shortenSession', () => {
+  test('fits the session into 45 minutes', () => {
+    expect(shortenSession(startSession(0), 45).minutes).toBeLessThanOrEqual(45);
+  });
+
+  test('keeps all protected work', () => {
+    const started = startSession(0);
+
+    expect(listProtectedSlots(shortenSession(started, 45))).toEqual(
+      listProtectedSlots(started.session),
+    );
+  });
+
+  test('keeps an exercise that has been started', () => {
+    expect(listExerciseIds(shortenSession(startSession(10), 45))).toContain('romanianDeadlift');
+  });
+
+  test('is offered only at a length that drops something', () => {
+    expect(listShorterLengths(startSession(0)).map(({ minutes }) => minutes)).toEqual([45]);
+  });
+});
+
+test('overriding an increase returns to the last load', () => {
+  expect(overrideLoadTarget(startSession(0), 'main', 'load:backSquat').slots[0]?.targetKg).toBe(
+    100,
+  );
+});
+
+describe('restrictSession', () => {
+  test('removes an exercise that loads the painful area, with a reason', () => {
+    const { session, reasons } = restrictSession(startSession(0), [KNEE_REMOVAL]);
+
+    expect(listExerciseIds(session)).not.toContain('backSquat');
+    expect(reasons[0]).toMatchObject({ values: { exerciseId: 'backSquat' } });
+  });
+
+  test('stops a part-done exercise at its last logged set', () => {
+    const { session } = restrictSession(startSession(2), [KNEE_REMOVAL]);
+
+    expect(session.slots[0]).toMatchObject({ exerciseId: 'backSquat', targetSets: 2 });
+  });
+});
