@@ -18,7 +18,7 @@ def configure_task_queue(app: Flask, settings: Settings) -> None:
 
     celery = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
-        broker_url=settings.redis_url or "memory://",
+        broker_url=settings.redis_url or "memory://localhost",
         task_always_eager=settings.redis_url is None,
         task_ignore_result=True,
         # A task whose worker dies is delivered again.

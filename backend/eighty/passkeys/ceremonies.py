@@ -28,7 +28,7 @@ from eighty.passkeys.service import list_passkeys
 from eighty.services import get_now, get_settings
 
 # py_webauthn lets the built-in errors through when a field's encoding is malformed.
-VERIFICATION_ERRORS = (WebAuthnException, ValueError, KeyError, TypeError)
+VERIFICATION_ERRORS = (WebAuthnException, ValueError, LookupError, TypeError, RecursionError)
 
 
 class CeremonyError(Exception):
