@@ -212,6 +212,15 @@ describe('the result', () => {
     expect(await screen.findByRole('link', { name: /one set fewer/ })).toBeOnTheScreen();
   });
 
+  test('restores the session when the recovery version of a red day is overridden', async () => {
+    await openCheckIn({ records: { checkIns: [createCheckIn({ score: -2, colour: 'red' })] } });
+    await pressButton('Recovery version');
+
+    await pressButton('Override');
+
+    expect(await screen.findByText(/the session is as first planned/)).toBeOnTheScreen();
+  });
+
   test('leaves a started session alone', async () => {
     await openCheckIn({
       records: { checkIns: [AMBER_CHECK_IN], sessions: [createSession({ finishedAt: null })] },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RedDayOffer } from '@/components/today/RedDayOffer';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
@@ -30,7 +31,7 @@ export function DayAdvice({ checkIn }: { checkIn: CheckIn }): ReactElement | nul
 
   return (
     <>
-      {listAdviceTopics(plan.day).map((topic) => (
+      {listAdviceTopics(plan.day).map((topic, index) => (
         <Card key={topic} className="gap-3">
           <View className="flex-row gap-3">
             <IconBadge {...TOPIC_STYLES[topic]} />
@@ -41,9 +42,10 @@ export function DayAdvice({ checkIn }: { checkIn: CheckIn }): ReactElement | nul
               <Text tone="muted">{t(`advice.${topic}.${checkIn.colour}`)}</Text>
             </View>
           </View>
-          {topic === 'session' && plan.session && (
+          {(topic === 'session' || topic === 'recovery') && plan.session && (
             <SessionAdjustment session={plan.session} checkIn={checkIn} />
           )}
+          {index === 0 && <RedDayOffer />}
         </Card>
       ))}
     </>

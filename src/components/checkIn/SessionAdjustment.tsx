@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
-import { ReasonLine } from '@/components/ui/ReasonLine';
 import { Text } from '@/components/ui/Text';
+import { SessionReasons } from '@/components/week/SessionReasons';
 import type { PlannedSession } from '@/domain/planning/types';
 import { READINESS_OVERRIDE_KEY } from '@/domain/readiness/reasons';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
-import { usePlanActions } from '@/hooks/usePlanActions';
 import { useRecordActions } from '@/hooks/useRecords';
 import type { CheckIn } from '@/types/records';
 import { formatSlotSummary, getExerciseName } from '@/utils/exerciseText';
@@ -21,18 +20,20 @@ interface SessionAdjustmentProps {
 /** What the check-in changed in a session that has not started, with the way to undo it. */
 export function SessionAdjustment({ session, checkIn }: SessionAdjustmentProps): ReactElement {
   const { t } = useTranslation('checkIn');
-  const { overrideSession } = usePlanActions();
   const { saveRecord } = useRecordActions();
   const isPlanOpen = usePlanAccess() === 'open';
-  const reason = session.reasons.find(({ overrideKey }) => overrideKey === READINESS_OVERRIDE_KEY);
+  const reasons = session.reasons.filter(
+    ({ code, overrideKey }) =>
+      overrideKey === READINESS_OVERRIDE_KEY || code === 'planning.recoveryVersion',
+  );
   const adjustableSlots = session.slots.filter(
     ({ protectedCategory }) => protectedCategory === null,
   );
 
   return (
     <>
-      {reason && <ReasonLine reason={reason} onOverride={(key) => overrideSession(session, key)} />}
-      {isPlanOpen && checkIn.colour === 'amber' && (
+      <SessionReasons session={session} reasons={reasons} />
+      {isPlanOpen && checkIn.colour === 'amber' && session.type !== 'recovery' && (
         <View className="gap-1.5">
           {adjustableSlots.map((slot) => (
             <View

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { FigureTiles } from '@/components/ui/FigureTiles';
 import type { SeasonTotals } from '@/domain/progress/buildProgress';
 
 export function SeasonTotalTiles({ totals }: { totals: SeasonTotals }): ReactElement {
@@ -18,14 +16,5 @@ export function SeasonTotalTiles({ totals }: { totals: SeasonTotals }): ReactEle
     },
     { figure: String(matchCount), label: t('totals.matches', { count: matchCount }) },
   ];
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {tiles.map(({ figure, label }) => (
-        <Card key={label} accessible padding="none" className="min-w-[30%] grow px-3 py-2.5">
-          <Text variant="figureLarge">{figure}</Text>
-          <Text variant="label">{label}</Text>
-        </Card>
-      ))}
-    </View>
-  );
+  return <FigureTiles tiles={tiles} />;
 }

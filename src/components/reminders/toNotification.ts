@@ -1,6 +1,7 @@
 import { WARM_UP_NOTICE_MINUTES, type Reminder } from '@/domain/reminders/listDueReminders';
 import { i18n } from '@/locales/i18n';
 import type { ScheduledNotification } from '@/services/notifications';
+import { getSessionTitle } from '@/utils/sessionText';
 
 const t = i18n.getFixedT(null, 'reminders');
 
@@ -10,7 +11,7 @@ function getContent(reminder: Reminder): Pick<ScheduledNotification, 'title' | '
       return { title: t('checkIn.title'), body: t('checkIn.body'), url: '/check-in' };
     case 'session':
       return {
-        title: t('session.title', { session: i18n.t(`week:types.${reminder.session.type}`) }),
+        title: t('session.title', { session: getSessionTitle(reminder.session.template) }),
         body: t('session.body', { minutes: Math.round(reminder.session.minutes) }),
         url: '/',
       };
