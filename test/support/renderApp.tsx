@@ -7,6 +7,7 @@ import { queryClient } from '@/services/queryClient';
 import { type Services, ServicesContext } from '@/services/ServicesContext';
 import { useAuthStore } from '@/store/authStore';
 import type { CollectionName } from '@/store/player/collections';
+import { setPendingCode } from '@/store/pendingCodeStore';
 import { usePreferencesStore } from '@/store/preferencesStore';
 import { hideToast } from '@/store/toastStore';
 import type { Account, Collections, Fixture, Team } from '@/types/records';
@@ -79,6 +80,7 @@ export async function renderApp(options: AppOptions = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   resetProcessState();
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  setPendingCode(null);
   await AsyncStorage.clear();
 
   const api = createApi(options);

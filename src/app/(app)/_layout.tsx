@@ -5,11 +5,13 @@ import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { SignedInOnly } from '@/components/root/SignedInOnly';
 import { StorageFailureBanner } from '@/components/sync/StorageFailureBanner';
 import { PlanProvider } from '@/components/week/PlanProvider';
+import { usePendingCodeRedirect } from '@/hooks/usePendingCodeRedirect';
 
 // A screen opened by a link has the tabs beneath it to go back to.
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function AppLayout(): ReactElement {
+  usePendingCodeRedirect();
   return (
     <SignedInOnly>
       <StorageFailureBanner />
