@@ -89,7 +89,7 @@ test('a doctor’s clearance unlocks the plan at 60% of its sets', async ({ page
 test('a red flag removes the area’s exercises until the pain is resolved', async ({ page }) => {
   const player = await createPlayer({ records: SEASON_RECORDS });
   await launchApp(page, { player });
-  const squatRemoval = getVisibleText(page, /Knee warning sign: Back squat is out/);
+  const squatRemoval = getVisibleText(page, /Knee warning sign: Back squat and \d+ more are out/);
 
   await openTab(page, 'Safety');
   await pressButton(page, 'Report pain');
@@ -116,7 +116,7 @@ test('a red flag removes the area’s exercises until the pain is resolved', asy
   await pressButton(page, 'Yes, restore exercises');
   await pressButton(page, 'Done');
   await openTab(page, 'Today');
-  await expect(getVisibleText(page, 'Back squat')).toBeVisible();
+  await expect(getVisibleText(page, /^Back squat$/)).toBeVisible();
   await expect(squatRemoval).toBeHidden();
 });
 

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,9 +10,11 @@ import { UrgentCareCards } from '@/components/safety/guidance/UrgentCareCards';
 import { SafetyScreen } from '@/components/safety/SafetyScreen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { TextButton } from '@/components/ui/TextButton';
 
 export default function HeadInjuryGuidanceRoute(): ReactElement {
   const { t } = useTranslation('safety');
+  const router = useRouter();
   return (
     <SafetyScreen>
       <ScreenHeader
@@ -19,6 +22,12 @@ export default function HeadInjuryGuidanceRoute(): ReactElement {
         label={t('guidance.label')}
         title={t('guidance.headInjury.title')}
         description={t('guidance.headInjury.description')}
+      />
+      <TextButton
+        label={t('guidance.notHead')}
+        icon="bandage"
+        className="-my-3 self-start px-1"
+        onPress={() => router.push('/guidance/pain-and-illness')}
       />
       <EmergencySignsCard />
       <GuidanceCountryField />

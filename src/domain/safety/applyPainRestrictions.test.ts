@@ -66,6 +66,13 @@ it('removes protected work for a red flag, with no override', () => {
   });
 });
 
+it('explains several removals by one restriction in one reason', () => {
+  const restriction = createPainRestriction({ area: 'shoulder', action: 'remove' });
+  expect(applyPainRestrictions([SQUAT, BENCH], [restriction], CONTEXT).reasons).toMatchObject([
+    { values: { exerciseId: 'backSquat', count: 2, otherCount: 1 } },
+  ]);
+});
+
 it('restores an exercise when its restriction is overridden', () => {
   const { slots } = applyPainRestrictions([SQUAT], [createPainRestriction()], {
     ...CONTEXT,

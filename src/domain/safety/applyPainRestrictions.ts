@@ -10,6 +10,13 @@ import type { ExerciseSlot, Reason, TrainingLocation } from '@/types/records';
 import { createSafetyReason } from './reasons';
 import type { PainRestriction } from './types';
 
+type ReasonCode = Parameters<typeof createSafetyReason>[0];
+
+interface Removal {
+  restriction: PainRestriction;
+  exerciseId: string;
+}
+
 interface PainContext {
   equipment: TrainingLocation;
   age: number;
@@ -52,7 +59,7 @@ function isHarderThan(replacement: Exercise, original: Exercise): boolean {
 }
 
 function createPainReason(
-  code: Parameters<typeof createSafetyReason>[0],
+  code: ReasonCode,
   restriction: PainRestriction,
   values: Reason['values'],
 ): Reason {
@@ -63,11 +70,23 @@ function createPainReason(
   };
 }
 
-function createRemovalReason(restriction: PainRestriction, exerciseId: string): Reason {
-  if (restriction.hasRedFlag)
-    return createPainReason('safety.redFlagRemoval', restriction, { exerciseId });
-  const code = restriction.action === 'remove' ? 'safety.painRemoval' : 'safety.painNoAlternative';
-  return createPainReason(code, restriction, { exerciseId });
+function getRemovalCode({ hasRedFlag, action }: PainRestriction): ReasonCode {
+  if (hasRedFlag) return 'safety.redFlagRemoval';
+  return action === 'remove' ? 'safety.painRemoval' : 'safety.painNoAlternative';
+}
+
+/** Returns one reason per restriction, which names its first exercise and counts the others. */
+function createRemovalReasons(restrictions: PainRestriction[], removals: Removal[]): Reason[] {
+  return restrictions.flatMap((restriction) => {
+    const [first, ...others] = removals.filter((removal) => removal.restriction === restriction);
+    if (!first) return [];
+    const values = {
+      exerciseId: first.exerciseId,
+      count: others.length + 1,
+      otherCount: others.length,
+    };
+    return [createPainReason(getRemovalCode(restriction), restriction, values)];
+  });
 }
 
 /**
@@ -84,7 +103,7 @@ export function applyPainRestrictions(
   );
   const avoidedAreas = restrictions.map(({ area }) => area);
   const remainingSlots: ExerciseSlot[] = [];
-  const reasons: Reason[] = [];
+  const removals: Removal[] = [];
 
   function findReplacement(exerciseId: string): Exercise | undefined {
     const usedIds = [...slots, ...remainingSlots].map((slot) => slot.exerciseId);
@@ -107,8 +126,8 @@ export function applyPainRestrictions(
       const reason = createPainReason('safety.painSwap', restriction, values);
       remainingSlots.push({ ...replaceSlotExercise(slot, replacement), reasons: [reason] });
     } else {
-      reasons.push(createRemovalReason(restriction, exerciseId));
+      removals.push({ restriction, exerciseId });
     }
   }
-  return { slots: remainingSlots, reasons };
+  return { slots: remainingSlots, reasons: createRemovalReasons(restrictions, removals) };
 }

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { NotificationPermissionNotice } from '@/components/reminders/NotificationPermissionNotice';
 import { Button } from '@/components/ui/Button';
@@ -29,7 +30,11 @@ export function ActiveCase({ injuryCase }: { injuryCase: HeadInjuryCase }): Reac
       <ScreenHeader
         label={t('headInjury.label', { day: getCaseDay(injuryCase, timestamp.date) })}
         title={t('headInjury.title')}
-        actions={<IconBadge icon="lock-closed" tone="danger" />}
+        actions={
+          <View className="hidden min-[360px]:flex">
+            <IconBadge icon="lock-closed" tone="danger" />
+          </View>
+        }
       />
       <Button
         label={t('tab.emergency')}
