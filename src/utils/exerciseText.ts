@@ -56,7 +56,7 @@ function formatAmount({
 }
 
 /** Returns `3 × 5`, `2 × 20 s`, or `15 min` for one long effort. */
-export function formatSlotDose(slot: ExerciseSlot): string {
+function formatSlotDose(slot: ExerciseSlot): string {
   const { targetSets, targetReps: reps, targetSeconds: seconds, targetMetres: metres } = slot;
   const amount = formatAmount({ reps, seconds, metres });
   const isContinuous = targetSets === 1 && seconds !== null && seconds > MAX_SHOWN_SECONDS;

@@ -5,6 +5,7 @@ import { EventEmitter } from 'node:events';
 
 import type { components } from '@/types/api.generated';
 import type { InMemoryApi } from '@dev/inMemoryApi/InMemoryApi';
+import { createSaturdayFixtures, TODAY } from '@test/factories/records';
 import { createPainReport } from '@test/factories/safety';
 import { createTraining } from '@test/factories/training';
 import { advanceTime, renderApp } from '@test/support/renderApp';
@@ -132,6 +133,35 @@ describe('exercise detail', () => {
     await renderApp({ url: '/exercise/tyreFlip' });
 
     expect(await screen.findByText('Exercise not found')).toBeOnTheScreen();
+  });
+});
+
+describe("a session's exercise list", () => {
+  function openStrengthPreview() {
+    return renderApp({
+      url: `/plan/${TODAY}:strength:0`,
+      records: { extraFixtures: createSaturdayFixtures() },
+    });
+  }
+
+  test('marks the protected work', async () => {
+    await openStrengthPreview();
+
+    expect(await screen.findByText('Never cut')).toBeOnTheScreen();
+  });
+
+  test("states a superset's rest once", async () => {
+    await openStrengthPreview();
+
+    expect(await screen.findByText('Superset · rest 2:00 between rounds')).toBeOnTheScreen();
+  });
+
+  test('opens an exercise', async () => {
+    const app = await openStrengthPreview();
+
+    await fireEvent.press(await screen.findByText('Nordic hamstring curl'));
+
+    expect(app.getPathname()).toBe('/exercise/nordicCurl');
   });
 });
 

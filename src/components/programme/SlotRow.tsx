@@ -32,10 +32,10 @@ export function SlotRow({ slot, isGrouped }: SlotRowProps): ReactElement {
       role="link"
       accessibilityHint={t('hint')}
       onPress={() => router.push({ pathname: '/exercise/[id]', params: { id: slot.exerciseId } })}
-      className="min-h-12 flex-row items-center gap-2 py-2 active:opacity-60"
+      className="min-h-11 justify-center py-2 active:opacity-60"
     >
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="bodyStrong" className="shrink">
             {getExerciseName(slot.exerciseId)}
           </Text>
@@ -43,13 +43,13 @@ export function SlotRow({ slot, isGrouped }: SlotRowProps): ReactElement {
             {formatSlotSummary(slot)}
           </Text>
         </View>
-        {details.length > 0 && (
-          <Text variant="caption" tone="muted">
-            {details.join(' · ')}
-          </Text>
-        )}
+        <Icon name="chevron-forward" size={16} tone="muted" />
       </View>
-      <Icon name="chevron-forward" size={16} tone="muted" />
+      {details.length > 0 && (
+        <Text variant="caption" tone="muted">
+          {details.join(' · ')}
+        </Text>
+      )}
     </Pressable>
   );
 }
