@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { WeekOverview } from '@/domain/planning/planSeason';
 import type { CalendarDate } from '@/types/records';
+import { formatMinutes } from '@/utils/format';
 import { formatDate } from '@/utils/formatDate';
 import { joinClassNames } from '@/utils/joinClassNames';
 
@@ -14,18 +15,18 @@ import { getVolumeClassName } from './volumeStyles';
 
 interface SeasonWeekRowProps {
   week: WeekOverview;
-  largestSetCount: number;
+  peakMinutes: number;
   currentWeekStart: CalendarDate;
 }
 
 export function SeasonWeekRow({
   week,
-  largestSetCount,
+  peakMinutes,
   currentWeekStart,
 }: SeasonWeekRowProps): ReactElement {
   const { t } = useTranslation(['season', 'week']);
   const router = useRouter();
-  const { weekStart, matches, sessionCount, doneCount, setCount } = week;
+  const { weekStart, matches, sessionCount, doneCount, minutes } = week;
   const isCurrent = weekStart === currentWeekStart;
 
   const opponents = matches.map(({ home, opponent }) =>
@@ -47,7 +48,7 @@ export function SeasonWeekRow({
         t('weekOf', { date: weekStart }),
         title,
         describeSessions(),
-        t('sets', { count: setCount }),
+        formatMinutes(minutes),
       ].join('. ')}
       onPress={() => router.dismissTo({ pathname: '/week', params: { start: weekStart } })}
       className="min-h-14 flex-row items-center gap-3 py-2 active:opacity-60"
@@ -77,10 +78,10 @@ export function SeasonWeekRow({
           {isCurrent ? `${t('chart.thisWeek')} · ${describeSessions()}` : describeSessions()}
         </Text>
       </View>
-      {setCount > 0 && (
+      {minutes > 0 && (
         <View className="items-end gap-1">
           <Text variant="figureSmall" tone="muted">
-            {t('sets', { count: setCount })}
+            {formatMinutes(minutes)}
           </Text>
           <View className="h-1.5 w-16 rounded-full bg-surface-raised">
             <View
@@ -88,7 +89,7 @@ export function SeasonWeekRow({
                 'h-1.5 rounded-full',
                 getVolumeClassName(week, currentWeekStart),
               )}
-              style={{ width: `${(100 * setCount) / largestSetCount}%` }}
+              style={{ width: `${(100 * minutes) / peakMinutes}%` }}
             />
           </View>
         </View>

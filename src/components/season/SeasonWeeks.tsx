@@ -27,7 +27,7 @@ export function SeasonWeeks({ season }: { season: Season }): ReactElement {
   const hiddenCount = showsEarlierWeeks ? 0 : Math.max(0, currentIndex);
   const scale = {
     currentWeekStart,
-    largestSetCount: Math.max(1, ...weeks.map(({ setCount }) => setCount)),
+    peakMinutes: Math.max(1, ...weeks.map(({ minutes }) => minutes)),
   };
 
   return (

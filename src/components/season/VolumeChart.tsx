@@ -17,7 +17,7 @@ const AXIS_LABEL_COUNT = 4;
 
 interface VolumeChartProps {
   weeks: WeekOverview[];
-  largestSetCount: number;
+  peakMinutes: number;
   currentWeekStart: CalendarDate;
 }
 
@@ -35,7 +35,7 @@ function LegendItem({ label, className }: { label: string; className: string }):
 /** One bar a week, with a dot below it for each game. */
 export function VolumeChart({
   weeks,
-  largestSetCount,
+  peakMinutes,
   currentWeekStart,
 }: VolumeChartProps): ReactElement {
   const { t } = useTranslation('season');
@@ -62,10 +62,7 @@ export function VolumeChart({
                   getVolumeClassName(week, currentWeekStart),
                 )}
                 style={{
-                  height: Math.max(
-                    MINIMUM_BAR_HEIGHT,
-                    (CHART_HEIGHT * week.setCount) / largestSetCount,
-                  ),
+                  height: Math.max(MINIMUM_BAR_HEIGHT, (CHART_HEIGHT * week.minutes) / peakMinutes),
                 }}
               />
             </View>

@@ -21,7 +21,9 @@ export function MissedSessionCard({ week, session }: MissedSessionCardProps): Re
   const { t } = useTranslation(['today', 'week']);
   const today = useToday();
   const { move, skip } = usePlanCommands();
-  const catchUpDate = findCatchUpDay(week, session)?.date;
+  const catchUpDay = findCatchUpDay(week, session);
+  const catchUpDate = catchUpDay?.date;
+  const offerKey = catchUpDay?.clubNight ? 'missed.catchUpOnClubNight' : 'missed.catchUp';
 
   return (
     <DayCard
@@ -29,7 +31,7 @@ export function MissedSessionCard({ week, session }: MissedSessionCardProps): Re
       tone="warning"
       label={t('missed.label', { date: session.date })}
       title={getSessionTitle(session.template)}
-      message={t(catchUpDate ? 'missed.catchUp' : 'missed.noDay')}
+      message={t(catchUpDate ? offerKey : 'missed.noDay')}
     >
       <View className="flex-row flex-wrap gap-2">
         {catchUpDate && (

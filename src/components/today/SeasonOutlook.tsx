@@ -10,7 +10,6 @@ import { useCurrentSeason } from '@/hooks/useCurrentSeason';
 import { formatRelativeDay } from '@/utils/format';
 
 import { NextGameCard } from './NextGameCard';
-import { NoGamesCard } from './NoGamesCard';
 import { SeasonOverCard } from './SeasonOverCard';
 
 /** What lies ahead: the next game, and the start, break or end of the season. */
@@ -19,12 +18,10 @@ export function SeasonOutlook({ plan: { day, nextMatch } }: { plan: TodayPlan })
   const router = useRouter();
   const season = useCurrentSeason();
   const pause = season && findSeasonPause(season, day.date);
-  const needsGames = !nextMatch && day.matches.length === 0 && pause?.kind !== 'over';
 
   return (
     <>
       {nextMatch && <NextGameCard match={nextMatch} />}
-      {needsGames && <NoGamesCard />}
       {pause?.kind === 'over' && <SeasonOverCard />}
       {pause && pause.kind !== 'over' && (
         <ListGroup>

@@ -32,7 +32,11 @@ export function TodayAgenda({ plan }: { plan: TodayPlan }): ReactElement {
       {isFree && <RedDayOffer />}
       {isFree && missedSessionCard}
       {day.clubNight && (
-        <ClubNightTodayCard night={day.clubNight} isCompact={!isFree || !canTrain} lock={lock} />
+        <ClubNightTodayCard
+          night={day.clubNight}
+          isCompact={!isFree || !canTrain || missedSession !== null}
+          lock={lock}
+        />
       )}
       {isFree && canTrain && !day.clubNight && <RestDayCard plan={plan} />}
       {session && missedSessionCard}

@@ -39,7 +39,7 @@ export function WeekStrip({ week }: { week: WeekPlan }): ReactElement {
       padding="none"
       className="flex-row px-2 py-2.5"
       aria-label={t('strip.label', { days: week.days.map(describeDay).join(' ') })}
-      onPress={() => router.navigate({ pathname: '/week', params: { start: week.weekStart } })}
+      onPress={() => router.navigate('/week')}
     >
       {week.days.map((day) => (
         <View key={day.date} className="flex-1 items-center gap-1">

@@ -25,6 +25,8 @@ import { SessionCard } from './SessionCard';
 const HOLD_MILLISECONDS = 300;
 /** Less than a scroll view's own threshold, so that the handle wins the touch. */
 const HANDLE_ACTIVATION_DISTANCE = 3;
+/** The release that ends a drag can also arrive as a press, which must open nothing. */
+const PRESS_GUARD_MILLISECONDS = 150;
 const RETURN_TIMING = { duration: 160 };
 /** The lifted card shrinks, to show the outline of the day beneath it. */
 const LIFTED_SCALE = 0.94;
@@ -50,17 +52,20 @@ export function DraggableSession({
   const { t } = useTranslation('week');
   const { offset: scrollOffset, followFinger } = edgeScroll;
   const cardHeight = useRef(0);
+  const wasDragged = useRef(false);
   const isLifted = useSharedValue(false);
   const fingerY = useSharedValue(0);
   const initialScrollOffset = useSharedValue(0);
   const translationY = useSharedValue(0);
 
   function handleMove(distance: number): void {
+    wasDragged.current = true;
     drag.move(session, cardHeight.current / 2 + distance);
   }
 
   function handleRelease(distance: number, isCancelled: boolean): void {
     edgeScroll.stop();
+    setTimeout(() => (wasDragged.current = false), PRESS_GUARD_MILLISECONDS);
     if (isCancelled) drag.cancel();
     else drag.drop(session, cardHeight.current / 2 + distance);
   }
@@ -111,9 +116,6 @@ export function DraggableSession({
     transform: [{ translateY: translationY.get() }, { scale: isLifted.get() ? LIFTED_SCALE : 1 }],
   }));
 
-  // A pointer's release after a drag also counts as a press, which must open nothing.
-  const isAtRest = () => translationY.get() === 0;
-
   return (
     <GestureDetector gesture={bodyGesture} touchAction="pan-y">
       <Animated.View
@@ -125,14 +127,14 @@ export function DraggableSession({
         <SessionCard
           session={session}
           isHighlighted={isHighlighted}
-          onPress={() => isAtRest() && onOpen()}
+          onPress={() => !wasDragged.current && onOpen()}
           handle={
             <GestureDetector gesture={handleGesture}>
               <View collapsable={false} className="self-stretch">
                 <Pressable
                   role="button"
                   aria-label={t('move.handle', { name: getSessionTitle(session.template) })}
-                  onPress={() => isAtRest() && onChooseDay()}
+                  onPress={() => !wasDragged.current && onChooseDay()}
                   className="w-12 flex-1 items-center justify-center active:opacity-60"
                 >
                   <Icon name="reorder-three" size={24} tone="muted" />

@@ -13,7 +13,7 @@ interface DropTargetProps {
   isHovered: boolean;
 }
 
-/** Marks a day during a drag: lit if it is legal, else dimmed and labelled with the reason. */
+/** Marks a day during a drag: lit if it is legal, else covered by the reason. */
 export function DropTarget({ refusal, isHovered }: DropTargetProps): ReactElement {
   const getReasonText = useReasonText();
   if (!refusal) {
@@ -22,7 +22,7 @@ export function DropTarget({ refusal, isHovered }: DropTargetProps): ReactElemen
         key="legal"
         testID="legal-day"
         className={joinClassNames(
-          'pointer-events-none absolute inset-0 rounded-lg border-2 border-accent-text',
+          'pointer-events-none absolute inset-0 z-10 rounded-lg border-2 border-accent-text',
           isHovered ? 'bg-accent/30' : 'border-dashed bg-accent/10',
         )}
       />
@@ -32,10 +32,8 @@ export function DropTarget({ refusal, isHovered }: DropTargetProps): ReactElemen
     <View
       key="refused"
       className={joinClassNames(
-        'pointer-events-none absolute inset-0 flex-row items-center gap-2.5 rounded-lg border-2 px-3',
-        isHovered
-          ? 'border-dashed border-danger bg-background'
-          : 'border-background bg-background/90',
+        'pointer-events-none absolute inset-0 z-10 flex-row items-center gap-2.5 rounded-lg border-2 border-dashed bg-background px-3',
+        isHovered ? 'border-danger' : 'border-border',
       )}
     >
       <Icon name="close-circle" size={18} tone={isHovered ? 'danger' : 'muted'} />

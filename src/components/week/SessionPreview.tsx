@@ -46,6 +46,7 @@ export function SessionPreview({ week, session }: SessionPreviewProps): ReactEle
           <Chip label={t(`statuses.${status}`)} tone={status === 'done' ? 'success' : 'warning'} />
         )}
         <Chip label={formatMinutes(session.minutes)} icon="time" tone="accent" />
+        <Chip label={t('preview.exercises', { count: session.slots.length })} icon="list" />
         {session.isMorning && <Chip label={t('preview.beforeClub')} icon="sunny" tone="club" />}
       </View>
       <PainFollowUpCard />

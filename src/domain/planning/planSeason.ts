@@ -1,4 +1,5 @@
 import { getWeekStart } from '@/domain/calendar';
+import { estimateSessionMinutes } from '@/domain/programme/sessionDuration';
 import type { CalendarDate, Season } from '@/types/records';
 
 import { buildWeekSessions, type BuiltWeekSession } from './buildWeekSessions';
@@ -14,11 +15,11 @@ export interface WeekOverview extends SeasonWeek {
   /** Recovery sessions are left out of the counts. */
   sessionCount: number;
   doneCount: number;
-  setCount: number;
+  minutes: number;
 }
 
-function countSets({ slots, started }: BuiltWeekSession): number {
-  return (started?.slots ?? slots).reduce((sum, slot) => sum + slot.targetSets, 0);
+function getMinutes({ template, slots, started }: BuiltWeekSession): number {
+  return started?.minutes ?? estimateSessionMinutes(template, slots);
 }
 
 /** Returns every week from the start of pre-season to the end of `season`. Past weeks are as they were planned. */
@@ -44,7 +45,7 @@ export function planSeason(input: PlanInput, season: Season): WeekOverview[] {
       matches: week.days.flatMap((day) => day.matches),
       sessionCount: sessions.length,
       doneCount: sessions.filter(({ status }) => status === 'done').length,
-      setCount: sessions.reduce((sum, session) => sum + countSets(session), 0),
+      minutes: sessions.reduce((sum, session) => sum + getMinutes(session), 0),
     };
   });
 }

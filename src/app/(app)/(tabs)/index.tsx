@@ -6,6 +6,7 @@ import { PainFollowUpCard } from '@/components/safety/PainFollowUpCard';
 import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
 import { ActiveSessionCard } from '@/components/session/ActiveSessionCard';
 import { SyncStatusLine } from '@/components/sync/SyncStatusLine';
+import { NoGamesCard } from '@/components/today/NoGamesCard';
 import { SeasonOutlook } from '@/components/today/SeasonOutlook';
 import { TodayAgenda } from '@/components/today/TodayAgenda';
 import { TodayHeader } from '@/components/today/TodayHeader';
@@ -24,6 +25,7 @@ export default function TodayRoute(): ReactElement | null {
       <TodayHeader />
       <WeekStrip week={plan.week} />
       {lock ? <TrainingLockCard lock={lock} /> : <ActiveSessionCard />}
+      {!lock && <NoGamesCard plan={plan} />}
       <CheckInPrompt />
       <PainFollowUpCard />
       <TodayAgenda plan={plan} />
