@@ -8,7 +8,7 @@ import { formatDate } from './formatDate';
 
 const t = i18n.getFixedT(null, 'safety');
 
-export interface LogDay {
+interface LogDay {
   date: CalendarDate;
   day: number;
   hasSymptoms: boolean;

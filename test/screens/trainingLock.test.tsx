@@ -207,3 +207,11 @@ test('a red flag removes its exercises from the session in progress', async () =
 
   expect(await screen.findByRole('heading', { name: 'Bench press' })).toBeOnTheScreen();
 });
+
+test('a red flag replaces the match warm-up', async () => {
+  const painReports = [createPainReport({ redFlags: ['deformity'] })];
+
+  await renderSeason({ url: '/match-warm-up', now: SATURDAY, records: { painReports } });
+
+  await expectLock("Don't play on it");
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MatchWarmUp } from '@/components/matchWarmUp/MatchWarmUp';
+import { RedFlagCard } from '@/components/safety/RedFlagCard';
 import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
 import { PlanGate } from '@/components/subscription/PlanGate';
 import { Screen } from '@/components/ui/Screen';
@@ -11,15 +12,17 @@ import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 
 export default function MatchWarmUpScreen(): ReactElement {
   const { t } = useTranslation('matchWarmUp');
-  const { lock } = useSafetyStatus();
+  const { lock, painRestrictions } = useSafetyStatus();
+  const redFlagArea = painRestrictions.find(({ hasRedFlag }) => hasRedFlag)?.area;
   const profile = useRecord('profile', 'profile');
 
   // The lock comes before the paywall, so that an injured player is never asked to pay to play.
-  if (lock) {
+  if (lock || redFlagArea) {
     return (
       <Screen>
         <ScreenHeader navigation="close" label={t('label')} title={t('title')} />
-        <TrainingLockCard lock={lock} />
+        {lock && <TrainingLockCard lock={lock} />}
+        {redFlagArea && <RedFlagCard area={redFlagArea} />}
       </Screen>
     );
   }

@@ -2,7 +2,7 @@ import type { BodyArea } from '@/types/records';
 
 export type BodyView = 'front' | 'back';
 
-export interface FigureRegion {
+interface FigureRegion {
   area: BodyArea;
   path: string;
 }

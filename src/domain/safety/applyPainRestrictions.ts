@@ -33,7 +33,7 @@ function isOverridden(restriction: PainRestriction, overrides: string[]): boolea
   return overrides.some((overrideKey) => overrideKey === getOverrideKey(restriction));
 }
 
-export function isExerciseRestricted(exerciseId: string, restrictions: PainRestriction[]): boolean {
+function isExerciseRestricted(exerciseId: string, restrictions: PainRestriction[]): boolean {
   return restrictions.some(({ area }) => loadsAnyArea(getExercise(exerciseId), [area]));
 }
 

@@ -31,7 +31,7 @@ const RED_FLAG_TIERS = {
   testicularPain: 'sameDay',
 } as const satisfies Record<string, RedFlagTier>;
 
-export type RedFlag = keyof typeof RED_FLAG_TIERS;
+type RedFlag = keyof typeof RED_FLAG_TIERS;
 
 const CAUDA_EQUINA: RedFlag[] = ['bladderOrBowel', 'saddleNumbness', 'bothLegs'];
 const CHEST: RedFlag[] = ['chestPressure', 'spreadingChestPain', 'breathlessness'];

@@ -47,6 +47,19 @@ const scenarioArbitrary = fc.record({
   ),
 });
 
+/** Short histories in which most steps are a symptom report or a closure, so that they often cross. */
+const conflictScenarioArbitrary = fc
+  .tuple(
+    scenarioArbitrary,
+    fc.array(fc.constantFrom('symptoms', 'ruledOut', 'ruledOut', 'sync'), { maxLength: 6 }),
+  )
+  .map(([scenario, actions]) => ({
+    ...scenario,
+    steps: scenario.steps
+      .slice(0, actions.length)
+      .map((step, index) => ({ ...step, action: actions[index] })),
+  }));
+
 type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 type Action = Scenario['steps'][number]['action'];
 
@@ -179,7 +192,7 @@ it('holds stages 5 and 6 only after their symptom-free days', async () => {
 
 it('unlocks only with a closure that follows and names every symptom report', async () => {
   await fc.assert(
-    fc.property(scenarioArbitrary, (scenario) => {
+    fc.property(fc.oneof(scenarioArbitrary, conflictScenarioArbitrary), (scenario) => {
       const { events, isLocked, now } = runScenario(scenario);
       const hasInformedClosure = filterByKind(events, 'doctorCleared', 'ruledOut').some(
         (closure) =>
@@ -192,7 +205,7 @@ it('unlocks only with a closure that follows and names every symptom report', as
       );
       return isLocked || hasInformedClosure;
     }),
-    PARAMETERS,
+    { ...PARAMETERS, numRuns: 400 },
   );
 });
 
