@@ -3,6 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { addDays } from '@/domain/calendar';
 import type { Session } from '@/types/records';
 import { createSaturdayFixtures, TODAY } from '@test/factories/records';
+import { createIllnessReport, createPainReport } from '@test/factories/safety';
 import {
   createLoggedSets,
   createOneRm,
@@ -124,25 +125,49 @@ test('last set and summary', async ({ page }) => {
 });
 
 test('locked session', async ({ page }) => {
-  const reportedAt = `${TODAY}T06:58:00Z`;
   await openSession(
     page,
     2,
     {},
     {
-      illnessReports: [
-        {
-          id: crypto.randomUUID(),
-          symptoms: ['fever'],
-          reportedAt,
-          assessedAt: null,
-          endedAt: null,
-        },
-      ],
+      illnessReports: [createIllnessReport()],
     },
   );
   await expect(page.getByText('The 2 sets you logged are saved.')).toBeVisible();
   await captureScreen(page, 'session-locked');
+});
+
+test('pain during a session', async ({ page }) => {
+  await openSession(page, 1, {}, { painReports: [createPainReport({ area: 'knee', score: 7 })] });
+  await expect(page.getByText(/stopped for pain/)).toBeVisible();
+  await captureScreen(page, 'session-pain');
+
+  await pressButton(page, /stopped for pain/);
+  await captureScreen(page, 'session-pain-reasons');
+});
+
+test('session left on an earlier day', async ({ page }) => {
+  await openSession(page, 5, {
+    date: '2026-10-08',
+    planKey: `${LAST_WEEK}:power:0`,
+    startedAt: '2026-10-08T06:46:00Z',
+  });
+  await pressButton(page, 'Leave the session running');
+  await expect(page.getByText(/Left unfinished/)).toBeVisible();
+  await captureScreen(page, 'session-today-unfinished');
+});
+
+test('first session with no one-rep max', async ({ page }) => {
+  const player = await createPlayer({ records: { extraFixtures: createSaturdayFixtures() } });
+  await launchApp(page, { player });
+  await pressButton(page, 'Start session');
+  await pressButton(page, 'Skip warm-up');
+  await pressButton(page, /effort 1–5/);
+  await captureScreen(page, 'session-find-load');
+
+  await pressButton(page, /All exercises/);
+  await pressButton(page, /Switch to home/);
+  await captureScreen(page, 'session-home');
 });
 
 test('empty states', async ({ page }) => {

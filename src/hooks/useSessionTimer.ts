@@ -1,6 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
-import type { ScheduledNotification } from '@/services/notifications';
 import { useServices } from '@/services/ServicesContext';
 
 import { useLocalValue } from './useLocalValue';
@@ -23,29 +20,10 @@ interface SessionTimerControls {
   stopTimer(): void;
 }
 
-/** Returns the one timer that can run at a time. A notification marks its end on a locked phone. */
+/** Returns the one timer that can run at a time. */
 export function useSessionTimer(): SessionTimerControls {
-  const { t } = useTranslation('session');
-  const { clock, notifications } = useServices();
-  const [timer, storeTimer] = useLocalValue<SessionTimer>('session/timer');
-
-  function createNotification(runningTimer: SessionTimer): ScheduledNotification {
-    return {
-      id: 'timer',
-      title: t(`timer.notificationTitle.${runningTimer.kind}`),
-      body: runningTimer.notificationBody,
-      at: new Date(runningTimer.deadlineMs),
-      url: `/session/${runningTimer.sessionId}`,
-    };
-  }
-
-  function setTimer(nextTimer: SessionTimer | null): void {
-    storeTimer(nextTimer);
-    // The timer on screen needs no notification, so a refusal to schedule one must not stop the session.
-    notifications
-      .replaceScheduled('restTimer', nextTimer ? [createNotification(nextTimer)] : [])
-      .catch(() => undefined);
-  }
+  const { clock } = useServices();
+  const [timer, setTimer] = useLocalValue<SessionTimer>('session/timer');
 
   return {
     timer,

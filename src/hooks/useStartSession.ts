@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 
 import { toCalendarDate } from '@/domain/calendar';
 import type { PlannedSession } from '@/domain/planning/types';
-import type { Session } from '@/types/records';
 import { useServices } from '@/services/ServicesContext';
+import type { Session } from '@/types/records';
 import { createId } from '@/utils/createId';
 
 import { useActiveSession } from './useActiveSession';

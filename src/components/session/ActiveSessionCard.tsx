@@ -8,11 +8,11 @@ import { Card } from '@/components/ui/Card';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { countSets, isOpen, listPositions, listSlotFractions } from '@/domain/session/setOrder';
+import { countSets, listSlotFractions } from '@/domain/session/setOrder';
 import { useActiveSession, type ActiveSession } from '@/hooks/useActiveSession';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
-import { useStartedSession } from '@/hooks/useStartedSession';
+import { useSessionPlayer } from '@/hooks/useSessionPlayer';
 import { getExerciseName } from '@/utils/exerciseText';
 import { getSessionTitle } from '@/utils/sessionText';
 
@@ -21,14 +21,14 @@ import { DiscardSessionSheet } from './DiscardSessionSheet';
 function UnfinishedSessionCard({ active }: { active: ActiveSession }): ReactElement {
   const { t } = useTranslation('session');
   const router = useRouter();
-  const { started } = useStartedSession(active.session);
+  const { started, currentPosition, firstOpenPosition } = useSessionPlayer(active.session);
   const { session, sets } = started;
   const isLocked = useSafetyStatus().lock !== null;
   const { finishSession, deleteSession } = useSessionLifecycle();
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
 
   const progress = t('player.progress', { ...countSets(session.slots, sets) });
-  const next = listPositions(session.slots, sets).find(isOpen);
+  const next = currentPosition ?? firstOpenPosition;
   const isInterrupted = isLocked || active.isFromEarlierDay;
   const status = active.isFromEarlierDay
     ? t('active.leftOn', { date: session.date })

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
@@ -9,7 +9,6 @@ import { TextButton } from '@/components/ui/TextButton';
 import type { TrainingLock } from '@/domain/safety/types';
 import { useRecords } from '@/hooks/useRecords';
 import { useSessionExit } from '@/hooks/useSessionExit';
-import { useSessionTimer } from '@/hooks/useSessionTimer';
 import type { Session } from '@/types/records';
 import { getSessionTitle } from '@/utils/sessionText';
 
@@ -23,10 +22,6 @@ export function LockedSessionScreen({ session, lock }: LockedSessionScreenProps)
   const { t } = useTranslation('session', { keyPrefix: 'locked' });
   const sets = useRecords('sets').filter((set) => set.sessionId === session.id);
   const { finish, discard } = useSessionExit({ session, sets });
-
-  // A pending notification would call the player to their next set.
-  const stopTimer = useEffectEvent(useSessionTimer().stopTimer);
-  useEffect(() => stopTimer(), []);
 
   return (
     <Screen>

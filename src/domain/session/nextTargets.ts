@@ -1,4 +1,4 @@
-import { getExercise } from '@/domain/programme/catalogue';
+import { findExercise } from '@/domain/programme/catalogue';
 import { applyLoadTargets, clearLoadTargets } from '@/domain/progression/applyLoadTargets';
 import { findLatestResult, getSessionClass } from '@/domain/progression/liftHistory';
 import { isProgressionReason } from '@/domain/progression/reasons';
@@ -18,7 +18,7 @@ export function findNextTargets(session: Session, context: OneRmContext): Exerci
       (result) => result.sessionClass === sessionClass,
     );
     const isLatest = latest?.sessionId === session.id && latest.slot.id === slot.id;
-    return isLatest && getExercise(slot.exerciseId).progression === 'load';
+    return isLatest && findExercise(slot.exerciseId)?.progression === 'load';
   });
 
   const loadContext = { ...context, template: session.template, overrides: [] };

@@ -11,7 +11,7 @@ import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { PlateDiagram } from './PlateDiagram';
 import { StepperField } from './StepperField';
 
-const SIDE_BY_SIDE_MIN_WIDTH = 375;
+export const SIDE_BY_SIDE_MIN_WIDTH = 375;
 
 interface SetFieldsProps {
   control: Control<SetEntry>;

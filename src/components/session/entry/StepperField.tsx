@@ -19,7 +19,8 @@ import { joinClassNames } from '@/utils/joinClassNames';
 /** Between two buttons in half a card, `102.5` only fits at a smaller size. */
 function getFontSize(text: string, isFullWidth: boolean): number {
   if (isFullWidth || text.length <= 3) return 26;
-  return text.length <= 5 ? 19 : 15;
+  if (text.length === 4) return 22;
+  return text.length === 5 ? 18 : 15;
 }
 
 interface StepperFieldProps {
@@ -84,7 +85,7 @@ export function StepperField({
             returnKeyType="done"
             selectTextOnFocus
             maxLength={6}
-            maxFontSizeMultiplier={1.6}
+            maxFontSizeMultiplier={2}
             cursorColor={colors.accentText}
             className="min-h-11 min-w-0 flex-1 p-0 text-text outline-none"
             style={{

@@ -17,12 +17,13 @@ import {
   type SetEntry,
 } from '@/domain/session/setEntry';
 import type { SetPosition } from '@/domain/session/setOrder';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { SetResult } from '@/hooks/useSetLogs';
 import { playHaptic } from '@/services/haptics';
-import { formatSetResult } from '@/utils/exerciseText';
+import { formatSetResult, getExerciseName } from '@/utils/exerciseText';
 
 import { EffortButtons } from '../entry/EffortButtons';
-import { SetFields } from '../entry/SetFields';
+import { SetFields, SIDE_BY_SIDE_MIN_WIDTH } from '../entry/SetFields';
 import { HoldTimer } from './HoldTimer';
 
 interface CurrentSetCardProps extends Pick<ViewProps, 'onLayout'> {
@@ -43,6 +44,8 @@ export function CurrentSetCard({
   const { slot, setNumber } = position;
   const exercise = getExercise(slot.exerciseId);
   const fields = listEntryFields(slot, session.template);
+  // With its fields stacked, the card fills the screen and pushes the exercise's name out of view.
+  const isTall = useIsNarrow(SIDE_BY_SIDE_MIN_WIDTH);
   const lastTimeSet = findLastTimeSet(position, loadContext);
   const suggestedValues = suggestSetValues(slot, session.template, findPreviousSet(position, sets));
 
@@ -67,8 +70,11 @@ export function CurrentSetCard({
   return (
     <Card variant="accent" padding="none" className="gap-2.5 p-3" onLayout={onLayout}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1 pt-0.5">
-        <Text variant="bodyStrong" role="heading">
-          {t('title', { number: setNumber })}
+        <Text variant="bodyStrong" role="heading" className="shrink">
+          {t(isTall ? 'titleWithName' : 'title', {
+            name: getExerciseName(exercise.id),
+            number: setNumber,
+          })}
         </Text>
         {lastTimeSet && (
           <Text variant="figureSmall" tone="muted" className="shrink">

@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
-import { useNotificationPrompt } from '@/hooks/useNotificationPrompt';
 import type { SessionPlayer } from '@/hooks/useSessionPlayer';
 import type { ExerciseSlot } from '@/types/records';
 
+import { ExerciseCues } from './ExerciseCues';
 import { ExerciseHeading } from './ExerciseHeading';
 import { GroupStrip } from './GroupStrip';
 import { RampSets } from './RampSets';
@@ -25,9 +23,7 @@ export function ExerciseView({
   slot,
   onCurrentSetLayout,
 }: ExerciseViewProps): ReactElement {
-  const { t } = useTranslation('session', { keyPrefix: 'player' });
   const { started, currentPosition } = player;
-  const { canAsk, askPermission } = useNotificationPrompt();
   const [isSwapOpen, setIsSwapOpen] = useState(false);
 
   return (
@@ -40,13 +36,7 @@ export function ExerciseView({
       <SlotReasons player={player} slot={slot} />
       {currentPosition?.setNumber === 1 && <RampSets sessionId={started.session.id} slot={slot} />}
       <SetList player={player} slot={slot} onCurrentSetLayout={onCurrentSetLayout} />
-      {canAsk && (
-        <Notice
-          icon="notifications"
-          message={t('allowNotifications.message')}
-          action={{ label: t('allowNotifications.action'), onPress: askPermission }}
-        />
-      )}
+      <ExerciseCues exerciseId={slot.exerciseId} />
       {isSwapOpen && <SwapSheet player={player} slot={slot} onClose={() => setIsSwapOpen(false)} />}
     </>
   );

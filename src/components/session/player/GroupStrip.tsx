@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { findGroup, listPositions, type SetPosition } from '@/domain/session/setOrder';
 import type { SessionWithSets } from '@/domain/session/sessionHistory';
+import { findGroup, listPositions, type SetPosition } from '@/domain/session/setOrder';
 
 interface GroupStripProps {
   started: SessionWithSets;

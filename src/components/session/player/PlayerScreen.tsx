@@ -1,8 +1,9 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { ReasonLine } from '@/components/ui/ReasonLine';
+import { Chip } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useScrollIntoView } from '@/hooks/useScrollIntoView';
@@ -79,16 +80,17 @@ export function PlayerScreen({ session: storedSession }: { session: Session }): 
       }
     >
       <PlayerHeader started={started} caption={getCaption()} onOpenOverview={openOverview} />
+      {removalReasons.length > 0 && (
+        <View className="-my-2 flex-row">
+          <Chip
+            label={t('player.removedForPain', { count: removalReasons.length })}
+            icon="bandage"
+            tone="warning"
+            onPress={openOverview}
+          />
+        </View>
+      )}
       {renderContent()}
-      {removalReasons.map((reason, index) => (
-        <ReasonLine
-          key={index}
-          reason={reason}
-          icon="bandage"
-          iconTone="warning"
-          onOverride={player.overridePain}
-        />
-      ))}
       <PlayerSheets
         player={player}
         openSheet={openSheet}

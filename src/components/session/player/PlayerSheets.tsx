@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ReasonLine } from '@/components/ui/ReasonLine';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
 import { countSets } from '@/domain/session/setOrder';
@@ -47,6 +48,14 @@ export function PlayerSheets({
         onClose={closeSheet}
         footer={<Button label={t('player.finish')} variant="secondary" onPress={onFinish} />}
       >
+        {player.removalReasons.map((reason, index) => (
+          <ReasonLine
+            key={index}
+            reason={reason}
+            onOverride={player.overridePain}
+            onOpenRule={closeSheet}
+          />
+        ))}
         <ExerciseList
           started={started}
           currentSlotId={player.slot?.id}

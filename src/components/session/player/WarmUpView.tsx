@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ProgressRing } from '@/components/ui/ProgressRing';
@@ -12,10 +12,13 @@ import { useCue } from '@/hooks/useCue';
 import type { WarmUpTimer } from '@/hooks/useWarmUpTimer';
 import { formatDuration } from '@/utils/format';
 
+const LARGE_RING_MIN_HEIGHT = 720;
+
 /** The current step of the timed warm-up. It moves on by itself, with a cue. */
 export function WarmUpView({ timer }: { timer: WarmUpTimer }): ReactElement | null {
   const { t } = useTranslation(['session', 'matchWarmUp']);
   const playCue = useCue();
+  const isShort = useWindowDimensions().height < LARGE_RING_MIN_HEIGHT;
   const { steps, state } = timer;
   const runningSeconds = useCountdown(
     state.status === 'running' ? state.deadlineMs : null,
@@ -53,14 +56,14 @@ export function WarmUpView({ timer }: { timer: WarmUpTimer }): ReactElement | nu
           {t(`matchWarmUp:steps.${step.id}.title`)}
         </Text>
       </View>
-      <Card variant="accent" className="grow items-center justify-center gap-5 py-6">
+      <Card variant="accent" className="grow items-center justify-center gap-4">
         <ProgressRing
           progress={progress.remainingSeconds / step.seconds}
           label={t('warmUp.progress')}
-          size={216}
-          strokeWidth={12}
+          size={isShort ? 148 : 232}
+          strokeWidth={isShort ? 8 : 12}
         >
-          <Text variant="figureHero" role="timer">
+          <Text variant={isShort ? 'figureLarge' : 'figureHero'} role="timer">
             {formatDuration(progress.remainingSeconds)}
           </Text>
           <Text variant="label" maxFontSizeMultiplier={1.3}>

@@ -1,0 +1,7 @@
+import { useSessionTimerNotification } from '@/hooks/useSessionTimerNotification';
+
+/** Mounted once for the whole app, because a timer outlives the session screen. */
+export function SessionTimerNotifier(): null {
+  useSessionTimerNotification();
+  return null;
+}
