@@ -1,5 +1,7 @@
 """`python -m dev`: prepares the development database and serves the API."""
 
+import logging
+
 import click
 from sqlalchemy.exc import OperationalError, ProgrammingError
 from werkzeug.serving import is_running_from_reloader, run_simple
@@ -28,6 +30,9 @@ def run_server(reset: bool, seed: bool, reload: bool) -> None:
     if seed:
         with app.app_context():
             seed_database()
+    # A line per request would scroll Expo's QR code out of the terminal that the two share.
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
+    click.echo(f"Eighty's API is on http://localhost:{settings.port}")
     # Every interface, so that a phone can connect. That is also why the debugger stays off.
     run_simple("0.0.0.0", settings.port, app, threaded=True, use_reloader=reload)
 

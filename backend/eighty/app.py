@@ -30,6 +30,7 @@ from eighty.realtime import configure_realtime
 from eighty.security_headers import add_security_headers
 from eighty.services import EXTENSION_NAME, Clock, Services
 from eighty.settings import Settings
+from eighty.sync import commands as sync_commands
 from eighty.sync import routes as sync_routes
 from eighty.task_queue import configure_task_queue
 from eighty.teams import routes as team_routes
@@ -49,7 +50,12 @@ BLUEPRINTS = (
     sync_routes.blueprint,
     *team_routes.BLUEPRINTS,
 )
-COMMAND_GROUPS = (entitlement_commands.commands, club_commands, team_commands)
+COMMAND_GROUPS = (
+    entitlement_commands.commands,
+    sync_commands.commands,
+    club_commands,
+    team_commands,
+)
 
 
 class Application(APIFlask):

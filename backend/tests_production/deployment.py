@@ -20,9 +20,9 @@ from tests.smtp_server import Mailbox, find_free_port, run_smtp_server
 from tests_production.processes import (
     TIMEOUT_SECONDS,
     PostgresqlCluster,
+    RedisServer,
     run_postgresql,
     run_process,
-    run_redis,
     wait_until,
 )
 
@@ -64,6 +64,7 @@ class Deployment:
     directory: Path
     environment: dict[str, str]
     cluster: PostgresqlCluster
+    redis: RedisServer
     mailbox: Mailbox
     servers: list[WebServer]
 
@@ -114,15 +115,18 @@ def copy_release(directory: Path) -> None:
 
 
 @contextmanager
-def run_deployment(directory: Path, **extra_environment: str) -> Iterator[Deployment]:
+def run_deployment(directory: Path) -> Iterator[Deployment]:
     copy_release(directory)
     with ExitStack() as stack:
         cluster = stack.enter_context(run_postgresql())
+        redis = RedisServer(directory)
+        stack.callback(redis.kill)
+        redis.start()
         mailbox = stack.enter_context(run_smtp_server())
         environment = {
             "PATH": os.environ["PATH"],
             "DATABASE_URL": cluster.url,
-            "REDIS_URL": stack.enter_context(run_redis(directory)),
+            "REDIS_URL": redis.url,
             "SECRET_KEY": secrets.token_hex(32),
             "PUBLIC_URL": "https://eighty.example.com",
             "MEDIA_DIRECTORY": str(directory / "media"),
@@ -131,8 +135,8 @@ def run_deployment(directory: Path, **extra_environment: str) -> Iterator[Deploy
             "SMTP_PORT": str(mailbox.port),
             "SMTP_SECURITY": "none",
             "SMTP_SENDER": "Eighty <hello@eighty.example.com>",
-        } | extra_environment
-        deployment = Deployment(directory, environment, cluster, mailbox, servers=[])
+        }
+        deployment = Deployment(directory, environment, cluster, redis, mailbox, servers=[])
         deployment.run_command("alembic", "upgrade", "head")
 
         def start_process(name: str, command: list[str], **variables: str) -> Path:

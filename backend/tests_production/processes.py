@@ -7,7 +7,7 @@ import subprocess
 import tempfile
 import time
 from collections.abc import Callable, Iterator, Mapping, Sequence
-from contextlib import contextmanager, suppress
+from contextlib import ExitStack, contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -46,15 +46,20 @@ def run_process(
         process.wait()
 
 
-@contextmanager
-def run_redis(directory: Path) -> Iterator[str]:
-    """Run a Redis server and yield its URL."""
-    port = find_free_port()
-    log_path = directory / "redis.out"
-    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    with run_process(command, log_path):
-        wait_until(lambda: "Ready to accept" in log_path.read_text(), "Redis accepts connections")
-        yield f"redis://127.0.0.1:{port}/0"
+class RedisServer:
+    def __init__(self, directory: Path) -> None:
+        self.log_path = directory / "redis.out"
+        self.port = find_free_port()
+        self.url = f"redis://127.0.0.1:{self.port}/0"
+        self.exit_stack = ExitStack()
+
+    def start(self) -> None:
+        command = ["redis-server", "--bind", "127.0.0.1", "--port", str(self.port), "--save", ""]
+        self.exit_stack.enter_context(run_process(command, self.log_path))
+        wait_until(lambda: "Ready to accept" in self.log_path.read_text(), "Redis has started")
+
+    def kill(self) -> None:
+        self.exit_stack.close()
 
 
 def find_postgresql_program(name: str) -> str:

@@ -6,7 +6,7 @@ from uuid import uuid4
 import requests
 
 from tests.records import make_record, make_set
-from tests_production.client import pull_all_records, push_records
+from tests_production.client import pull_all_records, push_records, send_request
 from tests_production.deployment import Deployment, WebServer
 from tests_production.processes import wait_until
 
@@ -90,3 +90,24 @@ def test_a_server_without_its_database_is_alive_but_not_ready(deployment: Deploy
 
     deployment.cluster.start()
     assert statuses == (200, 503)
+
+
+def test_a_write_is_acknowledged_while_redis_is_down(deployment: Deployment) -> None:
+    token = deployment.sign_in()
+    deployment.redis.kill()
+
+    response = push_records(deployment.servers[0], token, "sets", [make_record(make_set())])
+
+    deployment.redis.start()
+    assert response.status_code == 200
+
+
+def test_a_passcode_request_reports_that_redis_is_down(deployment: Deployment) -> None:
+    deployment.redis.kill()
+
+    response = send_request(
+        deployment.servers[0], "", "POST", "/auth/code", {"email": "outage@example.com"}
+    )
+
+    deployment.redis.start()
+    assert response.status_code == 503

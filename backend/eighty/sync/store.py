@@ -44,18 +44,21 @@ def convert_row(row: Row[*tuple[Any, ...]]) -> RecordJson:
 
 
 def read_page(user_id: UUID, collection_name: str, since: int) -> PageJson:
+    # Read first, so that every record up to this version is visible to the next query.
+    latest_version = read_collection_versions(user_id).get(collection_name, 0)
     rows = db.session.execute(
         select(*RECORD_COLUMNS)
         .filter_by(user_id=user_id, collection=collection_name)
-        .where(StoredRecord.version > since)
+        .where(StoredRecord.version > since, StoredRecord.version <= latest_version)
         .order_by(StoredRecord.version)
         .limit(MAX_PAGE_SIZE + 1)
     ).all()
     page_rows = rows[:MAX_PAGE_SIZE]
+    has_more = len(rows) > MAX_PAGE_SIZE
     return PageJson(
         records=[convert_row(row) for row in page_rows],
-        cursor=page_rows[-1].version if page_rows else since,
-        hasMore=len(rows) > MAX_PAGE_SIZE,
+        cursor=page_rows[-1].version if has_more else latest_version,
+        hasMore=has_more,
     )
 
 
