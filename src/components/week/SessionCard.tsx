@@ -44,7 +44,6 @@ export function SessionCard({
   onPress,
   handle,
 }: SessionCardProps): ReactElement {
-  const { t } = useTranslation('week');
   const name = getSessionTitle(session.template);
   const subtitle = useSessionSubtitle(session);
   const statusIcon = STATUS_ICONS[session.status];

@@ -5,7 +5,7 @@ import { createPlanningReason } from './reasons';
 import type { SessionGoal } from './sessionGoals';
 import type { PlanningDay } from './types';
 
-export type DayChoice = { day: PlanningDay } | { day: null; reason: Reason };
+type DayChoice = { day: PlanningDay } | { day: null; reason: Reason };
 
 function comparePenalties(first: number[], second: number[]): number {
   const index = first.findIndex((penalty, position) => penalty !== second[position]);

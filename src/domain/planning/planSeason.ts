@@ -50,7 +50,7 @@ export function planSeason(input: PlanInput, season: Season): WeekOverview[] {
   });
 }
 
-export interface PhaseBlock {
+interface PhaseBlock {
   phase: WeekOverview['phase'];
   weeks: WeekOverview[];
 }

@@ -90,6 +90,4 @@ export const planningReasonDefinitions = {
   'planning.sessionAdded': REPLANNING,
 };
 
-export type PlanningReasonCode = keyof typeof planningReasonDefinitions;
-
 export const createPlanningReason = createReasonFactory(planningReasonDefinitions);

@@ -74,7 +74,7 @@ export function getSeasonWeek(season: Season, weekStart: CalendarDate): SeasonWe
 }
 
 /** A stretch of the year in which the season is not running, and the date that ends or ended it. */
-export interface SeasonPause {
+interface SeasonPause {
   kind: 'beforePreseason' | 'beforeSeason' | 'break' | 'over';
   date: CalendarDate;
 }

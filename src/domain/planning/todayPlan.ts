@@ -40,7 +40,7 @@ export function getTodayPlan(week: WeekPlan, matches: Match[], today: CalendarDa
   };
 }
 
-export type RestAdvice = 'beforeGame' | 'afterGame' | 'inBreak' | 'default';
+type RestAdvice = 'beforeGame' | 'afterGame' | 'inBreak' | 'default';
 
 export function getRestAdvice(day: DayPlan): RestAdvice {
   if (day.daysToMatch === 1) return 'beforeGame';

@@ -1,0 +1,236 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { createPlanInput, createWeekSummary } from '@test/factories/planning';
+import {
+  createCheckIn,
+  createFixture,
+  createSaturdayFixtures,
+  createSeason,
+  createSession,
+  createTeam,
+} from '@test/factories/records';
+import { createHeadInjuryEvent, createIllnessReport } from '@test/factories/safety';
+import { advanceTime, renderApp, syncApp } from '@test/support/renderApp';
+
+type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
+
+function openToday({ records, ...options }: AppOptions = {}) {
+  return renderApp({
+    ...options,
+    records: { extraFixtures: createSaturdayFixtures(), ...records },
+  });
+}
+
+async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('each kind of day', () => {
+  test('a session day lists the main lifts and starts the session', async () => {
+    const app = await openToday();
+    expect(screen.getByText('Back squat')).toBeOnTheScreen();
+
+    await pressButton('Start session');
+
+    expect(app.getPathname()).toMatch(/^\/session\//);
+  });
+
+  test('a club night names its time', async () => {
+    await openToday({ now: '2026-10-13T08:00:00', records: { sessions: [createSession()] } });
+
+    expect(screen.getByText('Club night · 19:00')).toBeOnTheScreen();
+  });
+
+  test('a session on a club night is for the morning', async () => {
+    await openToday({ now: '2026-10-15T08:00:00', records: { sessions: [createSession()] } });
+
+    expect(screen.getByText('This morning · 2 days before the game')).toBeOnTheScreen();
+  });
+
+  test('the day before a game is a rest day', async () => {
+    await openToday({ now: '2026-10-16T08:00:00' });
+
+    expect(screen.getByText(/^Game tomorrow/)).toBeOnTheScreen();
+  });
+
+  test('match day opens the match warm-up', async () => {
+    const app = await openToday({ now: '2026-10-17T08:00:00' });
+
+    await pressButton('Match warm-up');
+
+    expect(app.getPathname()).toBe('/match-warm-up');
+  });
+
+  test('a finished session shows as done', async () => {
+    await openToday({ records: { sessions: [createSession()] } });
+
+    expect(screen.getByText('Done today')).toBeOnTheScreen();
+  });
+
+  test('a break says when it ends', async () => {
+    await openToday({ now: '2026-12-21T08:00:00' });
+
+    expect(screen.getByText('Season break until Sun 3 Jan')).toBeOnTheScreen();
+  });
+
+  test('pre-season counts down to the season', async () => {
+    await openToday({ now: '2026-08-31T08:00:00' });
+
+    expect(screen.getByText('The season starts in 5 days')).toBeOnTheScreen();
+  });
+
+  test("after the season it asks for next season's dates", async () => {
+    const app = await openToday({ now: '2027-05-03T08:00:00' });
+
+    await pressButton("Set next season's dates");
+
+    expect(app.getPathname()).toBe('/settings/season');
+  });
+
+  test('with no fixtures it asks for games', async () => {
+    const app = await openToday({ records: { extraFixtures: [] } });
+
+    await pressButton('Add games');
+
+    expect(app.getPathname()).toBe('/fixtures/new');
+  });
+});
+
+describe('a missed session', () => {
+  const options = {
+    now: '2026-10-14T08:00:00',
+    records: { weekSummaries: [createWeekSummary(createPlanInput())] },
+  };
+
+  test('can be done today', async () => {
+    await openToday(options);
+
+    await pressButton('Do it today');
+
+    expect(screen.getByRole('button', { name: 'Start session' })).toBeOnTheScreen();
+  });
+
+  test('can be skipped', async () => {
+    await openToday(options);
+
+    await pressButton('Skip');
+
+    expect(screen.queryByText('Not done on Monday')).toBeNull();
+  });
+});
+
+describe('a red check-in', () => {
+  const records = { checkIns: [createCheckIn({ colour: 'red' })] };
+
+  test('moves the session to tomorrow', async () => {
+    await openToday({ records });
+
+    await pressButton('Move to tomorrow');
+
+    expect(screen.getByText('Strength is moved to tomorrow. Rest up today.')).toBeOnTheScreen();
+  });
+
+  test('swaps in the recovery version', async () => {
+    await openToday({ records });
+
+    await pressButton('Recovery version');
+
+    expect(screen.getByText('You chose the recovery version.')).toBeOnTheScreen();
+  });
+
+  test('does not offer a tomorrow that is the day before a game', async () => {
+    await openToday({
+      now: '2026-10-15T08:00:00',
+      records: { checkIns: [createCheckIn({ date: '2026-10-15', colour: 'red' })] },
+    });
+
+    expect(screen.getByRole('button', { name: 'Recovery version' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Move to tomorrow' })).toBeNull();
+  });
+
+  test.each(['Move to tomorrow', 'Recovery version'])(
+    'Override after "%s" restores the session and marks the check-in',
+    async (choice) => {
+      const app = await openToday({ records });
+      await pressButton(choice);
+
+      await pressButton('Override');
+
+      await syncApp();
+      expect(screen.getByText('Back squat')).toBeOnTheScreen();
+      expect(app.api.listRecords('checkIns')).toMatchObject([{ overridden: true }]);
+    },
+  );
+});
+
+describe('safety and access', () => {
+  test('a head injury takes the session away and marks the next game', async () => {
+    await openToday({
+      records: { headInjuryEvents: [createHeadInjuryEvent('opened', 0, { time: '07:00' })] },
+    });
+
+    expect(screen.queryByRole('button', { name: 'Start session' })).toBeNull();
+    expect(screen.getByText('Not cleared')).toBeOnTheScreen();
+  });
+
+  test('a head cold offers the recovery version', async () => {
+    await openToday({
+      records: {
+        illnessReports: [
+          createIllnessReport({ symptoms: ['runnyNose'], reportedAt: '2026-10-12T06:00:00Z' }),
+        ],
+      },
+    });
+
+    await pressButton('Use it');
+
+    expect(screen.getByText('You chose the recovery version.')).toBeOnTheScreen();
+  });
+
+  test('an unpaid player sees the next game and no exercises', async () => {
+    await openToday({ account: { entitlement: null } });
+
+    expect(screen.getByText('Holt')).toBeOnTheScreen();
+    expect(screen.queryByText('Back squat')).toBeNull();
+  });
+});
+
+describe('the summary of the week', () => {
+  test('says what a moved fixture changed', async () => {
+    const team = createTeam();
+    const fixture = createFixture();
+    const app = await renderApp({ teams: [{ team, fixtures: [fixture] }] });
+    await advanceTime(1000);
+
+    app.api.saveTeam(team, [{ ...fixture, date: '2026-10-18' }]);
+    await syncApp();
+
+    expect(screen.getByText('Your game moved from Sat 17 Oct to Sun 18 Oct.')).toBeOnTheScreen();
+    expect(screen.getByText('Power moves from Thursday to Friday.')).toBeOnTheScreen();
+  });
+
+  test('is stored for this week and the next', async () => {
+    const app = await openToday();
+
+    await advanceTime(1000);
+
+    expect(app.api.listRecords('weekSummaries').map(({ id }) => id)).toEqual([
+      '2026-10-12',
+      '2026-10-19',
+    ]);
+  });
+
+  test("is not rewritten in answer to another phone's", async () => {
+    const app = await openToday();
+    await advanceTime(1000);
+    const otherSummary = createWeekSummary(
+      createPlanInput({ seasons: [createSeason({ unavailableWeekdays: [0] })] }),
+    );
+
+    app.api.saveRecord('weekSummaries', otherSummary);
+    await syncApp();
+    await advanceTime(5000);
+
+    expect(app.api.listRecords('weekSummaries')).toContainEqual(otherSummary);
+  });
+});
