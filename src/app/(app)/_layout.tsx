@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { SignedInOnly } from '@/components/root/SignedInOnly';
+import { SessionTimerNotifier } from '@/components/session/SessionTimerNotifier';
 import { StorageFailureBanner } from '@/components/sync/StorageFailureBanner';
 import { PlanProvider } from '@/components/week/PlanProvider';
 import { usePendingCodeRedirect } from '@/hooks/usePendingCodeRedirect';
@@ -18,6 +19,7 @@ export default function AppLayout(): ReactElement {
       <PlanProvider>
         <Stack screenOptions={{ headerShown: false }} />
         <ReminderScheduler />
+        <SessionTimerNotifier />
       </PlanProvider>
     </SignedInOnly>
   );
