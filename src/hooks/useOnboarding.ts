@@ -1,43 +1,42 @@
-import { useRouter } from 'expo-router';
-
 import {
-  getResumeStep,
+  getCurrentStep,
   listOnboardingSteps,
   type OnboardingStep,
 } from '@/domain/account/onboarding';
 import { CONSENT_AGE } from '@/domain/account/planAccess';
-import { PROFILE_ID } from '@/domain/account/profile';
 import { calculateAge } from '@/domain/calendar';
 
 import { useAccount } from './useAccount';
 import { useLocalValue } from './useLocalValue';
-import { useRecord } from './useRecords';
 import { useToday } from './useToday';
 
 interface Onboarding {
   steps: OnboardingStep[];
-  resumeStep: OnboardingStep;
+  currentStep: OnboardingStep;
+  previousStep: OnboardingStep | undefined;
   openStep(step: OnboardingStep): void;
-  /** Also works after a restart, when `step` is not in the history. */
-  returnToStep(step: OnboardingStep): void;
+  /** Forgets the saved step, which opens the one that follows the account's details. */
+  resetStep(): void;
 }
 
+/** The current step is stored on the phone, so that a restart resumes there. */
 export function useOnboarding(): Onboarding {
-  const router = useRouter();
-  const account = useAccount();
+  const { dateOfBirth } = useAccount();
   const today = useToday();
-  const hasProfile = useRecord('profile', PROFILE_ID) !== undefined;
   const [savedStep, saveStep] = useLocalValue<OnboardingStep>('onboardingStep');
-  const needsParent =
-    account.dateOfBirth !== null && calculateAge(account.dateOfBirth, today) < CONSENT_AGE;
+  const needsParent = dateOfBirth !== null && calculateAge(dateOfBirth, today) < CONSENT_AGE;
+  const steps = listOnboardingSteps(needsParent);
+  const currentStep = getCurrentStep({
+    hasDateOfBirth: dateOfBirth !== null,
+    needsParent,
+    savedStep,
+  });
 
   return {
-    steps: listOnboardingSteps(needsParent),
-    resumeStep: getResumeStep({ account, needsParent, hasProfile, savedStep }),
-    openStep: (step) => {
-      saveStep(step);
-      router.navigate(`/onboarding/${step}`);
-    },
-    returnToStep: (step) => router.dismissTo(`/onboarding/${step}`),
+    steps,
+    currentStep,
+    previousStep: steps[steps.indexOf(currentStep) - 1],
+    openStep: saveStep,
+    resetStep: () => saveStep(null),
   };
 }

@@ -1,5 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import type { OnboardingStep } from '@/domain/account/onboarding';
+import { useAuthStore } from '@/store/authStore';
 import { IN_MEMORY_PASSCODE } from '@dev/inMemoryApi/addAccountRoutes';
 import { createProfile } from '@test/factories/records';
 import { advanceTime, confirmPickerValue, renderApp, syncApp } from '@test/support/renderApp';
@@ -27,12 +29,14 @@ async function submitAboutStep(dateOfBirth: string) {
   await pressButton('Continue');
 }
 
-function renderStep(step: string, dateOfBirth = '2001-03-14') {
-  return renderApp({
-    url: `/onboarding/${step}`,
+/** Opens onboarding at `step`, as on a phone that had reached it. */
+async function renderStep(step: OnboardingStep, dateOfBirth = '2001-03-14') {
+  const app = await renderApp({
     account: { dateOfBirth },
     records: { profile: [createProfile()], seasons: [] },
   });
+  await act(() => useAuthStore.getState().player?.store.values.setRow('onboardingStep', step));
+  return app;
 }
 
 describe('sign-in', () => {
@@ -220,6 +224,16 @@ describe('profile steps', () => {
     await renderStep('strength', '2009-03-14');
 
     expect(screen.queryByRole('radio', { name: 'Tested' })).toBeNull();
+  });
+
+  test('keeps typed text when the player goes back a step and returns', async () => {
+    await renderStep('strength');
+    await fireEvent.changeText(screen.getByLabelText('Back squat'), '120');
+
+    await pressButton('Back');
+    await pressButton('Continue');
+
+    expect(screen.getByDisplayValue('120')).toBeOnTheScreen();
   });
 
   test('resumes at the last step reached after a restart', async () => {

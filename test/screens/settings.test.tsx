@@ -166,7 +166,7 @@ describe('settings', () => {
 
   test('shows a saved name on returning to Settings', async () => {
     await renderApp({ url: '/settings' });
-    await pressButton(/^Sam/);
+    await pressButton(/Player/);
     await fireEvent.changeText(screen.getByLabelText('First name'), 'Alex');
 
     await pressButton('Save');

@@ -55,7 +55,7 @@ export function PasscodeInput({
           inputMode="numeric"
           autoComplete="one-time-code"
           // iOS sends no touches to a view whose opacity is below 0.01.
-          className="absolute inset-0 text-transparent opacity-[0.02]"
+          className="absolute inset-0 text-transparent opacity-[0.02] web:outline-none"
         />
       </View>
     </Field>

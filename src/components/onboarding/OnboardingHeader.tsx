@@ -36,9 +36,8 @@ function StepTitle({ step }: { step: OnboardingStep }): ReactElement {
 export function OnboardingHeader({ step }: { step: OnboardingStep }): ReactElement {
   const { t } = useTranslation(['onboarding', 'common', 'auth']);
   const router = useRouter();
-  const { steps, returnToStep } = useOnboarding();
+  const { steps, previousStep, openStep } = useOnboarding();
   const stepIndex = steps.indexOf(step);
-  const previousStep = steps[stepIndex - 1];
   const progressText = t('progress', { step: stepIndex + 1, total: steps.length });
 
   return (
@@ -49,7 +48,7 @@ export function OnboardingHeader({ step }: { step: OnboardingStep }): ReactEleme
             <IconButton
               icon="chevron-back"
               label={t('common:actions.back')}
-              onPress={() => returnToStep(previousStep)}
+              onPress={() => openStep(previousStep)}
             />
           )}
         </View>

@@ -18,9 +18,10 @@ export function PostsArt({ isKickWide = false }: { isKickWide?: boolean }): Reac
       <View className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox="0 0 390 310" preserveAspectRatio="xMidYMax meet">
           <Path
+            vectorEffect="non-scaling-stroke"
             d="M150 14V278M240 14V278M150 188H240M-2000 278H2390"
             stroke={colors.border}
-            strokeWidth={5}
+            strokeWidth={4}
             fill="none"
           />
           <Path

@@ -2,16 +2,15 @@ import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  Platform,
-  ScrollView,
   View,
   type ScrollViewInstance,
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
+
 const GUTTER = 16;
-const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', android: 'on-drag' } as const);
 
 interface ScreenProps extends Pick<
   ScrollViewProps,
@@ -50,20 +49,14 @@ export function Screen({
         className="flex-1"
       >
         {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-            contentContainerClassName="grow"
-            {...scrollProps}
-          >
+          <KeyboardAwareScrollView ref={scrollRef} {...scrollProps}>
             <View
               className="w-full max-w-[640px] grow gap-3 self-center px-4 pt-3"
               style={contentStyle}
             >
               {children}
             </View>
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View
             className="w-full max-w-[640px] flex-1 gap-3 self-center px-4 pt-3"

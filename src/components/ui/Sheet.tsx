@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
@@ -72,13 +73,9 @@ export function Sheet({
                 </View>
                 <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
               </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                className="grow-0"
-                contentContainerClassName="gap-3 px-4"
-              >
-                {children}
-              </ScrollView>
+              <KeyboardAwareScrollView className="grow-0">
+                <View className="gap-3 px-4">{children}</View>
+              </KeyboardAwareScrollView>
               {footer ? <View className="gap-2 px-4 pt-1">{footer}</View> : null}
             </View>
           </SlideIn>

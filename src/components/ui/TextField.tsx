@@ -46,7 +46,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accentText}
-          className="min-h-[50px] min-w-0 flex-1 py-2 text-[16px] text-text outline-none"
+          className="min-h-[50px] min-w-0 flex-1 py-2 text-[16px] text-text web:outline-none"
           style={isMonospaced && { fontFamily: FONT_FAMILIES.figureBold }}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,16 +1,6 @@
-import { createAccount } from '@test/factories/records';
+import { getCurrentStep, listOnboardingSteps } from './onboarding';
 
-import { getResumeStep, listOnboardingSteps, type OnboardingState } from './onboarding';
-
-function createState(overrides: Partial<OnboardingState>): OnboardingState {
-  return {
-    account: createAccount(),
-    needsParent: false,
-    hasProfile: false,
-    savedStep: null,
-    ...overrides,
-  };
-}
+const ADULT = { hasDateOfBirth: true, needsParent: false, savedStep: null };
 
 it('leaves out the parent step for a player who needs no approval', () => {
   expect(listOnboardingSteps(false)).toEqual([
@@ -23,30 +13,22 @@ it('leaves out the parent step for a player who needs no approval', () => {
   ]);
 });
 
-it('resumes at the first step without a date of birth', () => {
-  expect(getResumeStep(createState({ account: createAccount({ dateOfBirth: null }) }))).toBe(
-    'about',
-  );
+it('stays on the first step without a date of birth', () => {
+  expect(getCurrentStep({ ...ADULT, hasDateOfBirth: false, savedStep: 'club' })).toBe('about');
 });
 
-it('resumes at the parent step until a parent has been asked', () => {
-  expect(
-    getResumeStep(createState({ needsParent: true, account: createAccount({ approval: 'none' }) })),
-  ).toBe('parent');
+it("follows an adult's details with the position step", () => {
+  expect(getCurrentStep(ADULT)).toBe('position');
 });
 
-it('resumes past the parent step while approval is pending', () => {
-  expect(
-    getResumeStep(
-      createState({ needsParent: true, account: createAccount({ approval: 'pending' }) }),
-    ),
-  ).toBe('position');
+it("follows a young player's details with the parent step", () => {
+  expect(getCurrentStep({ ...ADULT, needsParent: true })).toBe('parent');
 });
 
-it('resumes at the saved step once a profile exists', () => {
-  expect(getResumeStep(createState({ hasProfile: true, savedStep: 'club' }))).toBe('club');
+it('resumes at the saved step', () => {
+  expect(getCurrentStep({ ...ADULT, savedStep: 'club' })).toBe('club');
 });
 
-it('resumes at the training step on a phone with no saved step', () => {
-  expect(getResumeStep(createState({ hasProfile: true }))).toBe('training');
+it('skips a saved parent step once the player has turned 16', () => {
+  expect(getCurrentStep({ ...ADULT, savedStep: 'parent' })).toBe('position');
 });

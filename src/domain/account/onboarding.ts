@@ -1,5 +1,3 @@
-import type { Account } from '@/types/records';
-
 const ONBOARDING_STEPS = [
   'about',
   'parent',
@@ -12,10 +10,9 @@ const ONBOARDING_STEPS = [
 
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
-export interface OnboardingState {
-  account: Account;
+interface OnboardingState {
+  hasDateOfBirth: boolean;
   needsParent: boolean;
-  hasProfile: boolean;
   /** The step that this phone last moved to. */
   savedStep: OnboardingStep | null;
 }
@@ -24,15 +21,13 @@ export function listOnboardingSteps(needsParent: boolean): OnboardingStep[] {
   return ONBOARDING_STEPS.filter((step) => needsParent || step !== 'parent');
 }
 
-/** Returns the step to open after a restart, or on another phone. */
-export function getResumeStep({
-  account,
+/** Without a saved step that still applies, returns the one that follows the account's details. */
+export function getCurrentStep({
+  hasDateOfBirth,
   needsParent,
-  hasProfile,
   savedStep,
 }: OnboardingState): OnboardingStep {
-  if (account.dateOfBirth === null) return 'about';
-  if (needsParent && account.approval === 'none') return 'parent';
-  if (!hasProfile) return 'position';
-  return savedStep ?? 'training';
+  if (!hasDateOfBirth) return 'about';
+  if (savedStep !== null && listOnboardingSteps(needsParent).includes(savedStep)) return savedStep;
+  return needsParent ? 'parent' : 'position';
 }

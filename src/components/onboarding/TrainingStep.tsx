@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TrainingFields } from '@/components/account/TrainingFields';
-import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useOnboarding } from '@/hooks/useOnboarding';
 
-export default function TrainingStepScreen(): ReactElement {
+import { OnboardingHeader } from './OnboardingHeader';
+
+export function TrainingStep(): ReactElement {
   const { t } = useTranslation();
   const { openStep } = useOnboarding();
   return (

@@ -2,13 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PositionFields } from '@/components/account/PositionFields';
-import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useOnboarding } from '@/hooks/useOnboarding';
 import { useProfileEditor } from '@/hooks/useProfileEditor';
 
-export default function PositionStepScreen(): ReactElement {
+import { OnboardingHeader } from './OnboardingHeader';
+
+export function PositionStep(): ReactElement {
   const { t } = useTranslation(['common', 'account']);
   const { openStep } = useOnboarding();
   const { profile } = useProfileEditor();

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { SeasonForm } from '@/components/seasonSettings/SeasonForm';
 import { Screen } from '@/components/ui/Screen';
 import { playHaptic } from '@/services/haptics';
 
+import { OnboardingHeader } from './OnboardingHeader';
+
 /** The last step. Once a season exists, the root navigator opens the tabs. */
-export default function WeekStepScreen(): ReactElement {
+export function WeekStep(): ReactElement {
   return (
     <Screen>
       <OnboardingHeader step="week" />

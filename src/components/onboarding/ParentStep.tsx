@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApprovalPanel } from '@/components/account/ApprovalPanel';
-import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
 import { useOnboarding } from '@/hooks/useOnboarding';
 
-export default function ParentStepScreen(): ReactElement {
+import { OnboardingHeader } from './OnboardingHeader';
+
+export function ParentStep(): ReactElement {
   const { t } = useTranslation('onboarding');
   const { approval } = useAccount();
   const { openStep } = useOnboarding();

@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { OneRmModeField } from '@/components/account/OneRmModeField';
-import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { OneRmFields } from '@/components/session/OneRmFields';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -15,7 +14,9 @@ import { useOnboarding } from '@/hooks/useOnboarding';
 import { useProfileEditor } from '@/hooks/useProfileEditor';
 import { EMPTY_ONE_RM_VALUES, useSaveOneRms } from '@/hooks/useSaveOneRms';
 
-export default function StrengthStepScreen(): ReactElement {
+import { OnboardingHeader } from './OnboardingHeader';
+
+export function StrengthStep(): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const { openStep } = useOnboarding();
   const { profile } = useProfileEditor();

@@ -2,13 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountFields } from '@/components/account/AccountFields';
-import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
-import { CONSENT_AGE } from '@/domain/account/planAccess';
 import { calculateAge } from '@/domain/calendar';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountForm } from '@/hooks/useAccountForm';
@@ -17,19 +15,20 @@ import { useOnboarding } from '@/hooks/useOnboarding';
 import { useToday } from '@/hooks/useToday';
 import type { AccountUpdate } from '@/services/api/account';
 
-export default function AboutStepScreen(): ReactElement {
+import { OnboardingHeader } from './OnboardingHeader';
+
+export function AboutStep(): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const { signOut } = useAuth();
-  const { openStep } = useOnboarding();
+  const { resetStep } = useOnboarding();
   const { form, isSaving, saveAccount } = useAccountForm();
   const today = useToday();
   const hasDateOfBirth = useAccount().dateOfBirth !== null;
   const [unconfirmedValues, setUnconfirmedValues] = useState<AccountUpdate | null>(null);
 
   function saveAndContinue(values: AccountUpdate): void {
-    const needsParent = calculateAge(values.dateOfBirth, today) < CONSENT_AGE;
     setUnconfirmedValues(null);
-    saveAccount(values, () => openStep(needsParent ? 'parent' : 'position'));
+    saveAccount(values, resetStep);
   }
 
   // The date of birth is write-once, so the player confirms it before the first save.

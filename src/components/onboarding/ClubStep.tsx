@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { TeamFinder } from '@/components/teams/TeamFinder';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -10,7 +9,9 @@ import { Screen } from '@/components/ui/Screen';
 import { useOnboarding } from '@/hooks/useOnboarding';
 import { useTeams } from '@/hooks/useTeams';
 
-export default function ClubStepScreen(): ReactElement {
+import { OnboardingHeader } from './OnboardingHeader';
+
+export function ClubStep(): ReactElement {
   const { t } = useTranslation();
   const { openStep } = useOnboarding();
   const teams = useTeams();
