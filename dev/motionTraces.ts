@@ -4,7 +4,7 @@ import type { MotionSample } from '@/domain/readiness/types';
 type Waveform = (seconds: number) => number;
 type Keyframe = [seconds: number, g: number];
 
-export interface RecordingOptions {
+interface RecordingOptions {
   seed: number;
   rateHz: number;
   /** Standard deviation of the noise on each axis, in g. */
@@ -17,7 +17,7 @@ export interface RecordingOptions {
   restSeconds: number;
 }
 
-export interface JumpShape {
+interface JumpShape {
   flightSeconds: number;
   pushOffG: number;
   /** Time from the push-off peak to take-off. */

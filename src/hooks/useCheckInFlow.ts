@@ -23,7 +23,7 @@ export interface CheckInFlow {
   openJumps: () => void;
   finishJumps: (outcome: JumpOutcome) => void;
   setRating: (name: RatingName, rating: number) => void;
-  save: () => void;
+  saveCheckIn: () => void;
 }
 
 /** Holds a check-in until it is saved. A redo starts at the ratings, with the answers of `previous`. */
@@ -56,7 +56,7 @@ export function useCheckInFlow(previous: CheckIn | null): CheckInFlow {
     setIsDirty(true);
   }
 
-  function save(): void {
+  function saveCheckIn(): void {
     const answers = { ...ratings, jumpsCm: jumps.jumpsCm };
     saveRecord('checkIns', completeCheckIn({ answers, history, date: today, now: clock.now() }));
   }
@@ -70,6 +70,6 @@ export function useCheckInFlow(previous: CheckIn | null): CheckInFlow {
     openJumps: () => setIsJumping(true),
     finishJumps,
     setRating,
-    save,
+    saveCheckIn,
   };
 }

@@ -10,9 +10,9 @@ export const JUMP_COUNT = 3;
 const COUNTDOWN_MS = 3000;
 const PAUSE_BETWEEN_JUMPS_MS = 1200;
 
-export type JumpFailure = 'noJump' | 'notStill' | 'outOfRange';
+type JumpFailure = 'noJump' | 'notStill' | 'outOfRange';
 export type JumpPhase = 'idle' | 'countdown' | 'settling' | 'ready' | 'counted' | JumpFailure;
-export type JumpSkipReason = 'skipped' | 'denied' | 'unavailable' | 'tooSlow';
+type JumpSkipReason = 'skipped' | 'denied' | 'unavailable' | 'tooSlow';
 
 export interface JumpOutcome {
   jumpsCm: number[];
@@ -24,10 +24,10 @@ export interface JumpTest {
   phase: JumpPhase;
   jumpsCm: number[];
   isRunning: boolean;
-  start: () => void;
-  stop: () => void;
+  startJumps: () => void;
+  stopJumps: () => void;
   /** Ends the test with the jumps counted so far. */
-  finish: () => void;
+  finishJumps: () => void;
 }
 
 /** Runs the guided jumps. The phone is at the player's chest, so each phase has its own cue. */
@@ -91,8 +91,8 @@ export function useJumpTest(onFinish: (outcome: JumpOutcome) => void): JumpTest 
     phase,
     jumpsCm,
     isRunning: isWaiting || isMeasuring,
-    start: () => void startTest(),
-    stop: () => (jumpsCm.length === JUMP_COUNT ? finishTest('skipped') : setPhase('idle')),
-    finish: () => finishTest('skipped'),
+    startJumps: () => void startTest(),
+    stopJumps: () => (jumpsCm.length === JUMP_COUNT ? finishTest('skipped') : setPhase('idle')),
+    finishJumps: () => finishTest('skipped'),
   };
 }

@@ -10,7 +10,7 @@ export const MAX_COLUMN_COUNT = 12;
 const BLOCK_HEIGHT = 16;
 const GAP = 4;
 
-export interface BlockColumn extends ChartReadout {
+interface BlockColumn extends ChartReadout {
   axisLabel: string;
   totalCount: number;
   filledCount: number;

@@ -62,11 +62,16 @@ export function ChartScrubber({
 
   const pan = usePanGesture({
     runOnJS: true,
+    touchAction: 'pan-y',
     activeOffsetX: [-SCRUB_OFFSET, SCRUB_OFFSET],
     failOffsetY: [-SCROLL_OFFSET, SCROLL_OFFSET],
     onUpdate: selectNearestPoint,
   });
-  const tap = useTapGesture({ runOnJS: true, onActivate: selectNearestPoint });
+  const tap = useTapGesture({
+    runOnJS: true,
+    touchAction: 'pan-y',
+    onActivate: selectNearestPoint,
+  });
   const gesture = useCompetingGestures(pan, tap);
 
   return (

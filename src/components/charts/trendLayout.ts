@@ -13,7 +13,7 @@ const PLOT_INSET = 8;
 const MIN_DOT_RADIUS = 1.5;
 const MAX_DOT_RADIUS = 4.5;
 
-export interface TrendPoint {
+interface TrendPoint {
   date: CalendarDate;
   value: number;
   tone?: Tone;

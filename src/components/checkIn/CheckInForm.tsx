@@ -20,7 +20,7 @@ export function CheckInForm({ previous, onSaved }: CheckInFormProps): ReactEleme
 
   function handleSubmit(): void {
     guard.allowLeaving();
-    flow.save();
+    flow.saveCheckIn();
     onSaved();
   }
 

@@ -12,11 +12,12 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { selectBaseline } from '@/domain/readiness/baseline';
 import { useRecords } from '@/hooks/useRecords';
+import { useRedDay } from '@/hooks/useRedDay';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 import type { CheckIn } from '@/types/records';
 
 import { DayAdvice } from './DayAdvice';
-import { ReadinessVerdict } from './ReadinessVerdict';
+import { ReadinessSummary } from './ReadinessSummary';
 import { SupportOffers } from './SupportOffers';
 
 interface CheckInResultProps {
@@ -28,17 +29,26 @@ export function CheckInResult({ checkIn, onRedo }: CheckInResultProps): ReactEle
   const { t } = useTranslation(['checkIn', 'common']);
   const router = useRouter();
   const { lock } = useSafetyStatus();
+  const { isRed } = useRedDay();
   const baseline = selectBaseline(useRecords('checkIns'), checkIn.date);
 
   return (
-    <Screen footer={<Button label={t('result.done')} onPress={() => router.dismissTo('/')} />}>
+    <Screen
+      footer={
+        <Button
+          label={t('result.done')}
+          variant={isRed ? 'secondary' : 'primary'}
+          onPress={() => router.dismissTo('/')}
+        />
+      }
+    >
       <ScreenHeader navigation="close" label={t('label')} title={t('result.title')} />
       {/* The lock comes first, so that a green result cannot be read as permission to train. */}
       {lock && <TrainingLockCard lock={lock} />}
-      <ReadinessVerdict checkIn={checkIn} baseline={baseline} />
+      <ReadinessSummary checkIn={checkIn} baseline={baseline} />
       {!lock && <DayAdvice checkIn={checkIn} />}
       <SupportOffers ratings={checkIn} />
-      <CheckInReminderOffer />
+      {!lock && <CheckInReminderOffer />}
       <View className="flex-row flex-wrap justify-center gap-x-6">
         <TextButton label={t('result.redo')} icon="refresh" size="small" onPress={onRedo} />
         <TextButton

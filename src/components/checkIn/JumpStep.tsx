@@ -24,15 +24,18 @@ function JumpActions({ test }: { test: JumpTest }): ReactElement {
   const { t } = useTranslation('checkIn');
   const count = test.jumpsCm.length;
   if (test.isRunning) {
-    return <Button label={t('jumps.stop')} variant="secondary" onPress={test.stop} />;
+    return <Button label={t('jumps.stop')} variant="secondary" onPress={test.stopJumps} />;
   }
   const idleLabel = count === 0 ? t('jumps.start') : t('jumps.resume');
   return (
     <>
-      <Button label={test.phase === 'idle' ? idleLabel : t('jumps.retry')} onPress={test.start} />
+      <Button
+        label={test.phase === 'idle' ? idleLabel : t('jumps.retry')}
+        onPress={test.startJumps}
+      />
       <TextButton
         label={count === 0 ? t('jumps.skip') : t('jumps.continue', { count })}
-        onPress={test.finish}
+        onPress={test.finishJumps}
       />
     </>
   );

@@ -11,7 +11,7 @@ const MIN_AMBER_SCORE = -1.5;
 const MIN_JUMP_Z_SCORE = -3;
 const MAX_JUMP_Z_SCORE = 1;
 
-export type ReadinessAssessment = Pick<CheckIn, 'score' | 'colour' | 'lowSignals'>;
+type ReadinessAssessment = Pick<CheckIn, 'score' | 'colour' | 'lowSignals'>;
 
 interface SignalScore {
   signal: ReadinessSignal;

@@ -10,7 +10,7 @@ export const MAX_RATING = 5;
 
 /** The number of entries that a signal needs before it has a normal. */
 export const MIN_BASELINE_COUNT = 7;
-export const MAX_BASELINE_COUNT = 28;
+const MAX_BASELINE_COUNT = 28;
 
 // Many players give the same rating for weeks. Without a floor their standard deviation is zero,
 // and one step down would be an infinite z-score.

@@ -8,7 +8,7 @@ import {
   type SignalNormal,
 } from './baseline';
 
-export type SignalLevel = 'below' | 'normal' | 'above';
+type SignalLevel = 'below' | 'normal' | 'above';
 
 export interface SignalComparison {
   signal: ReadinessSignal;

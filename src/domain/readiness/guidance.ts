@@ -6,7 +6,7 @@ import { MIN_RATING, RATING_NAMES } from './baseline';
 import type { RatingName, Ratings } from './types';
 
 export type JumpRestriction = 'locked' | 'pain';
-export type SupportOffer = 'pain' | 'illness' | 'support';
+type SupportOffer = 'pain' | 'illness' | 'support';
 export type AdviceTopic =
   'match' | 'session' | 'sessionStarted' | 'recovery' | 'clubNight' | 'rest';
 

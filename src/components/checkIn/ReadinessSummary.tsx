@@ -34,13 +34,13 @@ function BaselineProgress({ checkInCount }: { checkInCount: number }): ReactElem
   );
 }
 
-interface ReadinessVerdictProps {
+interface ReadinessSummaryProps {
   checkIn: CheckIn;
   baseline: CheckIn[];
 }
 
 /** The day's colour, what caused it, and each signal against the player's normal. */
-export function ReadinessVerdict({ checkIn, baseline }: ReadinessVerdictProps): ReactElement {
+export function ReadinessSummary({ checkIn, baseline }: ReadinessSummaryProps): ReactElement {
   const { t } = useTranslation('checkIn');
   const { tone, icon } = READINESS_STYLES[checkIn.colour];
   const isBuilding = checkIn.score === null;
