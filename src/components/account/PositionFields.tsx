@@ -8,6 +8,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { changePosition, createDefaultProfile, isForward } from '@/domain/account/profile';
 import { usePlayerAge } from '@/hooks/useAccount';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useProfileEditor } from '@/hooks/useProfileEditor';
 import { playHaptic } from '@/services/haptics';
 import type { PositionGroup } from '@/types/records';
@@ -22,6 +23,7 @@ const POSITION_GROUPS = [
   'backThree',
 ] as const;
 const LINEOUT_ROLES = ['jumper', 'lifter', 'both', 'neither'] as const;
+const TWO_COLUMN_WIDTH = 260;
 
 interface PositionCardProps {
   group: PositionGroup;
@@ -31,6 +33,7 @@ interface PositionCardProps {
 
 function PositionCard({ group, isSelected, onPress }: PositionCardProps): ReactElement {
   const { t } = useTranslation(['account', 'common']);
+  const isSingleColumn = useIsNarrow(TWO_COLUMN_WIDTH);
   const name = t(`common:positionGroups.${group}`);
   const emphasis = t(`position.emphasis.${group}`);
   const tone = isSelected ? 'accent' : 'muted';
@@ -42,7 +45,8 @@ function PositionCard({ group, isSelected, onPress }: PositionCardProps): ReactE
       accessibilityHint={emphasis}
       onPress={onPress}
       className={joinClassNames(
-        'grow basis-[40%] gap-0.5 rounded-lg border-2 border-b-[6px] bg-surface p-3 active:opacity-70',
+        'grow gap-0.5 rounded-lg border-2 border-b-[6px] bg-surface p-3 active:opacity-70',
+        isSingleColumn ? 'basis-full' : 'basis-[40%]',
         isSelected ? 'border-accent-text' : 'border-border',
       )}
     >

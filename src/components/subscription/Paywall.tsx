@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAccount } from '@/hooks/useAccount';
 import { useOffers, usePurchase } from '@/hooks/useBilling';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import type { SubscriptionProduct } from '@/services/billing';
 import { playHaptic } from '@/services/haptics';
@@ -27,6 +28,9 @@ const BENEFITS = [
   { key: 'protection', icon: 'shield-checkmark' },
 ] as const;
 
+/** Below this width the button and its terms would fill the screen, so they scroll with the rest. */
+const STICKY_FOOTER_WIDTH = 260;
+
 interface PaywallProps {
   navigation?: 'close';
   onSubscribed?: () => void;
@@ -36,6 +40,7 @@ export function Paywall({ navigation, onSubscribed }: PaywallProps): ReactElemen
   const { t } = useTranslation('subscription');
   const { entitlement } = useAccount();
   const hasLapsed = usePlanAccess() === 'unpaid' && entitlement !== null;
+  const isFooterSticky = !useIsNarrow(STICKY_FOOTER_WIDTH);
   const offersQuery = useOffers();
   const [selectedProduct, setSelectedProduct] = useState<SubscriptionProduct>('yearly');
   const { purchase, restore, isPending, failure } = usePurchase(() => {
@@ -65,7 +70,7 @@ export function Paywall({ navigation, onSubscribed }: PaywallProps): ReactElemen
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={isFooterSticky && footer}>
       <ScreenHeader
         navigation={navigation}
         label={t(hasLapsed ? 'paywall.expiredLabel' : 'paywall.label')}
@@ -94,6 +99,7 @@ export function Paywall({ navigation, onSubscribed }: PaywallProps): ReactElemen
           onSelect={setSelectedProduct}
         />
       )}
+      {!isFooterSticky && footer}
       {offer && (
         <TextButton
           label={t('paywall.restore')}

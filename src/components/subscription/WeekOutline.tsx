@@ -9,10 +9,14 @@ import { SESSION_ICONS } from '@/components/week/sessionIcons';
 import type { Tone } from '@/constants/theme';
 import { addDays, getWeekStart } from '@/domain/calendar';
 import type { DayPlan } from '@/domain/planning/types';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
 import { useWeekPlan } from '@/hooks/useWeekPlan';
 import { formatMinutes } from '@/utils/format';
 import { formatDate, formatDateRange } from '@/utils/formatDate';
+
+/** Below this width the times are left out, so that the names keep whole words. */
+const DETAIL_WIDTH = 260;
 
 interface OutlineEntry {
   icon: IconName;
@@ -23,6 +27,7 @@ interface OutlineEntry {
 
 function DayOutline({ day }: { day: DayPlan }): ReactElement[] {
   const { t } = useTranslation(['subscription', 'week']);
+  const isNarrow = useIsNarrow(DETAIL_WIDTH);
   const entries: OutlineEntry[] = [
     ...day.sessions.map<OutlineEntry>(({ type, minutes }) => ({
       icon: SESSION_ICONS[type],
@@ -47,16 +52,18 @@ function DayOutline({ day }: { day: DayPlan }): ReactElement[] {
 
   return entries.map(({ icon, tone, title, detail }, index) => (
     <View key={index} className="flex-row items-center gap-2">
-      <Text variant="label" className="min-w-9">
+      <Text variant="label" className={isNarrow ? 'min-w-14' : 'min-w-9'}>
         {index === 0 && formatDate(day.date, 'shortWeekday')}
       </Text>
       <Icon name={icon} size={16} tone={tone} />
       <Text variant="bodyStrong" tone={tone} className="flex-1">
         {title}
       </Text>
-      <Text variant="figureSmall" tone="muted">
-        {detail}
-      </Text>
+      {!isNarrow && (
+        <Text variant="figureSmall" tone="muted">
+          {detail}
+        </Text>
+      )}
     </View>
   ));
 }

@@ -8,7 +8,7 @@ import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
   description?: string;

@@ -14,16 +14,23 @@ const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', android: 'on
 /** Room below the input for its error, or for the button that submits it. */
 const INPUT_CLEARANCE = 80;
 
+interface KeyboardAwareScrollViewProps extends Omit<ScrollViewProps, 'ref'> {
+  ref?: Ref<ScrollViewInstance>;
+}
+
 /** Scrolls the focused input into view once the keyboard has opened. Place it in a `KeyboardAvoidingView`. */
 export function KeyboardAwareScrollView({
   ref,
   children,
   ...props
-}: ScrollViewProps & { ref?: Ref<ScrollViewInstance | null> }): ReactElement {
+}: KeyboardAwareScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollViewInstance>(null);
   const contentRef = useRef<ViewInstance>(null);
   const viewportHeightRef = useRef(0);
-  useImperativeHandle(ref, () => scrollRef.current);
+  useImperativeHandle<ScrollViewInstance | null, ScrollViewInstance | null>(
+    ref,
+    () => scrollRef.current,
+  );
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {

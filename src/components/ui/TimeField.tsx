@@ -8,7 +8,7 @@ import type { TimeOfDay } from '@/types/records';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
-export interface TimeFieldProps extends FieldProps {
+interface TimeFieldProps extends FieldProps {
   value: TimeOfDay | null;
   onChange: (time: TimeOfDay) => void;
   /** Adds a button that empties an optional field. */
