@@ -30,4 +30,4 @@ def get_team_versions(user_id: UUID) -> dict[UUID, int]:
     rows = db.session.execute(
         select(Team.id, Team.version).join(Membership).where(Membership.user_id == user_id)
     )
-    return dict(rows.tuples().all())
+    return {row.id: row.version for row in rows}

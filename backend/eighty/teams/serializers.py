@@ -8,10 +8,9 @@ from eighty.services import get_now
 from eighty.sync.records.fixtures import Fixture
 from eighty.teams import schemas
 from eighty.teams.access import find_membership
-from eighty.teams.clubs import list_club_teams
 from eighty.teams.fixtures import FixtureChanges
 from eighty.teams.memberships import count_members, has_organiser
-from eighty.teams.models import Club, Team, TeamFixture
+from eighty.teams.models import Club, Membership, Team, TeamFixture
 
 
 def build_team(team: Team, member: User) -> schemas.Team:
@@ -30,26 +29,25 @@ def build_team(team: Team, member: User) -> schemas.Team:
 
 
 def build_club_detail(club: Club) -> schemas.ClubDetail:
-    teams = [
-        schemas.TeamSummary(
-            id=team.id,
-            name=team.name,
-            member_count=count_members(team),
-            upcoming_fixture_count=count_upcoming_fixtures(team),
-        )
-        for team in list_club_teams(club)
-    ]
-    return schemas.ClubDetail(id=club.id, name=club.name, town=club.town, teams=teams)
-
-
-def count_upcoming_fixtures(team: Team) -> int:
-    query = select(func.count()).where(
-        TeamFixture.team_id == team.id,
+    member_count = select(func.count()).where(Membership.team_id == Team.id)
+    upcoming_fixture_count = select(func.count()).where(
+        TeamFixture.team_id == Team.id,
         ~TeamFixture.is_deleted,
         TeamFixture.status == "scheduled",
         TeamFixture.date >= get_now().date(),
     )
-    return db.session.execute(query).scalar_one()
+    rows = db.session.execute(
+        select(
+            Team.id,
+            Team.name,
+            member_count.label("member_count"),
+            upcoming_fixture_count.label("upcoming_fixture_count"),
+        )
+        .where(Team.club_id == club.id)
+        .order_by(Team.name)
+    )
+    teams = [schemas.TeamSummary.model_validate(row) for row in rows]
+    return schemas.ClubDetail(id=club.id, name=club.name, town=club.town, teams=teams)
 
 
 def build_fixture(fixture: TeamFixture) -> Fixture:

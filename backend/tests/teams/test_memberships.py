@@ -110,3 +110,11 @@ def test_outsider_leaving_changes_nothing(organiser: Player, team: Json, player:
 
     assert leave_team(player, team).status_code == 204
     assert pull_fixtures(organiser, team) == expected_page
+
+
+def test_club_detail_counts_each_teams_own_members(
+    team: Json, member: Player, outsider: Player
+) -> None:
+    teams = read_json(member.client.get(f"/clubs/{team['clubId']}"))["teams"]
+
+    assert [(row["name"], row["memberCount"]) for row in teams] == [("1st XV", 2), ("Vets", 1)]
