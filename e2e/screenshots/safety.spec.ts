@@ -126,6 +126,15 @@ test('a pain emergency', async ({ page }) => {
   await captureWithHeading(page, 'Get help now', 'pain-emergency');
 });
 
+test('the match warm-up under a red flag', async ({ page }) => {
+  const painReports = [createPainReport({ redFlags: ['deformity'] })];
+  await launchApp(page, {
+    player: await createPlayer({ records: { painReports } }),
+    path: '/match-warm-up',
+  });
+  await captureWithHeading(page, "Don't play on it", 'pain-no-play');
+});
+
 test('reporting an illness', async ({ page }) => {
   await launchApp(page, { player: await createPlayer(), path: '/illness/report' });
   await tickCheckbox(page, 'Fever or chills');
