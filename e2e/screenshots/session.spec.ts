@@ -139,10 +139,10 @@ test('locked session', async ({ page }) => {
 
 test('pain during a session', async ({ page }) => {
   await openSession(page, 1, {}, { painReports: [createPainReport({ area: 'knee', score: 7 })] });
-  await expect(page.getByText(/stopped for pain/)).toBeVisible();
+  await expect(page.getByText('Changed for your pain')).toBeVisible();
   await captureScreen(page, 'session-pain');
 
-  await pressButton(page, /stopped for pain/);
+  await pressButton(page, 'Changed for your pain');
   await captureScreen(page, 'session-pain-reasons');
 });
 

@@ -1,5 +1,6 @@
 import { notificationAsync } from 'expo-haptics';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
 
 import type { ExerciseSlot, Session } from '@/types/records';
 import {
@@ -186,6 +187,17 @@ describe('logging', () => {
     expect(screen.getByText('Enter a weight from 0 to 500 kg.')).toBeOnTheScreen();
     expect(getWeightField()).toHaveDisplayValue(text);
     expect(await listNewSets(app)).toEqual([]);
+  });
+
+  test('dismisses the keyboard when a set is logged', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await openFirstSet();
+    await fireEvent.changeText(screen.getByLabelText('Reps'), '6');
+    dismissKeyboard.mockClear();
+
+    await logSet();
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   test('steps the weight by 2.5 kg', async () => {
@@ -474,7 +486,7 @@ describe('safety and access', () => {
   test('an override brings back an exercise stopped for pain', async () => {
     await openSession({ session: createSessionOf({}), loggedSetCount: 1, records: kneePain });
 
-    await pressButton('1 exercise stopped for pain');
+    await pressButton('Changed for your pain');
     await pressButton('Override');
 
     expect(screen.getByText('1 of 3 sets done')).toBeOnTheScreen();
@@ -528,6 +540,21 @@ describe('resuming and ending', () => {
       finishedAt: '2026-10-08T07:00:00.000Z',
     });
   });
+
+  test.each(['Today', 'a link'])(
+    "%s does not resume Monday's strength the day before a game",
+    async (origin) => {
+      await openSession({
+        loggedSetCount: 1,
+        now: '2026-10-16T08:00:00',
+        records: { extraFixtures: createSaturdayFixtures() },
+        ...(origin === 'Today' && { url: '/' }),
+      });
+
+      expect(screen.getByText('No heavy legs the day before a game.')).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: /Resume session|Log set/ })).toBeNull();
+    },
+  );
 
   test('asks before finishing with sets to go', async () => {
     await openSession({ session: createSessionOf({}), loggedSetCount: 1 });

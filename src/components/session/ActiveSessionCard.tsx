@@ -5,12 +5,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ReasonLine } from '@/components/ui/ReasonLine';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { countSets, listSlotFractions } from '@/domain/session/setOrder';
 import { useActiveSession, type ActiveSession } from '@/hooks/useActiveSession';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+import { useResumeConflict } from '@/hooks/useResumeConflict';
 import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
 import { useSessionPlayer } from '@/hooks/useSessionPlayer';
 import { getExerciseName } from '@/utils/exerciseText';
@@ -23,21 +24,21 @@ function UnfinishedSessionCard({ active }: { active: ActiveSession }): ReactElem
   const router = useRouter();
   const { started, currentPosition, firstOpenPosition } = useSessionPlayer(active.session);
   const { session, sets } = started;
-  const isLocked = useSafetyStatus().lock !== null;
+  const conflict = useResumeConflict(session);
   const { finishSession, deleteSession } = useSessionLifecycle();
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
 
   const progress = t('player.progress', { ...countSets(session.slots, sets) });
   const next = currentPosition ?? firstOpenPosition;
-  const isInterrupted = isLocked || active.isFromEarlierDay;
-  const status = active.isFromEarlierDay
+  const { isFromEarlierDay } = active;
+  const status = isFromEarlierDay
     ? t('active.leftOn', { date: session.date })
-    : t(isLocked ? 'locked.label' : 'active.inProgress');
+    : t('active.inProgress');
 
   return (
-    <Card variant={isInterrupted ? 'default' : 'accent'} className="gap-3">
+    <Card variant={isFromEarlierDay ? 'default' : 'accent'} className="gap-3">
       <View>
-        <Text variant="label" tone={isInterrupted ? 'warning' : 'accent'}>
+        <Text variant="label" tone={isFromEarlierDay ? 'warning' : 'accent'}>
           {status}
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -50,7 +51,9 @@ function UnfinishedSessionCard({ active }: { active: ActiveSession }): ReactElem
         </View>
       </View>
       <SegmentedProgress fractions={listSlotFractions(session.slots, sets)} label={progress} />
-      {!isLocked && (
+      {conflict ? (
+        <ReasonLine reason={conflict} />
+      ) : (
         <>
           <Text>
             {next
@@ -63,12 +66,12 @@ function UnfinishedSessionCard({ active }: { active: ActiveSession }): ReactElem
           <Button
             label={t('active.resume')}
             icon="play"
-            variant={isInterrupted ? 'secondary' : 'primary'}
+            variant={isFromEarlierDay ? 'secondary' : 'primary'}
             onPress={() => router.push({ pathname: '/session/[id]', params: { id: session.id } })}
           />
         </>
       )}
-      {isInterrupted && (
+      {isFromEarlierDay && (
         <View className="-my-2 flex-row flex-wrap justify-evenly gap-x-4">
           {sets.length > 0 && (
             <TextButton label={t('active.finish')} onPress={() => finishSession(started)} />

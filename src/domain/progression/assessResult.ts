@@ -35,7 +35,8 @@ export function assessResult({ sets, slot }: LiftResult): Assessment {
     if (failure) return { outcome: 'failed', failure, failedSet: set };
   }
   if (sets.some((set) => (set.rpe ?? 0) > MAX_EASY_RPE)) return { outcome: 'hard' };
-  return { outcome: sets.length < slot.targetSets ? 'incomplete' : 'easy' };
+  const isCutShort = slot.reasons.some(({ code }) => code === 'progression.cutShort');
+  return { outcome: isCutShort || sets.length < slot.targetSets ? 'incomplete' : 'easy' };
 }
 
 /** Returns the heaviest load of `sets`, or 0 when none is loaded. */

@@ -13,6 +13,7 @@ export const progressionReasonDefinitions = {
   'progression.easy': { ruleId: 'progression.effort', overrideKey: OVERRIDE_KEY },
   'progression.hard': { ruleId: 'progression.effort' },
   'progression.incomplete': { ruleId: 'progression.effort' },
+  'progression.cutShort': { ruleId: 'progression.effort' },
   'progression.missedTarget': { ruleId: 'progression.effort', overrideKey: OVERRIDE_KEY },
   'progression.maximalEffort': { ruleId: 'progression.effort', overrideKey: OVERRIDE_KEY },
   'progression.overCap': { ruleId: 'progression.effortCap', overrideKey: OVERRIDE_KEY },

@@ -1,9 +1,18 @@
+import { createProgressionReason } from '@/domain/progression/reasons';
 import type { ExerciseSlot, SetLog } from '@/types/records';
 
 import { isOpen, listSlotPositions } from './setOrder';
 
 function findLastSetNumber(slot: ExerciseSlot, sets: SetLog[]): number {
   return Math.max(0, ...sets.filter((set) => set.slotId === slot.id).map((set) => set.setNumber));
+}
+
+/** The reason tells progression that the sets logged were not the whole dose. */
+function cutSlotShort(slot: ExerciseSlot, setNumber: number): ExerciseSlot {
+  if (setNumber >= slot.targetSets) return slot;
+  const values = { setNumber, setCount: slot.targetSets };
+  const reason = createProgressionReason('progression.cutShort', slot.exerciseId, values);
+  return { ...slot, targetSets: setNumber, reasons: [...slot.reasons, reason] };
 }
 
 function createUnusedSlotId(baseId: string, slots: ExerciseSlot[]): string {
@@ -34,7 +43,7 @@ export function reviseUnfinishedSlots(
     }
     if (lastSetNumber === 0) return [];
 
-    const doneSlot = { ...slot, targetSets: lastSetNumber };
+    const doneSlot = cutSlotShort(slot, lastSetNumber);
     const remainingSetCount = slot.targetSets - lastSetNumber;
     if (!revised || remainingSetCount <= 0) return [doneSlot];
     const id = createUnusedSlotId(slot.id, slots);

@@ -1,6 +1,6 @@
 import { getExercise } from '@/domain/programme/catalogue';
-import type { PainRestriction } from '@/domain/safety/types';
 import type { Session } from '@/types/records';
+import { createPainRestriction } from '@test/factories/safety';
 import {
   createLoadContext,
   createLoggedSets,
@@ -8,6 +8,7 @@ import {
   createTraining,
 } from '@test/factories/training';
 
+import { findNextTargets } from './nextTargets';
 import {
   changeEquipment,
   listShorterLengths,
@@ -18,13 +19,7 @@ import {
   type StartedSession,
 } from './sessionEdits';
 
-const KNEE_REMOVAL: PainRestriction = {
-  reportId: 'report',
-  area: 'knee',
-  score: 8,
-  action: 'remove',
-  hasRedFlag: false,
-};
+const KNEE_REMOVAL = createPainRestriction({ area: 'knee', score: 8, action: 'remove' });
 
 /** A 60-minute strength session whose squat target is 105 kg. */
 function startSession(loggedSetCount: number): StartedSession {
@@ -119,6 +114,18 @@ describe('restrictSession', () => {
 
     expect(listExerciseIds(session)).not.toContain('backSquat');
     expect(reasons[0]).toMatchObject({ values: { exerciseId: 'backSquat' } });
+  });
+
+  test('does not raise the load of an exercise that it stopped', () => {
+    const started = startSession(2);
+
+    const { session } = restrictSession(started, [KNEE_REMOVAL]);
+
+    const [nextSquat] = findNextTargets(
+      session,
+      createLoadContext([{ session, sets: started.sets }]),
+    );
+    expect(nextSquat?.targetKg).toBe(105);
   });
 
   test('stops a part-done exercise at its last logged set', () => {

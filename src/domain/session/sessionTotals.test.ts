@@ -1,6 +1,6 @@
 import { createSession, createSetLog } from '@test/factories/records';
 
-import { calculateSessionTotals } from './sessionTotals';
+import { calculateSessionTotals, isAbandoned } from './sessionTotals';
 
 const session = createSession({
   startedAt: '2026-10-12T07:00:00Z',
@@ -32,4 +32,13 @@ test('leaves out the hours in which the session was left', () => {
   );
 
   expect(calculateSessionTotals(resumedSession, sets).durationSeconds).toBe(900);
+});
+
+test.each([
+  ['running through midnight is not abandoned', '2026-10-13T00:05:00', false],
+  ['still open the next morning is abandoned', '2026-10-13T08:00:00', true],
+])('a session %s', (_title, now, isExpected) => {
+  const set = createSetLog({ loggedAt: new Date('2026-10-12T23:58:00').toISOString() });
+
+  expect(isAbandoned(session, [set], new Date(now))).toBe(isExpected);
 });

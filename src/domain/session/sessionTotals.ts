@@ -1,3 +1,4 @@
+import { toCalendarDate } from '@/domain/calendar';
 import { findExercise } from '@/domain/programme/catalogue';
 import type { Session, SetLog } from '@/types/records';
 
@@ -29,6 +30,12 @@ export function calculateActiveSeconds(session: Session, sets: SetLog[], end: Da
 export function findLastActivity(session: Session, sets: SetLog[]): Date {
   const times = [session.startedAt, ...sets.map((set) => set.loggedAt)].map(Date.parse);
   return new Date(Math.max(...times));
+}
+
+/** Returns true for a session left on an earlier day, but not for one that is running through midnight. */
+export function isAbandoned(session: Session, sets: SetLog[], now: Date): boolean {
+  const idleSeconds = (now.getTime() - findLastActivity(session, sets).getTime()) / 1000;
+  return session.date < toCalendarDate(now) && idleSeconds > MAX_GAP_SECONDS;
 }
 
 function calculateSetVolume({ kg, reps, exerciseId }: SetLog): number {

@@ -2,11 +2,14 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AwaitingApproval } from '@/components/account/AwaitingApproval';
-import { LockedSessionScreen } from '@/components/session/LockedSessionScreen';
+import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
 import { PlayerScreen } from '@/components/session/player/PlayerScreen';
 import { SessionNotFound } from '@/components/session/SessionNotFound';
+import { StoppedSessionScreen } from '@/components/session/StoppedSessionScreen';
+import { ReasonLine } from '@/components/ui/ReasonLine';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import { useRecord } from '@/hooks/useRecords';
+import { useResumeConflict } from '@/hooks/useResumeConflict';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 
 /** A started session can be finished without a subscription, so there is no paywall here. */
@@ -14,11 +17,18 @@ export default function SessionRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const session = useRecord('sessions', id);
   const { lock } = useSafetyStatus();
+  const conflict = useResumeConflict(session);
   const planAccess = usePlanAccess();
 
   if (!session) return <SessionNotFound />;
   if (session.finishedAt) return <Redirect href={{ pathname: '/summary/[id]', params: { id } }} />;
-  if (lock) return <LockedSessionScreen session={session} lock={lock} />;
+  if (lock || conflict) {
+    return (
+      <StoppedSessionScreen session={session}>
+        {lock ? <TrainingLockCard lock={lock} /> : conflict && <ReasonLine reason={conflict} />}
+      </StoppedSessionScreen>
+    );
+  }
   if (planAccess === 'awaitingApproval') return <AwaitingApproval navigation="close" />;
   return <PlayerScreen session={session} />;
 }

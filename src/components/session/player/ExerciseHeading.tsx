@@ -11,8 +11,8 @@ import type { ExerciseSlot } from '@/types/records';
 import { formatSlotTarget, getExerciseName } from '@/utils/exerciseText';
 import { formatDuration } from '@/utils/format';
 
-/** A longer name would take three lines at the title's size. */
-const MAX_TITLE_LENGTH = 14;
+/** A longer name would wrap at the title's size. */
+const MAX_TITLE_LENGTH = 13;
 const INLINE_ACTIONS_MIN_WIDTH = 280;
 
 interface ExerciseHeadingProps {

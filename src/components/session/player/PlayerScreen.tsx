@@ -83,7 +83,7 @@ export function PlayerScreen({ session: storedSession }: { session: Session }): 
       {removalReasons.length > 0 && (
         <View className="-my-2 flex-row">
           <Chip
-            label={t('player.removedForPain', { count: removalReasons.length })}
+            label={t('player.changedForPain')}
             icon="bandage"
             tone="warning"
             onPress={openOverview}

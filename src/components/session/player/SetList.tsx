@@ -4,6 +4,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { TextButton } from '@/components/ui/TextButton';
+import { isFindingLoad } from '@/domain/progression/firstLoad';
 import { findPreviousSet } from '@/domain/session/lastResult';
 import { MAX_SETS_PER_SLOT } from '@/domain/session/sessionEdits';
 import { getTargetValues } from '@/domain/session/setEntry';
@@ -43,7 +44,8 @@ export function SetList({ player, slot, onCurrentSetLayout }: SetListProps): Rea
         />
       );
     }
-    const kg = findPreviousSet(position, started.sets)?.kg ?? slot.targetKg;
+    const previousKg = findPreviousSet(position, started.sets)?.kg;
+    const kg = isFindingLoad(slot) ? null : (previousKg ?? slot.targetKg);
     return (
       <Card
         key={log?.id ?? setNumber}

@@ -1,25 +1,27 @@
-import { type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextButton } from '@/components/ui/TextButton';
-import type { TrainingLock } from '@/domain/safety/types';
 import { useRecords } from '@/hooks/useRecords';
 import { useSessionExit } from '@/hooks/useSessionExit';
 import type { Session } from '@/types/records';
 import { getSessionTitle } from '@/utils/sessionText';
 
-interface LockedSessionScreenProps {
+interface StoppedSessionScreenProps {
   session: Session;
-  lock: TrainingLock;
+  /** Why the session cannot go on. */
+  children: ReactNode;
 }
 
-/** Replaces the session player during a safety lock. The logged sets stay as they are. */
-export function LockedSessionScreen({ session, lock }: LockedSessionScreenProps): ReactElement {
-  const { t } = useTranslation('session', { keyPrefix: 'locked' });
+/** Replaces the session player while training is not allowed. The logged sets stay as they are. */
+export function StoppedSessionScreen({
+  session,
+  children,
+}: StoppedSessionScreenProps): ReactElement {
+  const { t } = useTranslation('session', { keyPrefix: 'stopped' });
   const sets = useRecords('sets').filter((set) => set.sessionId === session.id);
   const { finish, discard } = useSessionExit({ session, sets });
 
@@ -30,7 +32,7 @@ export function LockedSessionScreen({ session, lock }: LockedSessionScreenProps)
         label={t('label')}
         title={getSessionTitle(session.template)}
       />
-      <TrainingLockCard lock={lock} />
+      {children}
       {sets.length > 0 && <Notice tone="success" message={t('saved', { count: sets.length })} />}
       <TextButton label={t('finish')} onPress={sets.length > 0 ? finish : discard} />
     </Screen>

@@ -1,0 +1,20 @@
+import { findConflict } from '@/domain/planning/constraints';
+import { isAbandoned } from '@/domain/session/sessionTotals';
+import type { Reason, Session } from '@/types/records';
+
+import { useClockValue } from './useClockValue';
+import { useRecords } from './useRecords';
+import { useTodayPlan } from './useTodayPlan';
+
+const POLL_INTERVAL_MS = 60_000;
+
+/** Returns the match rule that forbids picking up an earlier day's `session` today, or null. */
+export function useResumeConflict(session: Session | undefined): Reason | null {
+  const day = useTodayPlan()?.day;
+  const sets = useRecords('sets').filter((set) => set.sessionId === session?.id);
+  const isLeft = useClockValue(
+    (now) => session !== undefined && isAbandoned(session, sets, now),
+    POLL_INTERVAL_MS,
+  );
+  return session && day && isLeft ? findConflict(session.type, day, []) : null;
+}
