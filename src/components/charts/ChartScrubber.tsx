@@ -62,14 +62,12 @@ export function ChartScrubber({
 
   const pan = usePanGesture({
     runOnJS: true,
-    touchAction: 'pan-y',
     activeOffsetX: [-SCRUB_OFFSET, SCRUB_OFFSET],
     failOffsetY: [-SCROLL_OFFSET, SCROLL_OFFSET],
     onUpdate: selectNearestPoint,
   });
   const tap = useTapGesture({
     runOnJS: true,
-    touchAction: 'pan-y',
     onActivate: selectNearestPoint,
   });
   const gesture = useCompetingGestures(pan, tap);
@@ -91,8 +89,9 @@ export function ChartScrubber({
         </Text>
         <Text variant="figure">{readout?.value}</Text>
       </View>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false}>
+      {/* A class, because the detector's touchAction prop is lost when the gesture re-renders. */}
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} className="web:!touch-pan-y">
           {children}
           <View className="pointer-events-none absolute inset-0">
             {renderCursor(selectedIndex)}
