@@ -16,6 +16,8 @@ from eighty.entitlements import routes as entitlement_routes
 from eighty.entitlements.receipts import ReceiptVerifier
 from eighty.errors import MEGABYTE, register_error_handlers
 from eighty.export import routes as export_routes
+from eighty.fixture_import import commands as fixture_import_commands
+from eighty.fixture_import import routes as fixture_import_routes
 from eighty.json_provider import JsonProvider
 from eighty.limiter import limiter
 from eighty.logs import get_route_pattern, register_request_logging
@@ -41,6 +43,7 @@ BLUEPRINTS = (
     auth_routes.blueprint,
     entitlement_routes.blueprint,
     export_routes.blueprint,
+    fixture_import_routes.blueprint,
     health.blueprint,
     media_routes.blueprint,
     parent_pages.blueprint,
@@ -52,6 +55,7 @@ BLUEPRINTS = (
 )
 COMMAND_GROUPS = (
     entitlement_commands.commands,
+    fixture_import_commands.commands,
     sync_commands.commands,
     club_commands,
     team_commands,
@@ -78,6 +82,8 @@ def create_app(
         RATELIMIT_ENABLED=settings.rate_limits_enabled,
         RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
         COMPRESS_ALGORITHM="gzip",
+        COMPRESS_ALGORITHM_STREAMING="gzip",
+        COMPRESS_MIMETYPES=["application/json", "text/csv"],
         COMPRESS_LEVEL=4,
     )
 

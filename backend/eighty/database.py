@@ -3,6 +3,7 @@
 from datetime import datetime
 
 from flask_sqlalchemy import SQLAlchemy
+from pydantic_core import from_json
 from sqlalchemy import DateTime, MetaData
 from sqlalchemy.orm import DeclarativeBase
 
@@ -28,6 +29,8 @@ db = SQLAlchemy(
         "pool_pre_ping": True,
         # Bound parameters hold addresses and health data, and exceptions reach the logs.
         "hide_parameters": True,
+        # Parsing JSONB dominates a first sync, and this parser is faster than the standard one.
+        "json_deserializer": from_json,
         "connect_args": {"connect_timeout": 5},
     },
 )

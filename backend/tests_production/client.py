@@ -14,13 +14,16 @@ from tests_production.deployment import REQUEST_TIMEOUT_SECONDS, WebServer
 def send_request(
     server: WebServer, token: str, method: str, path: str, body: Json | None = None
 ) -> requests.Response:
-    return requests.request(
-        method,
-        server.url + path,
-        json=body,
-        headers={"Authorization": f"Bearer {token}"},
-        timeout=REQUEST_TIMEOUT_SECONDS,
-    )
+    with requests.Session() as session:
+        # The server is on loopback, so a proxy from the environment must not apply.
+        session.trust_env = False
+        return session.request(
+            method,
+            server.url + path,
+            json=body,
+            headers={"Authorization": f"Bearer {token}"},
+            timeout=REQUEST_TIMEOUT_SECONDS,
+        )
 
 
 def push_records(

@@ -55,6 +55,12 @@ class WebServer:
     def get_worker_pid(self) -> int:
         return int(re.findall(r"Booting worker with pid: (\d+)", self.log_path.read_text())[-1])
 
+    def read_worker_memory_mb(self) -> float:
+        resident_kilobytes = subprocess.check_output(
+            ["ps", "-o", "rss=", str(self.get_worker_pid())]
+        )
+        return int(resident_kilobytes) / 1024
+
     def kill_worker(self) -> None:
         os.kill(self.get_worker_pid(), signal.SIGKILL)
 

@@ -88,3 +88,12 @@ def test_logs_hold_no_address_token_or_health_data(deployment: Deployment) -> No
     assert "PUT /records/sets 200" in logs
     private_texts = ("private-address", token, "privateLift", "private-link", "203.0.113.9")
     assert [text for text in private_texts if text in logs] == []
+
+
+def test_an_export_streams_from_a_gevent_worker(deployment: Deployment) -> None:
+    token = deployment.sign_in()
+    push_records(deployment.servers[0], token, "sets", [make_record(make_set())])
+
+    response = send_request(deployment.servers[1], token, "GET", "/export")
+
+    assert response.json()["records"]["sets"] == [make_set()]

@@ -2,6 +2,7 @@
 
 import csv
 import io
+from collections.abc import Iterable, Iterator
 from typing import Any
 
 # A spreadsheet evaluates a cell that begins with one of these.
@@ -20,9 +21,15 @@ def format_cell(value: object) -> object:
     return value
 
 
-def write_csv(columns: tuple[str, ...], rows: list[dict[str, Any]]) -> str:
+def format_rows(rows: Iterable[Iterable[object]]) -> str:
     output = io.StringIO()
-    writer = csv.writer(output)
-    writer.writerow(columns)
-    writer.writerows([format_cell(row.get(column)) for column in columns] for row in rows)
-    return BYTE_ORDER_MARK + output.getvalue()
+    csv.writer(output).writerows(map(format_cell, row) for row in rows)
+    return output.getvalue()
+
+
+def generate_csv(
+    columns: tuple[str, ...], batches: Iterable[Iterable[dict[str, Any]]]
+) -> Iterator[str]:
+    yield BYTE_ORDER_MARK + format_rows([columns])
+    for batch in batches:
+        yield format_rows(map(data.get, columns) for data in batch)

@@ -14,10 +14,13 @@ class ExportedMembership(ResponseModel):
     is_organiser: bool
 
 
-class DataExport(ResponseModel):
+class ExportHeader(ResponseModel):
     exported_at: datetime
     account_created_at: datetime
     account: Account
     teams: list[ExportedMembership]
     passkeys: list[Passkey]
+
+
+class DataExport(ExportHeader):
     records: dict[str, list[dict[str, Any]]] = Field(description="Every record, by collection.")

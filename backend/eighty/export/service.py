@@ -1,17 +1,21 @@
 """A player's own data. It stays available to an unpaid or unapproved player."""
 
+from collections.abc import Iterable, Iterator
+from uuid import UUID
+
+from pydantic_core import to_json
 from sqlalchemy import select
 
 from eighty.accounts.models import User
 from eighty.accounts.service import build_account
 from eighty.database import db
-from eighty.export.csv_files import write_csv
-from eighty.export.schemas import DataExport, ExportedMembership
+from eighty.export.csv_files import generate_csv
+from eighty.export.schemas import ExportedMembership, ExportHeader
 from eighty.passkeys.schemas import Passkey
 from eighty.passkeys.service import list_passkeys
 from eighty.services import get_now
 from eighty.sync.collections import COLLECTIONS
-from eighty.sync.store import read_live_data
+from eighty.sync.store import stream_live_data
 from eighty.teams.models import Club, Membership, Team
 
 SET_COLUMNS = (
@@ -43,17 +47,35 @@ CHECK_IN_COLUMNS = (
 )
 
 
-def build_export(user: User) -> DataExport:
-    return DataExport(
+def build_export_header(user: User) -> ExportHeader:
+    return ExportHeader(
         exported_at=get_now(),
         account_created_at=user.created_at,
         account=build_account(user),
         teams=list_memberships(user),
         passkeys=[Passkey.model_validate(passkey) for passkey in list_passkeys(user)],
-        records={
-            collection.name: read_live_data(user.id, collection.name) for collection in COLLECTIONS
-        },
     )
+
+
+def generate_export(header: ExportHeader) -> Iterator[str]:
+    """Yield a `DataExport` as JSON text, one record to a line.
+
+    Built whole, a history of 75,000 sets would take 180 MB of a worker's memory.
+    """
+    yield header.model_dump_json(by_alias=True, indent=2).removesuffix("\n}")
+    yield ',\n  "records": {'
+    for index, collection in enumerate(COLLECTIONS):
+        separator = "," if index else ""
+        yield f'{separator}\n    "{collection.name}": ['
+        yield from generate_array_items(stream_live_data(header.account.id, collection.name))
+        yield "]"
+    yield "\n  }\n}\n"
+
+
+def generate_array_items(batches: Iterable[Iterable[object]]) -> Iterator[str]:
+    for index, batch in enumerate(batches):
+        separator = "," if index else ""
+        yield separator + ",".join(f"\n      {to_json(item).decode()}" for item in batch)
 
 
 def list_memberships(user: User) -> list[ExportedMembership]:
@@ -67,13 +89,9 @@ def list_memberships(user: User) -> list[ExportedMembership]:
     return [ExportedMembership.model_validate(row) for row in rows]
 
 
-def build_sets_csv(user: User) -> str:
-    sets = read_live_data(user.id, "sets")
-    sets.sort(key=lambda set_log: set_log["loggedAt"])
-    return write_csv(SET_COLUMNS, sets)
+def generate_sets_csv(user_id: UUID) -> Iterator[str]:
+    yield from generate_csv(SET_COLUMNS, stream_live_data(user_id, "sets", "loggedAt"))
 
 
-def build_check_ins_csv(user: User) -> str:
-    check_ins = read_live_data(user.id, "checkIns")
-    check_ins.sort(key=lambda check_in: check_in["date"])
-    return write_csv(CHECK_IN_COLUMNS, check_ins)
+def generate_check_ins_csv(user_id: UUID) -> Iterator[str]:
+    yield from generate_csv(CHECK_IN_COLUMNS, stream_live_data(user_id, "checkIns", "date"))

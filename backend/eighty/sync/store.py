@@ -1,6 +1,6 @@
 """Reads and writes records as plain dictionaries, which is much faster than ORM objects."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator, Sequence
 from typing import Any, TypedDict
 from uuid import UUID
 
@@ -73,14 +73,20 @@ def read_records(
     return {row.id: convert_row(row) for row in rows}
 
 
-def read_live_data(user_id: UUID, collection_name: str) -> list[dict[str, Any]]:
-    """Return the data of every record that is not a tombstone, in the order stored."""
-    all_data = db.session.scalars(
+def stream_live_data(
+    user_id: UUID, collection_name: str, sort_field: str | None = None
+) -> Iterator[Sequence[Any]]:
+    """Yield the data of every record but the tombstones, in batches, so that memory stays flat.
+
+    The order is that of the text in the JSON field `sort_field`, or else the order stored.
+    """
+    return db.session.scalars(
         select(StoredRecord.data)
         .filter_by(user_id=user_id, collection=collection_name)
-        .order_by(StoredRecord.version)
-    )
-    return [data for data in all_data if data is not None]
+        .where(StoredRecord.data.is_not(None))
+        .order_by(StoredRecord.data[sort_field].astext if sort_field else StoredRecord.version)
+        .execution_options(yield_per=MAX_PAGE_SIZE)
+    ).partitions()
 
 
 def read_collection_versions(user_id: UUID) -> dict[str, int]:

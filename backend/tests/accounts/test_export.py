@@ -1,5 +1,7 @@
 import csv
+import gzip
 import io
+import json
 
 import pytest
 
@@ -23,6 +25,16 @@ def test_the_export_holds_the_account_and_every_collection(player: Player) -> No
     }
 
 
+def test_a_compressed_export_of_several_batches_is_valid_json(player: Player) -> None:
+    for batch_index in range(3):
+        sets = [make_set(id=f"{batch_index}-{index}") for index in range(400)]
+        push(player, "sets", *map(make_record, sets))
+
+    response = player.client.get("/export", headers={"Accept-Encoding": "gzip"})
+
+    assert len(json.loads(gzip.decompress(response.data))["records"]["sets"]) == 1200
+
+
 def test_the_export_leaves_out_deleted_records(player: Player) -> None:
     push(player, "sets", make_record(make_set()), make_tombstone("set-1", updated_at=2000))
 
@@ -30,7 +42,12 @@ def test_the_export_leaves_out_deleted_records(player: Player) -> None:
 
 
 def test_an_unapproved_minor_can_export(make_player: PlayerFactory) -> None:
-    assert make_player(date_of_birth=BORN_14_YEARS_AGO).client.get("/export").status_code == 200
+    assert (
+        make_player(date_of_birth=BORN_14_YEARS_AGO)
+        .client.get("/export", buffered=True)
+        .status_code
+        == 200
+    )
 
 
 def test_sets_are_exported_in_the_order_logged(player: Player) -> None:
