@@ -1,0 +1,1 @@
+"""Fixture import: readers make entries, entries become games, and games are compared."""

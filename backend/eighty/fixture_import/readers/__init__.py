@@ -1,0 +1,1 @@
+"""One reader per file layout. Each returns entries and interprets no date or time."""
