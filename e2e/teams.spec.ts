@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { addDays } from '@/domain/calendar';
 import { createFixture, createSaturdayFixtures } from '@test/factories/records';
 
 import {
@@ -157,4 +158,20 @@ test("an organiser code's link makes a teammate a co-organiser", async ({ page }
   await getFixtureRow(page, 'Holt').click();
 
   await expect(page.getByRole('button', { name: 'Postpone game' })).toBeVisible();
+});
+
+test('the last game of a long list scrolls clear of the tab bar', async ({ page }) => {
+  const extraFixtures = Array.from({ length: 60 }, (_, week) =>
+    createFixture({ date: addDays('2026-10-17', week * 7), opponent: `Side ${week + 1}` }),
+  );
+  const player = await createPlayer({ records: { extraFixtures } });
+  await launchApp(page, { player, path: '/fixtures' });
+  await getFixtureRow(page, 'Side 1').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await getFixtureRow(page, 'Side 60').click({ timeout: 500 });
+  }).toPass();
+
+  await expect(page.getByRole('heading', { name: 'Side 60' })).toBeVisible();
 });
