@@ -13,7 +13,7 @@ import {
   type Training,
 } from '@test/factories/training';
 
-import { launchApp } from '../support/app';
+import { launchApp, restartAppAt } from '../support/app';
 import { createPlayer, type Records } from '../support/backend';
 import { captureScreen } from '../support/captureScreen';
 
@@ -155,6 +155,10 @@ test('session left on an earlier day', async ({ page }) => {
   await pressButton(page, 'Leave the session running');
   await expect(page.getByText(/Left unfinished/)).toBeVisible();
   await captureScreen(page, 'session-today-unfinished');
+
+  await restartAppAt(page, '2026-10-16T07:00:00Z');
+  await expect(page.getByText('No heavy legs the day before a game.')).toBeVisible();
+  await captureScreen(page, 'session-today-before-game');
 });
 
 test('first session with no one-rep max', async ({ page }) => {

@@ -8,7 +8,7 @@ import { useClockValue } from './useClockValue';
 const POLL_INTERVAL_MS = 250;
 const LATE_THRESHOLD_MS = 2000;
 
-export interface CountdownCompletion {
+interface CountdownCompletion {
   /** True when the deadline passed while the app was suspended, so a cue would be misleading. */
   isLate: boolean;
 }

@@ -36,7 +36,10 @@ export function useSessionEdits({ started, selectSlot }: SessionPlayer): Session
   }
 
   return {
-    addSet: (slot) => saveRecord('sessions', edits.addSet(started, slot.id)),
+    addSet(slot) {
+      saveRecord('sessions', edits.addSet(started, slot.id));
+      showToast({ message: t('set.added'), onUndo: () => saveRecord('sessions', started.session) });
+    },
     overrideLoad: (slot, overrideKey) =>
       saveRecord('sessions', edits.overrideLoadTarget(started, slot.id, overrideKey)),
     swapExercise(slot, replacement, { isLasting }) {

@@ -4,18 +4,24 @@ import { playHaptic } from '@/services/haptics';
 import { useGoBack } from './useGoBack';
 import { useSessionLifecycle } from './useSessionLifecycle';
 
-/** Returns the two ways out of the session screen. Its route shows the summary once the session is finished. */
-export function useSessionExit(started: SessionWithSets): { finish(): void; discard(): void } {
+interface SessionExit {
+  /** The session's route then redirects to its summary. */
+  finishSession(): void;
+  discardSession(): void;
+}
+
+/** Returns the two ways to end the session that a screen shows. */
+export function useSessionExit(started: SessionWithSets): SessionExit {
   const goBack = useGoBack();
-  const { finishSession, deleteSession } = useSessionLifecycle();
+  const lifecycle = useSessionLifecycle();
   return {
-    finish() {
+    finishSession() {
       playHaptic('success');
-      finishSession(started);
+      lifecycle.finishSession(started);
     },
-    discard() {
+    discardSession() {
       goBack();
-      deleteSession(started);
+      lifecycle.deleteSession(started);
     },
   };
 }

@@ -18,11 +18,11 @@ export interface WarmUpTimer {
   /** True until the warm-up is finished or skipped, or a set is logged on any phone. */
   isPending: boolean;
   hasStarted: boolean;
-  resume(): void;
-  pause(): void;
+  resumeWarmUp(): void;
+  pauseWarmUp(): void;
   /** Jumps to the point with `remainingSeconds` to go, running or paused as before. */
-  seek(remainingSeconds: number): void;
-  finish(): void;
+  seekWarmUp(remainingSeconds: number): void;
+  finishWarmUp(): void;
 }
 
 /** Returns the timer of a session's warm-up, which starts paused and leaves out painful areas. */
@@ -33,7 +33,7 @@ export function useWarmUpTimer({ session, sets }: SessionWithSets): WarmUpTimer 
   const steps = getSessionWarmUp(session.template, avoidedAreas);
   const state = storedState ?? { status: 'paused', remainingSeconds: sumStepSeconds(steps) };
 
-  function run(remainingSeconds: number): void {
+  function startCountdown(remainingSeconds: number): void {
     setState({ status: 'running', deadlineMs: clock.now().getTime() + remainingSeconds * 1000 });
   }
 
@@ -42,19 +42,19 @@ export function useWarmUpTimer({ session, sets }: SessionWithSets): WarmUpTimer 
     state,
     isPending: state.status !== 'done' && steps.length > 0 && sets.length === 0,
     hasStarted: storedState !== null,
-    resume() {
-      if (state.status === 'paused') run(state.remainingSeconds);
+    resumeWarmUp() {
+      if (state.status === 'paused') startCountdown(state.remainingSeconds);
     },
-    pause() {
+    pauseWarmUp() {
       if (state.status !== 'running') return;
       const remainingSeconds = calculateRemainingSeconds(state.deadlineMs, clock.now());
       setState(remainingSeconds > 0 ? { status: 'paused', remainingSeconds } : { status: 'done' });
     },
-    seek(remainingSeconds) {
+    seekWarmUp(remainingSeconds) {
       if (remainingSeconds <= 0) setState({ status: 'done' });
-      else if (state.status === 'running') run(remainingSeconds);
+      else if (state.status === 'running') startCountdown(remainingSeconds);
       else setState({ status: 'paused', remainingSeconds });
     },
-    finish: () => setState({ status: 'done' }),
+    finishWarmUp: () => setState({ status: 'done' }),
   };
 }

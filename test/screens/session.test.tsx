@@ -284,6 +284,15 @@ describe('logging', () => {
     expect(screen.queryByRole('button', { name: 'Skip rest' })).toBeNull();
   });
 
+  test('undoes a set added by mistake', async () => {
+    await openFirstSet();
+    await pressButton('Add set');
+
+    await pressButton('Undo');
+
+    expect(screen.queryByText('Set 4')).toBeNull();
+  });
+
   test('adds a set', async () => {
     await openFirstSet();
 

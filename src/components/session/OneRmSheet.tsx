@@ -49,7 +49,7 @@ export function OneRmSheet({ liftId, source, currentKg, onClose }: OneRmSheetPro
   const estimatedKg = entry.reps === '1' ? null : calculateEntryKg(entry);
   const name = getExerciseName(liftId);
 
-  const save = handleSubmit((validEntry) => {
+  const saveEntry = handleSubmit((validEntry) => {
     saveOneRms({ [liftId]: String(calculateEntryKg(validEntry)) }, source);
     showToast({ message: t('oneRm.saved', { name }) });
     onClose();
@@ -61,7 +61,7 @@ export function OneRmSheet({ liftId, source, currentKg, onClose }: OneRmSheetPro
       label={t(`oneRm.sheetLabel.${source}`)}
       title={name}
       onClose={onClose}
-      footer={<Button label={t('common:actions.save')} onPress={save} />}
+      footer={<Button label={t('common:actions.save')} onPress={saveEntry} />}
     >
       <View className="flex-row flex-wrap gap-3">
         <FormNumberField

@@ -23,7 +23,7 @@ export function StoppedSessionScreen({
 }: StoppedSessionScreenProps): ReactElement {
   const { t } = useTranslation('session', { keyPrefix: 'stopped' });
   const sets = useRecords('sets').filter((set) => set.sessionId === session.id);
-  const { finish, discard } = useSessionExit({ session, sets });
+  const { finishSession, discardSession } = useSessionExit({ session, sets });
 
   return (
     <Screen>
@@ -34,7 +34,7 @@ export function StoppedSessionScreen({
       />
       {children}
       {sets.length > 0 && <Notice tone="success" message={t('saved', { count: sets.length })} />}
-      <TextButton label={t('finish')} onPress={sets.length > 0 ? finish : discard} />
+      <TextButton label={t('finish')} onPress={sets.length > 0 ? finishSession : discardSession} />
     </Screen>
   );
 }

@@ -120,6 +120,15 @@ describe('a layoff', () => {
     expect(slot).toMatchObject({ targetKg: 90, reasons: [{ code: 'progression.layoff' }] });
   });
 
+  test('cuts from the strength load when the last session was a power one', () => {
+    const context = createLoadContext([
+      createTraining({ date: '2026-08-31' }),
+      createTraining({ date: '2026-09-03', template: 'power', slot: { targetKg: 50 } }),
+    ]);
+
+    expect(planSlot(context).targetKg).toBe(90);
+  });
+
   test('does not apply after 27 days', () => {
     expect(planSlot(createLoadContext([createTraining({ date: '2026-09-15' })])).targetKg).toBe(
       105,
@@ -161,6 +170,13 @@ describe('a first load', () => {
       targetKg: 65,
       reasons: [{ code: 'progression.keepFinding' }],
     });
+  });
+
+  test('goes up although a set added by the search was not done', () => {
+    const slot = { ...planSlot(createLoadContext()), targetSets: 4 };
+    const training = createTraining({ slot, sets: repeatSet(3, { kg: 100, rpe: 6 }) });
+
+    expect(planSlot(createLoadContext([training])).targetKg).toBe(105);
   });
 
   test('of a fast lift is not worked up to RPE 7', () => {

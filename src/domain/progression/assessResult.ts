@@ -1,13 +1,14 @@
 import type { ExerciseSlot, SetLog } from '@/types/records';
 
+import { isFindingLoad } from './firstLoad';
 import type { LiftResult } from './types';
 
 const MAX_EASY_RPE = 7;
 const MAXIMAL_RPE = 10;
 
-export type Failure = 'missedTarget' | 'maximalEffort' | 'overCap';
+type Failure = 'missedTarget' | 'maximalEffort' | 'overCap';
 
-export type Assessment =
+type Assessment =
   | { outcome: 'easy' | 'hard' | 'incomplete' }
   | { outcome: 'failed'; failure: Failure; failedSet: SetLog };
 
@@ -36,7 +37,9 @@ export function assessResult({ sets, slot }: LiftResult): Assessment {
   }
   if (sets.some((set) => (set.rpe ?? 0) > MAX_EASY_RPE)) return { outcome: 'hard' };
   const isCutShort = slot.reasons.some(({ code }) => code === 'progression.cutShort');
-  return { outcome: isCutShort || sets.length < slot.targetSets ? 'incomplete' : 'easy' };
+  // A search for a first load takes as many sets as it needs.
+  const lacksSets = sets.length < slot.targetSets && !isFindingLoad(slot);
+  return { outcome: isCutShort || lacksSets ? 'incomplete' : 'easy' };
 }
 
 /** Returns the heaviest load of `sets`, or 0 when none is loaded. */

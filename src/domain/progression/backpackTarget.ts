@@ -3,7 +3,7 @@ import { ADULT_AGE } from '@/domain/programme/ageLimits';
 import { findTopLoad } from './assessResult';
 import { progressDose } from './doseTarget';
 import { applyEffortRule, findLayoffTarget } from './effortRule';
-import { findLatestResult, getSessionClass } from './liftHistory';
+import { findLatestClassResult, getSessionClass } from './liftHistory';
 import { createProgressionReason, getLoadOverrideKey } from './reasons';
 import type { Lift, LoadContext, Target } from './types';
 import { createOverriddenTarget } from './weightTarget';
@@ -18,8 +18,8 @@ function getBackpackLimitKg(age: number): number {
 export function findBackpackTarget({ slot, exercise, scale }: Lift, context: LoadContext): Target {
   const sessionClass = getSessionClass(context.template);
   const result =
-    findLatestResult(context.history, exercise.id, (each) => each.sessionClass === sessionClass) ??
-    findLatestResult(context.history, exercise.id, (each) => each.sessionClass === 'strength');
+    findLatestClassResult(context.history, exercise.id, sessionClass) ??
+    findLatestClassResult(context.history, exercise.id, 'strength');
   if (!result) return { reason: createProgressionReason('progression.findLoad', exercise.id) };
   if (context.overrides.includes(getLoadOverrideKey(exercise.id))) {
     return createOverriddenTarget(result);

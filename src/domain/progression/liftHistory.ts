@@ -70,6 +70,15 @@ export function buildLiftHistory({ sessions, sets, oneRms }: TrainingRecords): L
   return { results, enteredOneRms };
 }
 
+/** Returns the latest result of `exerciseId` in a session of `sessionClass`. */
+export function findLatestClassResult(
+  history: LiftHistory,
+  exerciseId: string,
+  sessionClass: SessionClass,
+): LiftResult | null {
+  return findLatestResult(history, exerciseId, (result) => result.sessionClass === sessionClass);
+}
+
 /** Returns the latest result of `exerciseId` that satisfies `predicate`. */
 export function findLatestResult(
   history: LiftHistory,

@@ -1,7 +1,7 @@
 import { findTopLoad } from './assessResult';
 import { applyEffortRule, findLayoffTarget, findTopSuccessfulLoad, isStale } from './effortRule';
 import { isSearchUnfinished } from './firstLoad';
-import { findLatestResult, getSessionClass } from './liftHistory';
+import { findLatestClassResult, findLatestResult, getSessionClass } from './liftHistory';
 import { roundLoad } from './loadSteps';
 import { findCurrentOneRm, getOneRmFraction } from './oneRm';
 import { createProgressionReason, getLoadOverrideKey } from './reasons';
@@ -39,17 +39,17 @@ function findSeed({ slot, exercise, scale }: Lift, context: LoadContext): Seed |
 /** Returns the result that `slot` follows on from: the latest in the same class of session and rep scheme. */
 function findSchemeResult({ slot }: Lift, context: LoadContext): LiftResult | null {
   const sessionClass = getSessionClass(context.template);
-  const isSameClass = (result: LiftResult) => result.sessionClass === sessionClass;
   const result = findLatestResult(
     context.history,
     slot.exerciseId,
-    (candidate) => isSameClass(candidate) && candidate.slot.targetReps === slot.targetReps,
+    (candidate) =>
+      candidate.sessionClass === sessionClass && candidate.slot.targetReps === slot.targetReps,
   );
   // A scheme that returns after a phase of other work counts as new.
   const isSuperseded =
     result !== null &&
     isStale(result, context) &&
-    result !== findLatestResult(context.history, slot.exerciseId);
+    result !== findLatestClassResult(context.history, slot.exerciseId, sessionClass);
   return isSuperseded ? null : result;
 }
 
@@ -94,11 +94,7 @@ function findHeavierSchemeTarget(
   context: LoadContext,
 ): LoadTarget | null {
   if (getSessionClass(context.template) !== 'strength') return null;
-  const latest = findLatestResult(
-    context.history,
-    exercise.id,
-    (result) => result.sessionClass === 'strength',
-  );
+  const latest = findLatestClassResult(context.history, exercise.id, 'strength');
   if (!latest || (latest.slot.targetReps ?? 0) <= (slot.targetReps ?? 0)) return null;
 
   const lastKg = findTopSuccessfulLoad(latest);
@@ -111,14 +107,12 @@ function findHeavierSchemeTarget(
 
 function startScheme(lift: Lift, context: LoadContext): Target {
   const { exercise, scale } = lift;
-  const latest = findLatestResult(context.history, exercise.id);
+  const sessionClass = getSessionClass(context.template);
+  const latest = findLatestClassResult(context.history, exercise.id, sessionClass);
   const seed = findSeed(lift, context);
   if (!seed) {
-    if (latest && latest.sessionClass === getSessionClass(context.template)) {
-      return continueScheme(lift, latest, context);
-    }
-    const isFastLift =
-      getSessionClass(context.template) === 'power' && lift.slot.percentOneRm !== null;
+    if (latest) return continueScheme(lift, latest, context);
+    const isFastLift = sessionClass === 'power' && lift.slot.percentOneRm !== null;
     const code = isFastLift ? 'progression.chooseFastLoad' : 'progression.findLoad';
     return { reason: createProgressionReason(code, exercise.id) };
   }
@@ -148,7 +142,11 @@ export function findWeightTarget(lift: Lift, context: LoadContext): Target {
   const schemeResult = findSchemeResult(lift, context);
 
   if (context.overrides.includes(getLoadOverrideKey(exercise.id))) {
-    const latest = schemeResult ?? findLatestResult(context.history, exercise.id);
+    const sessionClass = getSessionClass(context.template);
+    const latest =
+      schemeResult ??
+      findLatestClassResult(context.history, exercise.id, sessionClass) ??
+      findLatestResult(context.history, exercise.id);
     if (latest) return createOverriddenTarget(latest);
   }
   return schemeResult ? continueScheme(lift, schemeResult, context) : startScheme(lift, context);

@@ -1,4 +1,8 @@
-import { findLatestResult, getSessionClass } from '@/domain/progression/liftHistory';
+import {
+  findLatestClassResult,
+  findLatestResult,
+  getSessionClass,
+} from '@/domain/progression/liftHistory';
 import type { LoadContext } from '@/domain/progression/types';
 import type { SetLog } from '@/types/records';
 
@@ -11,7 +15,7 @@ export function findLastTimeSet(
 ): SetLog | null {
   const sessionClass = getSessionClass(template);
   const result =
-    findLatestResult(history, slot.exerciseId, (each) => each.sessionClass === sessionClass) ??
+    findLatestClassResult(history, slot.exerciseId, sessionClass) ??
     findLatestResult(history, slot.exerciseId);
   const sets = [...(result?.sets ?? [])].sort((a, b) => a.setNumber - b.setNumber);
   return sets.find((set) => set.setNumber === setNumber) ?? sets.at(-1) ?? null;

@@ -1,6 +1,6 @@
 import { findExercise } from '@/domain/programme/catalogue';
 import { applyLoadTargets, clearLoadTargets } from '@/domain/progression/applyLoadTargets';
-import { findLatestResult, getSessionClass } from '@/domain/progression/liftHistory';
+import { findLatestClassResult, getSessionClass } from '@/domain/progression/liftHistory';
 import { isProgressionReason } from '@/domain/progression/reasons';
 import type { OneRmContext } from '@/domain/progression/types';
 import type { ExerciseSlot, Session } from '@/types/records';
@@ -12,11 +12,7 @@ import type { ExerciseSlot, Session } from '@/types/records';
 export function findNextTargets(session: Session, context: OneRmContext): ExerciseSlot[] {
   const sessionClass = getSessionClass(session.template);
   const lifts = session.slots.filter((slot) => {
-    const latest = findLatestResult(
-      context.history,
-      slot.exerciseId,
-      (result) => result.sessionClass === sessionClass,
-    );
+    const latest = findLatestClassResult(context.history, slot.exerciseId, sessionClass);
     const isLatest = latest?.sessionId === session.id && latest.slot.id === slot.id;
     return isLatest && findExercise(slot.exerciseId)?.progression === 'load';
   });

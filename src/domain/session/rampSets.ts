@@ -2,13 +2,13 @@ import { getExercise, isGymLift } from '@/domain/programme/catalogue';
 import { getLoadScale, roundLoad } from '@/domain/progression/loadSteps';
 import type { ExerciseSlot } from '@/types/records';
 
-export interface RampSet {
+interface RampSet {
   kg: number;
   reps: number;
 }
 
 /** A fraction of 0 is the empty bar. */
-const BAR_RAMP = [
+const RAMP_STEPS = [
   { fraction: 0, reps: 8 },
   { fraction: 0.5, reps: 5 },
   { fraction: 0.7, reps: 3 },
@@ -21,7 +21,7 @@ export function buildRampSets({ block, exerciseId, targetKg }: ExerciseSlot): Ra
   const scale = getLoadScale(exercise.implement);
   if (block !== 'main' || targetKg === null || !scale || !isGymLift(exercise)) return [];
 
-  const steps = exercise.implement === 'dumbbell' ? BAR_RAMP.slice(1, 3) : BAR_RAMP;
+  const steps = exercise.implement === 'dumbbell' ? RAMP_STEPS.slice(1, 3) : RAMP_STEPS;
   const rampSets: RampSet[] = [];
   for (const { fraction, reps } of steps) {
     const kg = roundLoad(targetKg * fraction, scale);

@@ -23,16 +23,16 @@ function createUnusedSlotId(baseId: string, slots: ExerciseSlot[]): string {
 
 /**
  * Replaces or removes the unfinished slots of a started session without touching a logged set.
- * `revise` gets those slots and returns their new versions under the same ids. A part-done slot
+ * `reviseSlots` gets those slots and returns their new versions under the same ids. A part-done slot
  * that changes exercise is cut at its last logged set, and a new slot takes the sets that remain.
  */
 export function reviseUnfinishedSlots(
   slots: ExerciseSlot[],
   sets: SetLog[],
-  revise: (unfinishedSlots: ExerciseSlot[]) => ExerciseSlot[],
+  reviseSlots: (unfinishedSlots: ExerciseSlot[]) => ExerciseSlot[],
 ): ExerciseSlot[] {
   const unfinishedSlots = slots.filter((slot) => listSlotPositions(slot, sets).some(isOpen));
-  const revisedSlots = revise(unfinishedSlots);
+  const revisedSlots = reviseSlots(unfinishedSlots);
 
   return slots.flatMap((slot) => {
     if (!unfinishedSlots.includes(slot)) return [slot];

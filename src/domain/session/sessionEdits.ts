@@ -22,24 +22,24 @@ export interface StartedSession {
   loadContext: LoadContext;
 }
 
-function withSlots(session: Session, slots: ExerciseSlot[]): Session {
+function replaceSlots(session: Session, slots: ExerciseSlot[]): Session {
   return { ...session, slots, minutes: estimateSessionMinutes(session.template, slots) };
 }
 
-/** Runs `revise` on the unfinished slots as the programme built them, and gives each new exercise its targets. */
+/** Runs `reviseSlots` on the unfinished slots as the programme built them, and gives each new exercise its targets. */
 function replaceExercises(
   { session, sets, loadContext }: StartedSession,
-  revise: (slots: ExerciseSlot[]) => ExerciseSlot[],
+  reviseSlots: (slots: ExerciseSlot[]) => ExerciseSlot[],
 ): Session {
   const slots = reviseUnfinishedSlots(session.slots, sets, (unfinishedSlots) =>
-    revise(unfinishedSlots.map(clearLoadTargets)).flatMap((slot) => {
+    reviseSlots(unfinishedSlots.map(clearLoadTargets)).flatMap((slot) => {
       const unchangedSlot = unfinishedSlots.find(
         ({ id, exerciseId }) => id === slot.id && exerciseId === slot.exerciseId,
       );
       return unchangedSlot ?? applyLoadTargets([slot], loadContext);
     }),
   );
-  return withSlots(session, slots);
+  return replaceSlots(session, slots);
 }
 
 export function swapExercise(
@@ -65,7 +65,7 @@ export function changeEquipment(started: StartedSession, equipment: TrainingLoca
 export function shortenSession({ session, sets }: StartedSession, minutes: number): Session {
   const fittingSlots = trimSlots(session.template, session.slots, minutes);
   const isStarted = (slot: ExerciseSlot) => sets.some((set) => set.slotId === slot.id);
-  return withSlots(
+  return replaceSlots(
     session,
     session.slots.filter((slot) => fittingSlots.includes(slot) || isStarted(slot)),
   );
@@ -87,7 +87,7 @@ export function listShorterLengths(
 }
 
 export function addSet({ session }: StartedSession, slotId: string): Session {
-  return withSlots(
+  return replaceSlots(
     session,
     session.slots.map((slot) =>
       slot.id === slotId ? { ...slot, targetSets: slot.targetSets + 1 } : slot,
@@ -102,7 +102,7 @@ export function overrideLoadTarget(
   overrideKey: string,
 ): Session {
   const context = { ...loadContext, overrides: [...loadContext.overrides, overrideKey] };
-  return withSlots(
+  return replaceSlots(
     session,
     session.slots.flatMap((slot) =>
       slot.id === slotId ? applyLoadTargets([clearLoadTargets(slot)], context) : slot,

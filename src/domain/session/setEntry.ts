@@ -5,7 +5,7 @@ import { getLoadScale, type LoadScale } from '@/domain/progression/loadSteps';
 import type { ExerciseSlot, SessionTemplate, SetLog } from '@/types/records';
 import { parseDecimal } from '@/utils/parseDecimal';
 
-export type EntryFieldName = 'kg' | Measure;
+type EntryFieldName = 'kg' | Measure;
 
 /** The figures of one set; null where the exercise has no such figure. */
 export type SetValues = Pick<SetLog, EntryFieldName>;

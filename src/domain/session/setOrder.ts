@@ -71,7 +71,7 @@ export function getRestSeconds(
   return isSameRound ? 0 : current.slot.restSeconds;
 }
 
-export interface SetProgress {
+interface SetProgress {
   loggedCount: number;
   totalCount: number;
 }

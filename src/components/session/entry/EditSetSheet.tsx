@@ -40,7 +40,7 @@ export function EditSetSheet({ session, position, onClose }: EditSetSheetProps):
   });
   const [rpe, setRpe] = useState(log?.rpe ?? null);
 
-  const save = handleSubmit((entry) => {
+  const saveEntry = handleSubmit((entry) => {
     if (rpe === null) return;
     saveSet(position, { ...parseSetEntry(entry, fields), rpe });
     onClose();
@@ -54,7 +54,7 @@ export function EditSetSheet({ session, position, onClose }: EditSetSheetProps):
       onClose={onClose}
       footer={
         <>
-          <Button label={t('common:actions.save')} onPress={save} />
+          <Button label={t('common:actions.save')} onPress={saveEntry} />
           {log && (
             <TextButton
               label={t('set.delete')}

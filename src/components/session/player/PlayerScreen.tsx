@@ -31,7 +31,7 @@ export function PlayerScreen({ session: storedSession }: { session: Session }): 
   const { started, slot, removalReasons } = player;
   const { slots, template } = started.session;
   const warmUp = useWarmUpTimer(started);
-  const { finish } = useSessionExit(started);
+  const { finishSession } = useSessionExit(started);
   const { scrollRef, scrollToLayout } = useScrollIntoView(FOOTER_HEIGHT);
   const [openSheet, setOpenSheet] = useState<PlayerSheetName | null>(null);
   const openOverview = () => setOpenSheet('overview');
@@ -39,11 +39,11 @@ export function PlayerScreen({ session: storedSession }: { session: Session }): 
   function requestFinish(): void {
     if (started.sets.length === 0) setOpenSheet('discard');
     else if (player.firstOpenPosition) setOpenSheet('finish');
-    else finish();
+    else finishSession();
   }
 
   function selectSlot(slotId: string): void {
-    warmUp.finish();
+    warmUp.finishWarmUp();
     player.selectSlot(slotId);
   }
 

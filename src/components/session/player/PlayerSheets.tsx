@@ -35,7 +35,7 @@ export function PlayerSheets({
 }: PlayerSheetsProps): ReactElement {
   const { t } = useTranslation('session');
   const { started } = player;
-  const { finish, discard } = useSessionExit(started);
+  const { finishSession, discardSession } = useSessionExit(started);
   const { loggedCount, totalCount } = countSets(started.session.slots, started.sets);
   const closeSheet = () => onChangeSheet(null);
 
@@ -77,13 +77,13 @@ export function PlayerSheets({
         message={t('finish.message', { count: totalCount - loggedCount })}
         confirmLabel={t('finish.confirm')}
         cancelLabel={t('finish.cancel')}
-        onConfirm={finish}
+        onConfirm={finishSession}
         onCancel={closeSheet}
       />
       <DiscardSessionSheet
         visible={openSheet === 'discard'}
         setCount={started.sets.length}
-        onConfirm={discard}
+        onConfirm={discardSession}
         onCancel={closeSheet}
       />
     </>

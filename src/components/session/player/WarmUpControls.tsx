@@ -10,15 +10,15 @@ export function WarmUpControls({ timer }: { timer: WarmUpTimer }): ReactElement 
   return (
     <>
       {timer.state.status === 'running' ? (
-        <Button label={t('pause')} icon="pause" variant="secondary" onPress={timer.pause} />
+        <Button label={t('pause')} icon="pause" variant="secondary" onPress={timer.pauseWarmUp} />
       ) : (
         <Button
           label={t(timer.hasStarted ? 'resume' : 'start')}
           icon="play"
-          onPress={timer.resume}
+          onPress={timer.resumeWarmUp}
         />
       )}
-      <TextButton label={t('skip')} tone="muted" className="-mb-2" onPress={timer.finish} />
+      <TextButton label={t('skip')} tone="muted" className="-mb-2" onPress={timer.finishWarmUp} />
     </>
   );
 }

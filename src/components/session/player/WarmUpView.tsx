@@ -23,7 +23,7 @@ export function WarmUpView({ timer }: { timer: WarmUpTimer }): ReactElement | nu
   const runningSeconds = useCountdown(
     state.status === 'running' ? state.deadlineMs : null,
     ({ isLate }) => {
-      timer.finish();
+      timer.finishWarmUp();
       if (!isLate) playCue('timerEnd');
     },
   );
@@ -82,7 +82,7 @@ export function WarmUpView({ timer }: { timer: WarmUpTimer }): ReactElement | nu
         <TextButton
           label={t('warmUp.nextStep')}
           icon="play-skip-forward"
-          onPress={() => timer.seek(remainingSeconds - progress.remainingSeconds)}
+          onPress={() => timer.seekWarmUp(remainingSeconds - progress.remainingSeconds)}
         />
       </Card>
     </>

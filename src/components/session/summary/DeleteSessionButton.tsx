@@ -9,11 +9,11 @@ import { showToast } from '@/store/toastStore';
 
 export function DeleteSessionButton({ session, sets }: SessionWithSets): ReactElement {
   const { t } = useTranslation(['session', 'common']);
-  const { discard } = useSessionExit({ session, sets });
+  const { discardSession } = useSessionExit({ session, sets });
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleConfirm(): void {
-    discard();
+    discardSession();
     showToast({ message: t('summary.deleted') });
   }
 
