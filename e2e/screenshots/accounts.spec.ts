@@ -13,7 +13,7 @@ import {
   requestPasscode,
   signInWithPasscode,
 } from '../support/accounts';
-import { launchApp, setOffline } from '../support/app';
+import { launchApp, openTab, setOffline } from '../support/app';
 import { createPlayer } from '../support/backend';
 import { captureScreen } from '../support/captureScreen';
 
@@ -63,6 +63,10 @@ test('onboarding', async ({ page }) => {
   await captureAtHeading(page, 'Find your club', 'onboarding-club');
   await pressButton(page, 'Skip for now');
   await captureAtHeading(page, 'Your club week', 'onboarding-week');
+  await pressButton(page, 'Build my plan');
+  await captureAtHeading(page, 'Unlock your plan', 'today-unpaid');
+  await page.getByRole('button', { name: 'Add a passkey' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'today-passkey-offer');
 });
 
 test('under 13', async ({ page }) => {
@@ -80,6 +84,8 @@ test("parent's approval", async ({ page }) => {
   await captureAtHeading(page, 'Ask a parent', 'approval-form');
   await askParent(page, createEmailAddress());
   await captureScreen(page, 'approval-pending');
+  await openTab(page, 'Today');
+  await captureScreen(page, 'today-awaiting-approval');
 });
 
 test('paywall', async ({ page }) => {
