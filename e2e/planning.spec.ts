@@ -106,6 +106,16 @@ test('a finger drags a session by its handle without scrolling the week', async 
   await expect(getDayRow(page, 'Wednesday')).toContainText('Strength');
 });
 
+test('a finger that swipes over a card scrolls the week', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openWeek(page);
+  const start = await getCentre(page.getByRole('button', { name: /^Power primer, Thursday/ }));
+
+  await swipe(page, start, start.y - 200);
+
+  await expect(page.getByRole('button', { name: 'Next week' })).not.toBeInViewport();
+});
+
 test('a drag to the bottom edge of a small phone scrolls the week', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openWeek(page);

@@ -37,7 +37,7 @@ async function dragStrength(dayCount: number) {
     await fireEvent(row, 'layout', { nativeEvent: { layout: { height: ROW_HEIGHT } } });
   }
   const gesture = createGestureController(`drag-${STRENGTH_KEY}`);
-  const event = { translationY: (dayCount + 0.5) * ROW_HEIGHT };
+  const event = { absoluteY: (dayCount + 0.5) * ROW_HEIGHT };
   await act(async () => {
     gesture.begin();
     gesture.activate();

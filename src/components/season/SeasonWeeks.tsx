@@ -32,7 +32,7 @@ export function SeasonWeeks({ season }: { season: Season }): ReactElement {
 
   return (
     <>
-      <VolumeChart weeks={weeks} {...scale} />
+      <VolumeChart weeks={weeks} currentWeekStart={currentWeekStart} />
       {hiddenCount > 0 && (
         <TextButton
           label={t('showEarlier', { count: hiddenCount })}

@@ -11,13 +11,14 @@ import { joinClassNames } from '@/utils/joinClassNames';
 
 import { getVolumeClassName, VOLUME_CLASS_NAMES } from './volumeStyles';
 
-const CHART_HEIGHT = 88;
+const CHART_HEIGHT = 104;
+const MATCH_MINUTES = 80;
+const MATCH_CLASS_NAME = 'bg-text/70';
 const MINIMUM_BAR_HEIGHT = 3;
 const AXIS_LABEL_COUNT = 4;
 
 interface VolumeChartProps {
   weeks: WeekOverview[];
-  peakMinutes: number;
   currentWeekStart: CalendarDate;
 }
 
@@ -32,13 +33,11 @@ function LegendItem({ label, className }: { label: string; className: string }):
   );
 }
 
-/** One bar a week, with a dot below it for each game. */
-export function VolumeChart({
-  weeks,
-  peakMinutes,
-  currentWeekStart,
-}: VolumeChartProps): ReactElement {
+/** One bar a week, with its games stacked on its sessions. */
+export function VolumeChart({ weeks, currentWeekStart }: VolumeChartProps): ReactElement {
   const { t } = useTranslation('season');
+  const totalMinutes = weeks.map((week) => week.minutes + week.matches.length * MATCH_MINUTES);
+  const heightPerMinute = CHART_HEIGHT / Math.max(MATCH_MINUTES, ...totalMinutes);
   const axisWeeks = Array.from(
     { length: AXIS_LABEL_COUNT },
     (_, index) => weeks[Math.round((index * (weeks.length - 1)) / (AXIS_LABEL_COUNT - 1))],
@@ -54,21 +53,21 @@ export function VolumeChart({
       <Text variant="label">{t('chart.title')}</Text>
       <View className="flex-row gap-0.5">
         {weeks.map((week) => (
-          <View key={week.weekStart} className="flex-1 items-center gap-0.5">
-            <View className="mb-1 w-full justify-end" style={{ height: CHART_HEIGHT }}>
-              <View
-                className={joinClassNames(
-                  'rounded-[2px]',
-                  getVolumeClassName(week, currentWeekStart),
-                )}
-                style={{
-                  height: Math.max(MINIMUM_BAR_HEIGHT, (CHART_HEIGHT * week.minutes) / peakMinutes),
-                }}
-              />
-            </View>
+          <View key={week.weekStart} className="flex-1 justify-end gap-px">
             {week.matches.map(({ id }) => (
-              <View key={id} className="h-1 w-1 rounded-full bg-text" />
+              <View
+                key={id}
+                className={joinClassNames('rounded-[2px]', MATCH_CLASS_NAME)}
+                style={{ height: MATCH_MINUTES * heightPerMinute }}
+              />
             ))}
+            <View
+              className={joinClassNames(
+                'rounded-[2px]',
+                getVolumeClassName(week, currentWeekStart),
+              )}
+              style={{ height: Math.max(MINIMUM_BAR_HEIGHT, week.minutes * heightPerMinute) }}
+            />
           </View>
         ))}
       </View>
@@ -80,9 +79,10 @@ export function VolumeChart({
         ))}
       </View>
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+        <LegendItem label={t('chart.sessions')} className={VOLUME_CLASS_NAMES.future} />
         <LegendItem label={t('chart.thisWeek')} className={VOLUME_CLASS_NAMES.current} />
         <LegendItem label={t('chart.break')} className={VOLUME_CLASS_NAMES.break} />
-        <LegendItem label={t('chart.game')} className="rounded-full bg-text" />
+        <LegendItem label={t('chart.game')} className={MATCH_CLASS_NAME} />
       </View>
     </Card>
   );

@@ -54,7 +54,8 @@ export function DraggableSession({
   const cardHeight = useRef(0);
   const wasDragged = useRef(false);
   const isLifted = useSharedValue(false);
-  const fingerY = useSharedValue(0);
+  const initialFingerY = useSharedValue(0);
+  const fingerDistance = useSharedValue(0);
   const initialScrollOffset = useSharedValue(0);
   const translationY = useSharedValue(0);
 
@@ -72,7 +73,8 @@ export function DraggableSession({
 
   // The card stays under the finger while the screen scrolls beneath it.
   useAnimatedReaction(
-    () => (isLifted.get() ? fingerY.get() + scrollOffset.get() - initialScrollOffset.get() : null),
+    () =>
+      isLifted.get() ? fingerDistance.get() + scrollOffset.get() - initialScrollOffset.get() : null,
     (distance) => {
       if (distance === null) return;
       translationY.set(distance);
@@ -80,20 +82,22 @@ export function DraggableSession({
     },
   );
 
-  const onActivate = () => {
+  // Distances come from window coordinates, which the lifted card's scale cannot distort.
+  const onActivate = (event: PanGestureActiveEvent) => {
     'worklet';
     initialScrollOffset.set(scrollOffset.get());
-    fingerY.set(0);
+    initialFingerY.set(event.absoluteY - event.translationY);
+    fingerDistance.set(0);
     isLifted.set(true);
   };
   const onUpdate = (event: PanGestureActiveEvent) => {
     'worklet';
-    fingerY.set(event.translationY);
-    scheduleOnRN(followFinger, event.absoluteY, event.translationY);
+    fingerDistance.set(event.absoluteY - initialFingerY.get());
+    scheduleOnRN(followFinger, event.absoluteY, fingerDistance.get());
   };
   const onDeactivate = (event: PanGestureActiveEvent & { canceled: boolean }) => {
     'worklet';
-    const distance = event.translationY + scrollOffset.get() - initialScrollOffset.get();
+    const distance = fingerDistance.get() + scrollOffset.get() - initialScrollOffset.get();
     isLifted.set(false);
     translationY.set(withTiming(0, RETURN_TIMING));
     scheduleOnRN(handleRelease, distance, event.canceled);
@@ -117,33 +121,35 @@ export function DraggableSession({
   }));
 
   return (
-    <GestureDetector gesture={bodyGesture} touchAction="pan-y">
-      <Animated.View
-        style={[{ zIndex: 1 }, animatedStyle]}
-        onLayout={(event) => {
-          cardHeight.current = event.nativeEvent.layout.height;
-        }}
-      >
-        <SessionCard
-          session={session}
-          isHighlighted={isHighlighted}
-          onPress={() => !wasDragged.current && onOpen()}
-          handle={
-            <GestureDetector gesture={handleGesture}>
-              <View collapsable={false} className="self-stretch">
-                <Pressable
-                  role="button"
-                  aria-label={t('move.handle', { name: getSessionTitle(session.template) })}
-                  onPress={() => !wasDragged.current && onChooseDay()}
-                  className="w-12 flex-1 items-center justify-center active:opacity-60"
-                >
-                  <Icon name="reorder-three" size={24} tone="muted" />
-                </Pressable>
-              </View>
-            </GestureDetector>
-          }
-        />
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View
+      style={[{ zIndex: 1 }, animatedStyle]}
+      onLayout={(event) => {
+        cardHeight.current = event.nativeEvent.layout.height;
+      }}
+    >
+      <GestureDetector gesture={bodyGesture}>
+        <View collapsable={false} className="web:!touch-pan-y">
+          <SessionCard
+            session={session}
+            isHighlighted={isHighlighted}
+            onPress={() => !wasDragged.current && onOpen()}
+            handle={
+              <GestureDetector gesture={handleGesture}>
+                <View collapsable={false} className="self-stretch">
+                  <Pressable
+                    role="button"
+                    aria-label={t('move.handle', { name: getSessionTitle(session.template) })}
+                    onPress={() => !wasDragged.current && onChooseDay()}
+                    className="w-12 flex-1 items-center justify-center active:opacity-60"
+                  >
+                    <Icon name="reorder-three" size={24} tone="muted" />
+                  </Pressable>
+                </View>
+              </GestureDetector>
+            }
+          />
+        </View>
+      </GestureDetector>
+    </Animated.View>
   );
 }

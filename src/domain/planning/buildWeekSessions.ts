@@ -5,9 +5,12 @@ import { applyExerciseSwaps } from '@/domain/progression/applyExerciseSwaps';
 import type { Session, TrainingLocation } from '@/types/records';
 
 import type { Ramp } from './ramps';
+import { createPlanningReason, SESSION_OVERRIDE_KEYS } from './reasons';
 import { isActive } from './scheduleWeeks';
 import type { PlanInput, PlannedSession, ScheduledSession, WeekSchedule } from './types';
 import { countUnprotectedSets, findVolumeCut, removeSets } from './volumeCuts';
+
+const BYE_RUNNING_MINUTES = 45;
 
 /** A session with its exercises and sets, and what they were built from. */
 export interface BuiltWeekSession extends Omit<PlannedSession, 'minutes'> {
@@ -30,6 +33,21 @@ function getEquipment(input: PlanInput, session: ScheduledSession): TrainingLoca
   return session.decision?.equipment ?? (needsNoGym ? 'home' : input.profile.equipment);
 }
 
+/** Two long runs on top of a second strength session would make a bye the hardest week of the season. */
+function isShortenedForBye(
+  input: PlanInput,
+  week: WeekSchedule,
+  { type, decision }: ScheduledSession,
+): boolean {
+  return (
+    week.kind === 'bye' &&
+    (type === 'speed' || type === 'conditioning') &&
+    input.profile.sessionMinutes > BYE_RUNNING_MINUTES &&
+    !decision?.minutes &&
+    !decision?.overrides.includes(SESSION_OVERRIDE_KEYS.byeRunning)
+  );
+}
+
 function createSessionRequest(
   input: PlanInput,
   week: WeekSchedule,
@@ -46,7 +64,9 @@ function createSessionRequest(
     phaseWeekIndex: week.weekNumber - 1,
     weekStart: week.weekStart,
     equipment: getEquipment(input, session),
-    minutes: session.decision?.minutes ?? input.profile.sessionMinutes,
+    minutes: isShortenedForBye(input, week, session)
+      ? BYE_RUNNING_MINUTES
+      : (session.decision?.minutes ?? input.profile.sessionMinutes),
     daysToNextMatch: daysToMatch === Infinity ? null : daysToMatch,
     includesSpeedBlock: holdsWeeklySpeed && session.type !== 'speed',
     includesHeavyLift: week.isInTwoGameRun,
@@ -63,6 +83,12 @@ function buildSessions(input: PlanInput, week: WeekSchedule): BuiltWeekSession[]
     includesDeferredUpperBody ||= built.hasDeferredUpperBody;
 
     const slots = applyExerciseSwaps(built.slots, input.exerciseSwaps, request.equipment);
+    const contentReasons = isShortenedForBye(input, week, session)
+      ? [
+          createPlanningReason('planning.shortRunningOnBye'),
+          ...built.reasons.filter(({ code }) => code !== 'programme.timeFit'),
+        ]
+      : built.reasons;
     const { day, ...scheduled } = session;
     return {
       ...scheduled,
@@ -72,7 +98,7 @@ function buildSessions(input: PlanInput, week: WeekSchedule): BuiltWeekSession[]
       equipment: request.equipment,
       minutesLimit: request.minutes,
       slots,
-      reasons: [...session.reasons, ...built.reasons],
+      reasons: [...session.reasons, ...contentReasons],
       isMorning: day.clubNight !== null,
     };
   });

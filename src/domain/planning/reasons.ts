@@ -13,6 +13,7 @@ export const WEEK_OVERRIDE_KEYS = {
 export const SESSION_OVERRIDE_KEYS = {
   lightSession: 'lightSession',
   primer: 'primer',
+  byeRunning: 'byeRunning',
 } as const;
 
 export function isWeekOverride(overrideKey: string | null): boolean {
@@ -60,6 +61,10 @@ export const planningReasonDefinitions = {
   'planning.primerInLastQuarter': {
     ruleId: 'planning.seasonPhases',
     overrideKey: SESSION_OVERRIDE_KEYS.primer,
+  },
+  'planning.shortRunningOnBye': {
+    ruleId: 'planning.weekWithoutGame',
+    overrideKey: SESSION_OVERRIDE_KEYS.byeRunning,
   },
   'planning.recoveryVersion': { ruleId: 'planning.recovery' },
   'planning.prehabForPain': { ruleId: 'planning.prehab' },

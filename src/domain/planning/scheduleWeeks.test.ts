@@ -212,6 +212,22 @@ describe('breaks', () => {
   });
 });
 
+describe('a bye', () => {
+  test('keeps the running sessions to 45 minutes', () => {
+    const week = planWeek(createPlanInput({ matches: [] }), TODAY);
+
+    expect(week.sessions.map(({ minutesLimit }) => minutesLimit)).toEqual([60, 45, 60, 45]);
+  });
+
+  test('gives a running session its full length once overridden', () => {
+    const decisions = [createDecision({ id: `${TODAY}:speed:0`, overrides: ['byeRunning'] })];
+
+    const week = planWeek(createPlanInput({ matches: [], decisions }), TODAY);
+
+    expect(getSession(week, 'speed').minutesLimit).toBe(60);
+  });
+});
+
 describe('35 and over', () => {
   const profile = createProfile({ over35: true });
   const hasSprints = (session: { slots: { protectedCategory: string | null }[] }) =>
