@@ -12,7 +12,7 @@ import { ReplaceCodeSheet } from './ReplaceCodeSheet';
 import { TeamDetailsSheet } from './TeamDetailsSheet';
 
 export function OrganiserTools({ team }: { team: Team }): ReactElement {
-  const { t } = useTranslation('teams');
+  const { t } = useTranslation(['teams', 'fixtureImport']);
   const router = useRouter();
   const [sheet, setSheet] = useState<'details' | 'coOrganiser' | 'replaceCode' | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -22,8 +22,14 @@ export function OrganiserTools({ team }: { team: Team }): ReactElement {
       <SectionLabel>{t('team.organiserSection')}</SectionLabel>
       <ListGroup>
         <ListRow
-          icon="add"
+          icon="document-text"
           tone="accent"
+          title={t('fixtureImport:entry.title')}
+          subtitle={t('fixtureImport:entry.subtitle')}
+          onPress={() => router.push({ pathname: '/fixtures/import', params: { teamId: team.id } })}
+        />
+        <ListRow
+          icon="add"
           title={t('team.addGame')}
           subtitle={t('team.addGameHint')}
           onPress={() => router.push({ pathname: '/fixtures/new', params: { teamId: team.id } })}

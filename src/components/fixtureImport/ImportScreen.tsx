@@ -1,0 +1,32 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useTeams } from '@/hooks/useTeams';
+
+import { ImportSteps } from './ImportSteps';
+
+/** Imports into `teamId`, or else into the first team that the player organises. */
+export function ImportScreen({ teamId }: { teamId?: string }): ReactElement {
+  const { t } = useTranslation('fixtureImport');
+  const goBack = useGoBack('/fixtures');
+  const [selectedTeamId, setSelectedTeamId] = useState(teamId);
+  const ownTeams = useTeams().flatMap(({ team }) => (team.isOrganiser ? [team] : []));
+  const team = ownTeams.find(({ id }) => id === selectedTeamId) ?? ownTeams[0];
+
+  if (team) return <ImportSteps team={team} ownTeams={ownTeams} onChangeTeam={setSelectedTeamId} />;
+  return (
+    <Screen>
+      <ScreenHeader navigation="close" fallbackHref="/fixtures" title={t('entry.title')} />
+      <EmptyState
+        icon="lock-closed"
+        title={t('unavailable.title')}
+        message={t('unavailable.message')}
+        action={{ label: t('unavailable.action'), onPress: goBack }}
+      />
+    </Screen>
+  );
+}

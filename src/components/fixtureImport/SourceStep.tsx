@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/form/FormTextField';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SelectField } from '@/components/ui/SelectField';
+import type { ImportPreviewLoader } from '@/hooks/useImportPreview';
+import type { Team } from '@/types/records';
+
+import { FilePickerCard } from './FilePickerCard';
+import { PreviewErrorNotice } from './PreviewErrorNotice';
+
+interface SourceStepProps {
+  team: Team;
+  ownTeams: Team[];
+  form: UseFormReturn<{ text: string }>;
+  loader: ImportPreviewLoader;
+  onChangeTeam: (teamId: string) => void;
+}
+
+export function SourceStep({
+  team,
+  ownTeams,
+  form,
+  loader,
+  onChangeTeam,
+}: SourceStepProps): ReactElement {
+  const { t } = useTranslation(['fixtureImport', 'teams']);
+  const source = loader.lastRequest?.source;
+  const file = source && 'file' in source ? source.file : null;
+
+  function getFullName({ clubName, name }: Team): string {
+    return t('teams:fullName', { club: clubName, team: name });
+  }
+
+  function changeTeam(teamId: string): void {
+    loader.clearPreview();
+    onChangeTeam(teamId);
+  }
+
+  const previewText = form.handleSubmit(({ text }) => {
+    Keyboard.dismiss();
+    loader.loadPreview({ source: { text } });
+  });
+
+  return (
+    <Screen
+      footer={
+        <>
+          {file === null && <PreviewErrorNotice loader={loader} />}
+          <Button
+            label={t('source.preview')}
+            isLoading={loader.isLoading && file === null}
+            onPress={() => void previewText()}
+          />
+        </>
+      }
+    >
+      <ScreenHeader
+        navigation="close"
+        fallbackHref="/fixtures"
+        label={getFullName(team)}
+        title={t('entry.title')}
+        description={t('source.description')}
+      />
+      {ownTeams.length > 1 && (
+        <SelectField
+          label={t('source.team')}
+          options={ownTeams.map((ownTeam) => ({ value: ownTeam.id, label: getFullName(ownTeam) }))}
+          value={team.id}
+          onChange={changeTeam}
+        />
+      )}
+      <FilePickerCard
+        loadingName={loader.isLoading && file ? file.name : null}
+        onOpen={loader.clearPreview}
+        onPick={(pickedFile) => loader.loadPreview({ source: { file: pickedFile } })}
+      />
+      {file && <PreviewErrorNotice loader={loader} />}
+      <FormTextField
+        control={form.control}
+        name="text"
+        rules={{ validate: (text) => text.trim() !== '' || t('source.pasteRequired') }}
+        label={t('source.pasteLabel')}
+        hint={t('source.pasteHint')}
+        placeholder={t('source.pastePlaceholder')}
+        multiline
+        autoCorrect={false}
+        className="mt-2"
+      />
+    </Screen>
+  );
+}
