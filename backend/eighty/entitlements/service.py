@@ -74,14 +74,17 @@ def require_original_trial(user: User, verified: VerifiedReceipt) -> None:
         raise ApiError(409, "trial_already_used", "You've already had your free trial.")
 
 
+def can_receive_club_month(user: User) -> bool:
+    return is_adult(user) and db.session.get(EntitlementGrant, (user.id, "partnerLink")) is None
+
+
 def grant_club_month(user: User) -> bool:
     """Give an adult one free month, once, and return whether it was granted.
 
     This locks the user's row, so call it before locking a team. The caller commits and notifies.
     """
     lock_user(user)
-    earlier_grant = db.session.get(EntitlementGrant, (user.id, "partnerLink"))
-    if not is_adult(user) or earlier_grant is not None:
+    if not can_receive_club_month(user):
         return False
     expires_at = get_now() + relativedelta(months=1)
     db.session.add(

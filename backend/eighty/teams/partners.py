@@ -2,10 +2,8 @@
 
 from sqlalchemy import select
 
-from eighty.accounts.age import is_adult
 from eighty.accounts.models import User
 from eighty.database import db
-from eighty.entitlements.models import EntitlementGrant
 from eighty.entitlements.service import grant_club_month
 from eighty.services import get_settings
 from eighty.teams.codes import PARTNER_CODE_LENGTH, generate_unused_code, normalise_code
@@ -14,10 +12,6 @@ from eighty.teams.models import Club
 
 def find_partner_club(code_text: str) -> Club | None:
     return db.session.scalar(select(Club).where(Club.partner_code == normalise_code(code_text)))
-
-
-def can_receive_club_month(user: User) -> bool:
-    return is_adult(user) and db.session.get(EntitlementGrant, (user.id, "partnerLink")) is None
 
 
 def apply_partner_code(club: Club, code_text: str | None, user: User) -> None:

@@ -3,9 +3,10 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from eighty.auth.guard import get_current_user, token_auth
+from eighty.entitlements.service import can_receive_club_month
 from eighty.errors import FieldError
 from eighty.teams.clubs import get_club, list_clubs
-from eighty.teams.partners import can_receive_club_month, find_partner_club
+from eighty.teams.partners import find_partner_club
 from eighty.teams.routes.limits import code_limit_per_address, code_limit_per_user
 from eighty.teams.schemas import (
     ClubDetail,
