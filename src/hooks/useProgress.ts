@@ -1,50 +1,32 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { shallow, useShallow } from 'zustand/shallow';
 
-import { buildProgress, type Progress } from '@/domain/progress/buildProgress';
+import { buildProgress, type Progress, type ProgressInput } from '@/domain/progress/buildProgress';
+import { selectProgressInput } from '@/store/player/progressSelectors';
 
 import { usePlayerAge } from './useAccount';
-import { useCurrentSeason } from './useCurrentSeason';
-import { useMatches } from './useMatches';
-import { useAllRecords, useRecord, useRecords } from './useRecords';
+import { useOlderMonths } from './useOlderMonths';
+import { usePlayerSelector } from './usePlayerSelector';
 import { useToday } from './useToday';
 
-/** Returns null while the older months load. */
+/** Returns null while the older months load. Out of focus, it keeps its last result. */
 export function useProgress(): Progress | null {
-  const { records: sessions, isLoading: isLoadingSessions } = useAllRecords('sessions');
-  const { records: sets, isLoading: isLoadingSets } = useAllRecords('sets');
-  const { records: checkIns, isLoading: isLoadingCheckIns } = useAllRecords('checkIns');
-  const { records: weekSummaries, isLoading: isLoadingWeeks } = useAllRecords('weekSummaries');
-  const isLoading = isLoadingSessions || isLoadingSets || isLoadingCheckIns || isLoadingWeeks;
-  const oneRms = useRecords('oneRms');
-  const oneRmMode = useRecord('profile', 'profile')?.oneRmMode ?? 'estimated';
-  const season = useCurrentSeason();
-  const matches = useMatches();
+  useOlderMonths('sessions');
+  useOlderMonths('sets');
+  useOlderMonths('checkIns');
+  useOlderMonths('weekSummaries');
   const today = useToday();
   const age = usePlayerAge();
-  const [progress, setProgress] = useState<Progress | null>(null);
-
-  // The tab stays mounted during a session. Waiting for focus keeps this off the path of logging a set.
-  useFocusEffect(
-    useCallback(() => {
-      if (isLoading || !season) return;
-      const records = { sessions, sets, oneRms, checkIns, weekSummaries, season };
-      const matchDates = matches.map(({ date }) => date);
-      setProgress(buildProgress({ ...records, matchDates, today, age, oneRmMode }));
-    }, [
-      isLoading,
-      sessions,
-      sets,
-      oneRms,
-      checkIns,
-      weekSummaries,
-      season,
-      matches,
-      today,
-      age,
-      oneRmMode,
-    ]),
+  // The tab stays mounted during a session, and must not render its charts for each logged set.
+  const isFocused = useIsFocused();
+  const input = usePlayerSelector(
+    useShallow((store) => (isFocused ? selectProgressInput(store, today, age) : null)),
   );
 
-  return progress;
+  const [built, setBuilt] = useState<{ input: ProgressInput; progress: Progress }>();
+  if (input && !shallow(input, built?.input)) {
+    setBuilt({ input, progress: buildProgress(input) });
+  }
+  return built?.progress ?? null;
 }

@@ -1,10 +1,13 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { CollectionName } from '@/store/player/collections';
-import { selectLoadedRecords, selectRecentRecords } from '@/store/player/recordSelectors';
+import { selectAllRecords, selectRecords } from '@/store/player/playerSelectors';
+import { selectLoadedRecords } from '@/store/player/recordSelectors';
 import type { Collections } from '@/types/records';
 
+import { useOlderMonths } from './useOlderMonths';
+import { usePlayerSelector } from './usePlayerSelector';
 import { useSignedInPlayer } from './useSignedInPlayer';
 
 /**
@@ -12,10 +15,7 @@ import { useSignedInPlayer } from './useSignedInPlayer';
  * three months and later. Every caller gets the same array until the collection changes.
  */
 export function useRecords<Name extends CollectionName>(name: Name): Collections[Name][] {
-  const { store } = useSignedInPlayer();
-  return useStore(store.records.state, (state) =>
-    selectRecentRecords(state, name, store.firstRecentMonth),
-  );
+  return usePlayerSelector((store) => selectRecords(store, name));
 }
 
 /** Returns one record among those of `useRecords`. */
@@ -23,9 +23,8 @@ export function useRecord<Name extends CollectionName>(
   name: Name,
   id: string,
 ): Collections[Name] | undefined {
-  const { store } = useSignedInPlayer();
-  return useStore(store.records.state, (state) =>
-    selectRecentRecords(state, name, store.firstRecentMonth).find((record) => record.id === id),
+  return usePlayerSelector((store) =>
+    selectRecords(store, name).find((record) => record.id === id),
   );
 }
 
@@ -37,20 +36,10 @@ interface AllRecords<Name extends CollectionName> {
 
 /** Returns a collection's whole history, loading the older months on first use. */
 export function useAllRecords<Name extends CollectionName>(name: Name): AllRecords<Name> {
+  useOlderMonths(name);
   const { store } = useSignedInPlayer();
   const records = useStore(store.records.state, (state) => selectLoadedRecords(state, name));
-  const isLoading = store.records.listUnloadedPartitions(name).length > 0;
-  const [, setLoadError] = useState();
-
-  useEffect(() => {
-    store.records.loadPartitions(name).catch((error: unknown) =>
-      // An error thrown from a state updater reaches the error boundary.
-      setLoadError(() => {
-        throw error;
-      }),
-    );
-  }, [store, name]);
-
+  const isLoading = usePlayerSelector(() => selectAllRecords(store, name) === null);
   return { records, isLoading };
 }
 

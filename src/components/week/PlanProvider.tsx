@@ -1,9 +1,12 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { createPlanner } from '@/domain/planning/createPlanner';
-import { usePlanInput } from '@/hooks/usePlanInput';
+import { useAccount } from '@/hooks/useAccount';
 import { PlannerContext } from '@/hooks/usePlanner';
+import { usePlayerSelector } from '@/hooks/usePlayerSelector';
+import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+import { useToday } from '@/hooks/useToday';
 import { useWeekSummaryWriter } from '@/hooks/useWeekSummaryWriter';
+import { selectPlanner } from '@/store/player/planSelectors';
 
 /** A component of its own, so that a change of sync status re-renders nothing else. */
 function WeekSummaryWriter(): null {
@@ -13,8 +16,12 @@ function WeekSummaryWriter(): null {
 
 /** Derives the plan once for every screen below it. */
 export function PlanProvider({ children }: { children: ReactNode }): ReactElement {
-  const input = usePlanInput();
-  const planner = useMemo(() => input && createPlanner(input), [input]);
+  const today = useToday();
+  const { dateOfBirth } = useAccount();
+  const safety = useSafetyStatus();
+  const planner = usePlayerSelector((store) =>
+    dateOfBirth === null ? null : selectPlanner(store, { today, dateOfBirth, safety }),
+  );
   return (
     <PlannerContext value={planner}>
       <WeekSummaryWriter />

@@ -1,4 +1,5 @@
 import type { Collections } from '@/types/records';
+import { reuseEqualList } from '@/utils/reuseEqualList';
 
 import type { CollectionName } from './collections';
 import type { Partitions, RecordState, RowAddress } from './RecordStore';
@@ -13,12 +14,21 @@ export interface QueuedRecord extends RowAddress {
 
 type RecordList = Collections[CollectionName][];
 
-// Keyed by the immutable partitions object, so that every screen gets the same array until the collection changes.
-const recentListCache = new WeakMap<Partitions, RecordList>();
-const loadedListCache = new WeakMap<Partitions, RecordList>();
+interface CachedList {
+  partitions: Partitions;
+  list: RecordList;
+}
+
+// Partitions and rows are immutable, so their identity tells whether a derived list is current.
+const recentListCache = new Map<CollectionName, CachedList>();
+const loadedListCache = new Map<CollectionName, CachedList>();
+const rowDataCache = new WeakMap<StoredRecord[], RecordList>();
 
 function listRowData(row: StoredRecord[] = []): RecordList {
-  return row.map((record) => record.data).filter((data) => data !== null);
+  const rowData =
+    rowDataCache.get(row) ?? row.map((record) => record.data).filter((data) => data !== null);
+  rowDataCache.set(row, rowData);
+  return rowData;
 }
 
 function listNewestRows(
@@ -37,13 +47,17 @@ function listNewestRows(
   return ([] as RecordList).concat(...rows.reverse());
 }
 
+/** The list keeps its identity when only queue flags change, as they do after every push. */
 function getCachedList(
-  cache: WeakMap<Partitions, RecordList>,
+  cache: Map<CollectionName, CachedList>,
+  name: CollectionName,
   partitions: Partitions,
   createList: () => RecordList,
 ): RecordList {
-  const list = cache.get(partitions) ?? createList();
-  cache.set(partitions, list);
+  const cached = cache.get(name);
+  if (cached?.partitions === partitions) return cached.list;
+  const list = reuseEqualList(cached?.list, createList());
+  cache.set(name, { partitions, list });
   return list;
 }
 
@@ -55,7 +69,7 @@ export function selectRecentRecords<Name extends CollectionName>(
 ): Collections[Name][] {
   const partitions = state.collections[name];
   const minimumCount = name === 'checkIns' ? MINIMUM_RECENT_CHECK_INS : 0;
-  return getCachedList(recentListCache, partitions, () =>
+  return getCachedList(recentListCache, name, partitions, () =>
     listNewestRows(partitions, firstMonth, minimumCount),
   ) as Collections[Name][];
 }
@@ -66,7 +80,7 @@ export function selectLoadedRecords<Name extends CollectionName>(
   name: Name,
 ): Collections[Name][] {
   const partitions = state.collections[name];
-  return getCachedList(loadedListCache, partitions, () =>
+  return getCachedList(loadedListCache, name, partitions, () =>
     listNewestRows(partitions, '', 0),
   ) as Collections[Name][];
 }

@@ -1,0 +1,38 @@
+import { findSeason } from '@/domain/planning/seasonWeeks';
+import type { ProgressInput } from '@/domain/progress/buildProgress';
+import type { CalendarDate } from '@/types/records';
+import { memoizeLastCall } from '@/utils/memoizeLastCall';
+
+import type { PlayerStore } from './openPlayerStore';
+import { selectAllRecords, selectMatches, selectRecords } from './playerSelectors';
+
+const listDates = memoizeLastCall((matches: { date: CalendarDate }[]) =>
+  matches.map(({ date }) => date),
+);
+
+/** Returns a new object of stable fields, or null until the older months are loaded. */
+export function selectProgressInput(
+  store: PlayerStore,
+  today: CalendarDate,
+  age: number,
+): ProgressInput | null {
+  const sessions = selectAllRecords(store, 'sessions');
+  const sets = selectAllRecords(store, 'sets');
+  const checkIns = selectAllRecords(store, 'checkIns');
+  const weekSummaries = selectAllRecords(store, 'weekSummaries');
+  const season = findSeason(selectRecords(store, 'seasons'), today);
+  if (!sessions || !sets || !checkIns || !weekSummaries || !season) return null;
+
+  return {
+    sessions,
+    sets,
+    checkIns,
+    weekSummaries,
+    season,
+    oneRms: selectRecords(store, 'oneRms'),
+    oneRmMode: selectRecords(store, 'profile')[0]?.oneRmMode ?? 'estimated',
+    matchDates: listDates(selectMatches(store)),
+    today,
+    age,
+  };
+}
