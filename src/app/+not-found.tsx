@@ -14,7 +14,7 @@ export default function NotFoundScreen(): ReactElement {
       title={t('title')}
       message={t('message')}
       isKickWide
-      footer={<Button label={t('action')} onPress={() => router.replace('/')} />}
+      footer={<Button label={t('action')} onPress={() => router.dismissTo('/')} />}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { Redirect, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,20 +13,24 @@ import { setPendingCode } from '@/store/pendingCodeStore';
 import { CodeText } from './CodeText';
 
 /** Where an invite or club link opens. Before sign-up is complete, it keeps the code for later. */
-export function LinkLanding({ codeText }: { codeText: string }): ReactElement {
+export function LinkLanding({ codeText }: { codeText: string }): ReactElement | null {
   const { t } = useTranslation(['teams', 'common']);
   const router = useRouter();
   const isReady = useAppStage() === 'ready';
   const code = parseJoinCode(codeText);
-  const codeToKeep = isReady ? undefined : code?.value;
+  const codeValue = code?.value;
 
   useEffect(() => {
-    if (codeToKeep !== undefined) setPendingCode(codeToKeep);
-  }, [codeToKeep]);
+    if (codeValue === undefined) return;
+    if (!isReady) return setPendingCode(codeValue);
+    // A redirect would mount a second set of tabs above those of a running app.
+    router.dismissTo(
+      { pathname: '/teams/find', params: { code: codeValue } },
+      { withAnchor: true },
+    );
+  }, [codeValue, isReady, router]);
 
-  if (isReady && code) {
-    return <Redirect withAnchor href={{ pathname: '/teams/find', params: { code: code.value } }} />;
-  }
+  if (isReady && code) return null;
 
   return (
     <MessageScreen
@@ -34,7 +38,7 @@ export function LinkLanding({ codeText }: { codeText: string }): ReactElement {
       title={t(`link.${code?.kind ?? 'invalid'}.title`)}
       message={t(`link.${code?.kind ?? 'invalid'}.message`)}
       isKickWide={code === null}
-      footer={<Button label={t('common:actions.continue')} onPress={() => router.replace('/')} />}
+      footer={<Button label={t('common:actions.continue')} onPress={() => router.dismissTo('/')} />}
     >
       {code && (
         <Card className="gap-1">
