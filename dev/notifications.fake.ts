@@ -7,6 +7,7 @@ import type {
 
 export interface FakeNotifications extends Notifications {
   permission: NotificationPermission;
+  hasExactTiming: boolean;
   scheduled: Record<NotificationGroup, ScheduledNotification[]>;
   emitTap(url: string): void;
 }
@@ -18,11 +19,17 @@ export function createFakeNotifications(
   const tapListeners = new Set<(url: string) => void>();
   const fake: FakeNotifications = {
     permission,
+    hasExactTiming: true,
     scheduled: { reminders: [], restTimer: [] },
     getPermission: async () => fake.permission,
     async requestPermission() {
       if (fake.permission === 'undetermined') fake.permission = 'granted';
       return fake.permission;
+    },
+    isTimingExact: async () => fake.hasExactTiming,
+    async requestExactTiming() {
+      fake.hasExactTiming = true;
+      return true;
     },
     async replaceScheduled(group, scheduled) {
       fake.scheduled[group] = fake.permission === 'granted' ? scheduled : [];

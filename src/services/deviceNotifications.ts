@@ -80,6 +80,9 @@ export function createDeviceNotifications(): Notifications {
       await createChannels();
       return toPermission(await ExpoNotifications.requestPermissionsAsync());
     },
+    isTimingExact: async () => (await ExpoNotifications.getExactAlarmPermissionsAsync()).granted,
+    requestExactTiming: async () =>
+      (await ExpoNotifications.requestExactAlarmPermissionsAsync()).granted,
     replaceScheduled: (group, scheduled) => enqueueChange(() => replaceGroup(group, scheduled)),
     cancelAll: () => enqueueChange(ExpoNotifications.cancelAllScheduledNotificationsAsync),
     subscribeToTaps,

@@ -17,6 +17,10 @@ export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   /** Shows the system prompt if it can still be shown, and returns the resulting permission. */
   requestPermission(): Promise<NotificationPermission>;
+  /** False while Android may deliver a notification minutes late, its default from Android 14. */
+  isTimingExact(): Promise<boolean>;
+  /** Opens the system's setting, and returns `isTimingExact` once the player is back. */
+  requestExactTiming(): Promise<boolean>;
   replaceScheduled(group: NotificationGroup, scheduled: ScheduledNotification[]): Promise<void>;
   cancelAll(): Promise<void>;
   /** Also reports the tap that launched the app. Returns the function that unsubscribes. */

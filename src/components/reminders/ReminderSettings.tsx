@@ -16,6 +16,7 @@ import type { ReminderKind } from '@/domain/reminders/preferences';
 import { useReminderPreferences } from '@/hooks/useReminderPreferences';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 
+import { ExactTimingNotice } from './ExactTimingNotice';
 import { NotificationPermissionNotice } from './NotificationPermissionNotice';
 
 interface ReminderCardProps {
@@ -56,6 +57,7 @@ export function ReminderSettings(): ReactElement {
   return (
     <>
       {needsPermission && <NotificationPermissionNotice />}
+      <ExactTimingNotice />
       {lock && <Notice icon="pause-circle" message={t('paused')} />}
       <ReminderCard kind="checkIn" icon="sunny" description={t('checkIn.description')}>
         <TimeField
