@@ -49,7 +49,7 @@ async function advanceSeconds(seconds: number) {
 
 async function lowerRating(name: string, stepCount: number) {
   for (let step = 0; step < stepCount; step += 1) {
-    await fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+    await fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
   }
@@ -146,7 +146,7 @@ describe('ratings', () => {
 
     await lowerRating('Soreness', 3);
 
-    expect(screen.getByRole('slider', { name: 'Soreness' })).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable', { name: 'Soreness' })).toHaveAccessibilityValue({
       text: 'Very sore, 1 of 5',
     });
   });

@@ -38,7 +38,7 @@ test('the one-rep max chart summarises months that were not loaded at launch', a
   await openProgress(SQUAT_RECORDS);
 
   expect(
-    await screen.findByRole('slider', {
+    await screen.findByRole('adjustable', {
       name: 'Back squat one-rep max: from 90 kg on 2 Mar 2026 to 110 kg on 5 Oct 2026',
     }),
   ).toBeOnTheScreen();
@@ -46,7 +46,7 @@ test('the one-rep max chart summarises months that were not loaded at launch', a
 
 test('a screen reader steps back through the points of a chart', async () => {
   await openProgress(SQUAT_RECORDS);
-  const chart = await screen.findByRole('slider', { name: /Back squat/ });
+  const chart = await screen.findByRole('adjustable', { name: /Back squat/ });
 
   await fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
@@ -80,7 +80,7 @@ test('another lift can be charted', async () => {
 
   await selectOption('Bench press');
 
-  expect(screen.getByRole('slider', { name: /^Bench press one-rep max/ })).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable', { name: /^Bench press one-rep max/ })).toBeOnTheScreen();
 });
 
 test('readiness counts the check-ins while the normal is building', async () => {
@@ -95,7 +95,7 @@ test('a rating chart counts the days below the normal', async () => {
   await selectOption('Sleep');
 
   expect(
-    screen.getByRole('slider', { name: 'Sleep: 8 check-ins, 1 below your normal' }),
+    screen.getByRole('adjustable', { name: 'Sleep: 8 check-ins, 1 below your normal' }),
   ).toBeOnTheScreen();
 });
 
@@ -107,7 +107,7 @@ test('a jump on a match day is given with the match and its change from the norm
 
   await selectOption('Jump');
 
-  expect(screen.getByRole('slider', { name: /^Jump/ })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: /^Jump/ })).toHaveAccessibilityValue({
     text: 'Mon 12 Oct · match, 33 cm (−3)',
   });
 });

@@ -17,7 +17,8 @@ export default function AppLayout(): ReactElement {
     <SignedInOnly>
       <StorageFailureBanner />
       <PlanProvider>
-        <Stack screenOptions={{ headerShown: false }} />
+        {/* From iOS 26 a swipe anywhere goes back, which would take the drag of a slider. */}
+        <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
         <ReminderScheduler />
         <SessionTimerNotifier />
       </PlanProvider>

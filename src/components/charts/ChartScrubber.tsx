@@ -75,7 +75,8 @@ export function ChartScrubber({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={summary}
       aria-valuetext={readout && `${readout.label}, ${readout.value}`}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -1,10 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { JumpPhase } from '@/hooks/useJumpTest';
 
 import { JumpFigure } from './JumpFigure';
@@ -24,9 +24,7 @@ export function JumpStatusCard({ phase }: { phase: JumpPhase }): ReactElement {
   const { t } = useTranslation('checkIn');
   const title = t(`jumps.phases.${phase}.title`);
 
-  useEffect(() => {
-    if (phase !== 'idle') AccessibilityInfo.announceForAccessibility(title);
-  }, [phase, title]);
+  useAnnouncement(phase === 'idle' ? undefined : title);
 
   return (
     <Card className="grow items-center justify-center">

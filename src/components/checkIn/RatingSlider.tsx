@@ -37,7 +37,8 @@ export function RatingSlider({ name, value, onChange }: RatingSliderProps): Reac
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={t(`signals.${name}`)}
       aria-valuetext={t('ratings.value', { word, rating: value })}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

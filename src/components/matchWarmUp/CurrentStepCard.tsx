@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getStepStart, type MatchWarmUpStep } from '@/domain/programme/matchWarmUp';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { CountdownRing } from './CountdownRing';
 
@@ -17,15 +18,17 @@ interface CurrentStepCardProps {
 
 export function CurrentStepCard({ step, steps, kickoff }: CurrentStepCardProps): ReactElement {
   const { t } = useTranslation('matchWarmUp');
+  const title = t(`steps.${step.id}.title`);
+  useAnnouncement(title);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <Card variant="accent" className="items-center gap-3">
-      <View aria-live="polite" className="items-center">
+      <View className="items-center">
         <Text variant="label" tone="accent">
           {t('running.position', { number: steps.indexOf(step) + 1, total: steps.length })}
         </Text>
         <Text variant="heading" role="heading" className="text-center">
-          {t(`steps.${step.id}.title`)}
+          {title}
         </Text>
       </View>
       <CountdownRing

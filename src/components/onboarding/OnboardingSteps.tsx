@@ -1,8 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { Activity, useCallback, useState, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { Activity, useState, type ReactElement } from 'react';
 
 import type { OnboardingStep } from '@/domain/account/onboarding';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useOnboarding } from '@/hooks/useOnboarding';
 
 import { AboutStep } from './AboutStep';
@@ -23,26 +22,11 @@ const STEP_ELEMENTS: Record<OnboardingStep, ReactElement> = {
   week: <WeekStep />,
 };
 
-/** Makes Android's back button open the previous step. On the first step it leaves the app as usual. */
-function useBackToPreviousStep(): void {
-  const { previousStep, openStep } = useOnboarding();
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || previousStep === undefined) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        openStep(previousStep);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [previousStep, openStep]),
-  );
-}
-
 /** Shows the current step. Visited steps stay mounted and hidden, so that going back loses nothing typed. */
 export function OnboardingSteps(): ReactElement[] {
-  const { currentStep } = useOnboarding();
+  const { currentStep, previousStep, openStep } = useOnboarding();
   const [visitedSteps, setVisitedSteps] = useState([currentStep]);
-  useBackToPreviousStep();
+  useAndroidBack(previousStep && (() => openStep(previousStep)));
 
   if (!visitedSteps.includes(currentStep)) setVisitedSteps([...visitedSteps, currentStep]);
 

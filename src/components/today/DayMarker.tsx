@@ -53,7 +53,8 @@ export function DayMarker(props: DayMarkerProps): ReactElement {
   return (
     <View
       className={joinClassNames(
-        'aspect-square w-[88%] max-w-10 items-center justify-center rounded-full border-2',
+        // Yoga derives the height from the width before `max-w-10` limits it.
+        'aspect-square max-h-10 w-[88%] max-w-10 items-center justify-center rounded-full border-2',
         className,
       )}
     >

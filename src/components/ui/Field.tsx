@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 import { Icon } from './Icon';
@@ -33,6 +34,7 @@ export function Field({
   className,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   return (
     <View className={joinClassNames('gap-1.5', className)}>
       {!isLabelHidden && (
@@ -42,7 +44,7 @@ export function Field({
       )}
       {children}
       {error ? (
-        <View role="alert" aria-live="polite" className="flex-row gap-1.5 px-1">
+        <View role="alert" className="flex-row gap-1.5 px-1">
           <Icon name="alert-circle" size={16} tone="danger" />
           <Text variant="caption" tone="danger" className="flex-1">
             {error}

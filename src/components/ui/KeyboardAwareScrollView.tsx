@@ -1,4 +1,11 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {
   Keyboard,
   Platform,
@@ -13,6 +20,7 @@ import {
 const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', android: 'on-drag' } as const);
 /** Room below the input for its error, or for the button that submits it. */
 const INPUT_CLEARANCE = 80;
+const SCROLL_EVENT_INTERVAL_MS = 100;
 
 interface KeyboardAwareScrollViewProps extends Omit<ScrollViewProps, 'ref'> {
   ref?: Ref<ScrollViewInstance>;
@@ -22,30 +30,33 @@ interface KeyboardAwareScrollViewProps extends Omit<ScrollViewProps, 'ref'> {
 export function KeyboardAwareScrollView({
   ref,
   children,
+  onScroll,
   ...props
 }: KeyboardAwareScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollViewInstance>(null);
   const contentRef = useRef<ViewInstance>(null);
   const viewportHeightRef = useRef(0);
+  const scrollOffsetRef = useRef(0);
   useImperativeHandle<ScrollViewInstance | null, ScrollViewInstance | null>(
     ref,
     () => scrollRef.current,
   );
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (contentRef.current === null) return;
-      // The measurement does not call back for an input outside this view, such as one in a sheet.
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        contentRef.current,
-        (_left, top, _width, height) => {
-          const overflow = top + height + INPUT_CLEARANCE - viewportHeightRef.current;
-          if (overflow > 0) scrollRef.current?.scrollTo({ y: Math.min(overflow, top) });
-        },
-      );
-    });
-    return () => subscription.remove();
+  const revealFocusedInput = useCallback(() => {
+    if (contentRef.current === null || !Keyboard.isVisible()) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_left, top, _width, height) => {
+        const y = Math.min(top, top + height + INPUT_CLEARANCE - viewportHeightRef.current);
+        if (y > scrollOffsetRef.current) scrollRef.current?.scrollTo({ y });
+      },
+    );
   }, []);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput);
+    return () => subscription.remove();
+  }, [revealFocusedInput]);
 
   return (
     <ScrollView
@@ -55,7 +66,14 @@ export function KeyboardAwareScrollView({
       contentContainerClassName="grow"
       onLayout={(event) => {
         viewportHeightRef.current = event.nativeEvent.layout.height;
+        // On Android the viewport shrinks only after `keyboardDidShow`.
+        revealFocusedInput();
       }}
+      onScroll={(event) => {
+        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
+      }}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       {...props}
     >
       <View ref={contentRef} collapsable={false} className="grow">

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 import { Icon, type IconName } from './Icon';
@@ -29,10 +30,12 @@ export function Notice({
   icon,
   action,
 }: NoticeProps): ReactElement {
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? undefined : 'polite'}
       className={joinClassNames('flex-row gap-2.5 rounded-md p-3', SOFT_BACKGROUNDS[tone])}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} size={18} tone={tone} />

@@ -10,6 +10,8 @@ export function NumberField({
   return (
     <TextField
       inputMode={isInteger ? 'numeric' : 'decimal'}
+      // The number pad on iOS has no return key, and this adds a Done button above it.
+      returnKeyType="done"
       isMonospaced
       selectTextOnFocus
       maxLength={8}

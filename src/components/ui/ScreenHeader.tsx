@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useGoBack } from '@/hooks/useGoBack';
 
 import { IconButton } from './IconButton';
@@ -16,7 +17,7 @@ interface ScreenHeaderProps {
   description?: string;
   /** Adds a row above the title with a back or close button. */
   navigation?: keyof typeof NAVIGATION_ICONS;
-  /** Replaces the navigation button's default action, which is to go back. */
+  /** Replaces going back, for the navigation button and for Android's back button. */
   onNavigate?: () => void;
   fallbackHref?: Href;
   /** Centred in the navigation row, such as "Step 2 of 3". */
@@ -37,6 +38,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack(fallbackHref);
+  useAndroidBack(onNavigate);
   return (
     <View className="gap-3">
       {navigation && (

@@ -1,12 +1,13 @@
 import { useRouter } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { PlannedSession } from '@/domain/planning/types';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useReasonText } from '@/hooks/useReasonText';
 import type { Reason } from '@/types/records';
 import { getSessionTitle } from '@/utils/sessionText';
@@ -26,7 +27,7 @@ export function MoveRefusal({ session, reason, onOverride }: MoveRefusalProps): 
   const outcome = t('move.stays', { name: getSessionTitle(session.template), date: session.date });
   const message = `${getReasonText(reason)} ${outcome}`;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <View className="flex-row items-center gap-2 rounded-lg border-2 border-dashed border-danger px-3">

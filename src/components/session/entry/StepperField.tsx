@@ -87,7 +87,7 @@ export function StepperField({
             maxLength={6}
             maxFontSizeMultiplier={2}
             cursorColor={colors.accentText}
-            className="min-h-11 min-w-0 flex-1 p-0 text-text outline-none"
+            className="min-h-11 min-w-0 flex-1 p-0 text-text web:outline-none"
             style={{
               fontFamily: FONT_FAMILIES.figureBold,
               fontSize: getFontSize(value, isFullWidth),

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useCue } from '@/hooks/useCue';
 import { useSessionTimer, type SessionTimer } from '@/hooks/useSessionTimer';
@@ -33,6 +34,8 @@ function RunningHold({ timer, onStopEarly }: RunningHoldProps): ReactElement {
   const isLeadIn = heldSeconds < 0;
 
   const isStarting = heldSeconds === 0;
+  const instruction = t(isLeadIn ? 'getSet' : 'go');
+  useAnnouncement(instruction);
   useEffect(() => {
     if (isStarting) playCue('stepChange');
   }, [isStarting, playCue]);
@@ -55,8 +58,8 @@ function RunningHold({ timer, onStopEarly }: RunningHoldProps): ReactElement {
         <Text variant="figureLarge">
           {isLeadIn ? -heldSeconds : formatDuration(remainingSeconds)}
         </Text>
-        <Text variant="label" tone={isLeadIn ? 'warning' : 'accent'} aria-live="polite">
-          {t(isLeadIn ? 'getSet' : 'go')}
+        <Text variant="label" tone={isLeadIn ? 'warning' : 'accent'}>
+          {instruction}
         </Text>
       </View>
       <Button label={t('stop')} icon="stop" variant="secondary" size="small" onPress={handleStop} />

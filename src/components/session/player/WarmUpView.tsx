@@ -7,6 +7,7 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { getWarmUpProgress, sumStepSeconds } from '@/domain/programme/warmUp';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useCue } from '@/hooks/useCue';
 import type { WarmUpTimer } from '@/hooks/useWarmUpTimer';
@@ -43,6 +44,8 @@ export function WarmUpView({ timer }: { timer: WarmUpTimer }): ReactElement | nu
   }, [stepIndex, playCue]);
 
   const step = progress && steps[progress.stepIndex];
+  const title = step ? t(`matchWarmUp:steps.${step.id}.title`) : undefined;
+  useAnnouncement(title);
   if (!progress || !step) return null;
   const nextStep = steps[progress.stepIndex + 1];
 
@@ -52,8 +55,8 @@ export function WarmUpView({ timer }: { timer: WarmUpTimer }): ReactElement | nu
         <Text variant="label">
           {t('warmUp.label', { number: progress.stepIndex + 1, count: steps.length })}
         </Text>
-        <Text variant="title" role="heading" aria-live="polite">
-          {t(`matchWarmUp:steps.${step.id}.title`)}
+        <Text variant="title" role="heading">
+          {title}
         </Text>
       </View>
       <Card variant="accent" className="grow items-center justify-center gap-4">
