@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import type { HistoryMonth } from '@/domain/session/sessionHistory';
+import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { formatDate } from '@/utils/formatDate';
 
 import { SessionHistoryRow } from './SessionHistoryRow';
@@ -36,11 +37,13 @@ function MonthSection({ month, sessions }: HistoryMonth): ReactElement {
 export function SessionHistoryList({ months }: { months: HistoryMonth[] }): ReactElement {
   const { t } = useTranslation('session', { keyPrefix: 'history.empty' });
   const router = useRouter();
+  const paddingBottom = useBottomPadding();
   return (
     <FlatList
       data={months}
       keyExtractor={({ month }) => month}
       renderItem={({ item }) => <MonthSection {...item} />}
+      contentContainerStyle={{ paddingBottom }}
       initialNumToRender={3}
       windowSize={7}
       ListEmptyComponent={

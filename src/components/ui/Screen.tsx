@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   View,
@@ -8,6 +7,9 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomPadding } from '@/hooks/useBottomPadding';
+
+import { BottomFade } from './BottomFade';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 
 const GUTTER = 16;
@@ -19,7 +21,7 @@ interface ScreenProps extends Pick<
   children: ReactNode;
   /** Stays in view below the content and above the keyboard. */
   footer?: ReactNode;
-  /** False when the content scrolls by itself, as a FlatList does. */
+  /** False when the content scrolls by itself, as a FlatList does. The list then applies `useBottomPadding`. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollViewInstance>;
 }
@@ -33,9 +35,7 @@ export function Screen({
   ...scrollProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const tabBarHeight = use(BottomTabBarHeightContext);
-  const bottomInset = (tabBarHeight ?? insets.bottom) + GUTTER;
-  const contentStyle = { paddingBottom: footer ? GUTTER : bottomInset };
+  const bottomPadding = useBottomPadding();
 
   return (
     <View
@@ -52,24 +52,22 @@ export function Screen({
           <KeyboardAwareScrollView ref={scrollRef} {...scrollProps}>
             <View
               className="w-full max-w-[640px] grow gap-3 self-center px-4 pt-3"
-              style={contentStyle}
+              style={{ paddingBottom: footer ? GUTTER : bottomPadding }}
             >
               {children}
             </View>
           </KeyboardAwareScrollView>
         ) : (
-          <View
-            className="w-full max-w-[640px] flex-1 gap-3 self-center px-4 pt-3"
-            style={contentStyle}
-          >
+          <View className="w-full max-w-[640px] flex-1 gap-3 self-center px-4 pt-3">
             {children}
           </View>
         )}
         {footer ? (
           <View
             className="w-full max-w-[640px] gap-2 self-center px-4 pt-2"
-            style={{ paddingBottom: bottomInset }}
+            style={{ paddingBottom: bottomPadding }}
           >
+            <BottomFade opaqueOffset={1} className="-top-4 h-4" />
             {footer}
           </View>
         ) : null}

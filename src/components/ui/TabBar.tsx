@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { playHaptic } from '@/services/haptics';
 import { joinClassNames } from '@/utils/joinClassNames';
 
+import { BottomFade } from './BottomFade';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -35,6 +36,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
       style={{ paddingBottom: Math.max(insets.bottom, 12) }}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      <BottomFade opaqueOffset={0.6} className="-top-4 bottom-0" />
       <View
         role="tablist"
         className="w-full max-w-[480px] flex-row rounded-xl border-2 border-border bg-surface p-1"
