@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { SeasonForm } from '@/components/seasonSettings/SeasonForm';
-import { Screen } from '@/components/ui/Screen';
 import { playHaptic } from '@/services/haptics';
 
 import { OnboardingHeader } from './OnboardingHeader';
@@ -9,9 +8,6 @@ import { OnboardingHeader } from './OnboardingHeader';
 /** The last step. Once a season exists, the root navigator opens the tabs. */
 export function WeekStep(): ReactElement {
   return (
-    <Screen>
-      <OnboardingHeader step="week" />
-      <SeasonForm onDone={() => playHaptic('success')} />
-    </Screen>
+    <SeasonForm header={<OnboardingHeader step="week" />} onDone={() => playHaptic('success')} />
   );
 }

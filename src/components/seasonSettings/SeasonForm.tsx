@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { FormDateField } from '@/components/ui/form/FormDateField';
 import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { type SeasonDraft, useSeasonForm } from '@/hooks/useSeasonForm';
 
@@ -17,16 +18,28 @@ interface SeasonFormProps {
   season?: SeasonDraft;
   /** Called after the season is saved. */
   onDone: () => void;
+  header: ReactNode;
+  /** Shown below the fields. */
+  children?: ReactNode;
 }
 
-export function SeasonForm({ season, onDone }: SeasonFormProps): ReactElement {
+/** A whole screen, so that the submit button stays in view below the long list of fields. */
+export function SeasonForm({ season, onDone, header, children }: SeasonFormProps): ReactElement {
   const { t } = useTranslation('teams');
   const { form, guard, submit } = useSeasonForm(season, onDone);
   const { control } = form;
   const hasErrors = Object.keys(form.formState.errors).length > 0;
 
   return (
-    <>
+    <Screen
+      footer={
+        <>
+          {hasErrors && <Notice tone="danger" message={t('season.checkFields')} />}
+          <Button label={t(season ? 'season.save' : 'season.finish')} onPress={submit} />
+        </>
+      }
+    >
+      {header}
       <ClubWeekFields control={control} />
 
       <Text variant="subheading" role="heading" className="mt-3 px-1">
@@ -53,13 +66,8 @@ export function SeasonForm({ season, onDone }: SeasonFormProps): ReactElement {
       </Text>
       <BreakFields form={form} />
 
-      {hasErrors && <Notice tone="danger" message={t('season.checkFields')} />}
-      <Button
-        label={t(season ? 'season.save' : 'season.finish')}
-        onPress={submit}
-        className="mt-2"
-      />
+      {children}
       <DiscardSheet guard={guard} />
-    </>
+    </Screen>
   );
 }

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { DeleteSeasonButton } from '@/components/seasonSettings/DeleteSeasonButton';
 import { OtherSeasons } from '@/components/seasonSettings/OtherSeasons';
 import { SeasonForm } from '@/components/seasonSettings/SeasonForm';
-import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { formatSeasonYears } from '@/domain/seasons/seasonList';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -24,16 +23,21 @@ export default function SeasonSettingsScreen(): ReactElement {
   }
 
   return (
-    <Screen>
-      <ScreenHeader
-        navigation="back"
-        label={season && t('season.name', { years: formatSeasonYears(season) })}
-        title={t(seasonKey === 'next' ? 'season.nextTitle' : 'season.title')}
-        description={t(season?.id ? 'season.description' : 'season.nextDescription')}
-      />
-      <SeasonForm key={season?.id} season={season} onDone={handleSaved} />
+    <SeasonForm
+      key={season?.id}
+      season={season}
+      onDone={handleSaved}
+      header={
+        <ScreenHeader
+          navigation="back"
+          label={season && t('season.name', { years: formatSeasonYears(season) })}
+          title={t(seasonKey === 'next' ? 'season.nextTitle' : 'season.title')}
+          description={t(season?.id ? 'season.description' : 'season.nextDescription')}
+        />
+      }
+    >
       {season?.id && <DeleteSeasonButton seasonId={season.id} onDeleted={goBack} />}
       {season?.id && seasonKey === undefined && <OtherSeasons shownId={season.id} />}
-    </Screen>
+    </SeasonForm>
   );
 }
