@@ -38,7 +38,7 @@ describe('each kind of day', () => {
   test('a club night names its time', async () => {
     await openToday({ now: '2026-10-13T08:00:00', records: { sessions: [createSession()] } });
 
-    expect(screen.getByText('Club night · 19:00')).toBeOnTheScreen();
+    expect(screen.getByText('Today at 19:00')).toBeOnTheScreen();
   });
 
   test('a session on a club night is for the morning', async () => {

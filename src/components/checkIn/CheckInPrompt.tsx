@@ -1,12 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { Text } from '@/components/ui/Text';
+import { PromptCard } from '@/components/ui/PromptCard';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import { useTodayCheckIn } from '@/hooks/useTodayCheckIn';
 
@@ -19,19 +15,11 @@ export function CheckInPrompt(): ReactElement | null {
   if (checkIn || access === 'awaitingApproval') return null;
 
   return (
-    <Card
-      padding="compact"
-      className="flex-row items-center gap-3"
+    <PromptCard
+      icon="sunny"
+      title={t('prompt.title')}
+      message={t('prompt.message')}
       onPress={() => router.push('/check-in')}
-    >
-      <IconBadge icon="sunny" />
-      <View className="flex-1">
-        <Text variant="subheading">{t('prompt.title')}</Text>
-        <Text variant="caption" tone="muted">
-          {t('prompt.message')}
-        </Text>
-      </View>
-      <Icon name="arrow-forward-circle" size={28} tone="accent" />
-    </Card>
+    />
   );
 }

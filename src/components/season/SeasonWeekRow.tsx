@@ -28,6 +28,8 @@ export function SeasonWeekRow({
   const router = useRouter();
   const { weekStart, matches, sessionCount, doneCount, minutes } = week;
   const isCurrent = weekStart === currentWeekStart;
+  // A date beside an opponent's name is read as the date of that game.
+  const shownDate = matches[0]?.date ?? weekStart;
 
   const opponents = matches.map(({ home, opponent }) =>
     t(home ? 'week:match.home' : 'week:match.away', { opponent }),
@@ -55,10 +57,10 @@ export function SeasonWeekRow({
     >
       <View className="min-w-9 items-center">
         <Text variant="label" tone={isCurrent ? 'accent' : 'muted'}>
-          {formatDate(weekStart, 'shortMonth')}
+          {formatDate(shownDate, 'shortMonth')}
         </Text>
         <Text variant="figureMedium" tone={isCurrent ? 'accent' : 'default'}>
-          {formatDate(weekStart, 'dayOfMonth')}
+          {formatDate(shownDate, 'dayOfMonth')}
         </Text>
       </View>
       <View className="flex-1">

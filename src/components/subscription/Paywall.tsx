@@ -77,16 +77,6 @@ export function Paywall({ navigation, onSubscribed }: PaywallProps): ReactElemen
         title={t('paywall.title')}
       />
       <WeekOutline />
-      <View className="gap-1.5 px-1">
-        {BENEFITS.map(({ key, icon }) => (
-          <View key={key} className="flex-row items-center gap-2.5">
-            <Icon name={icon} size={16} tone="accent" />
-            <Text variant="caption" className="flex-1">
-              {t(`paywall.benefits.${key}`)}
-            </Text>
-          </View>
-        ))}
-      </View>
       {offersQuery.isPending && <Skeleton count={2} />}
       {offersQuery.isError && (
         <ErrorState title={t('paywall.offersError')} onRetry={() => void offersQuery.refetch()} />
@@ -100,6 +90,16 @@ export function Paywall({ navigation, onSubscribed }: PaywallProps): ReactElemen
         />
       )}
       {!isFooterSticky && footer}
+      <View className="gap-1.5 px-1">
+        {BENEFITS.map(({ key, icon }) => (
+          <View key={key} className="flex-row items-center gap-2.5">
+            <Icon name={icon} size={16} tone="accent" />
+            <Text variant="caption" className="flex-1">
+              {t(`paywall.benefits.${key}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
       {offer && (
         <TextButton
           label={t('paywall.restore')}

@@ -14,6 +14,7 @@ import { useToday } from '@/hooks/useToday';
 import { useWeekPlan } from '@/hooks/useWeekPlan';
 import { formatMinutes } from '@/utils/format';
 import { formatDate, formatDateRange } from '@/utils/formatDate';
+import { getSessionTitle } from '@/utils/sessionText';
 
 /** Below this width the times are left out, so that the names keep whole words. */
 const DETAIL_WIDTH = 260;
@@ -26,19 +27,19 @@ interface OutlineEntry {
 }
 
 function DayOutline({ day }: { day: DayPlan }): ReactElement[] {
-  const { t } = useTranslation(['subscription', 'week']);
+  const { t } = useTranslation('week');
   const isNarrow = useIsNarrow(DETAIL_WIDTH);
   const entries: OutlineEntry[] = [
-    ...day.sessions.map<OutlineEntry>(({ type, minutes }) => ({
+    ...day.sessions.map<OutlineEntry>(({ type, template, minutes }) => ({
       icon: SESSION_ICONS[type],
       tone: 'accent',
-      title: t(`week:types.${type}`),
+      title: getSessionTitle(template),
       detail: formatMinutes(minutes),
     })),
-    ...day.matches.map<OutlineEntry>(({ opponent, kickoffTime }) => ({
+    ...day.matches.map<OutlineEntry>(({ opponent, home, kickoffTime }) => ({
       icon: 'american-football',
       tone: 'default',
-      title: t('paywall.match', { opponent }),
+      title: t(home ? 'match.home' : 'match.away', { opponent }),
       detail: kickoffTime,
     })),
   ];
@@ -46,7 +47,7 @@ function DayOutline({ day }: { day: DayPlan }): ReactElement[] {
     entries.push({
       icon: 'lock-closed',
       tone: 'club',
-      title: t('paywall.clubNight'),
+      title: t('clubTraining'),
       detail: day.clubNight.time,
     });
 

@@ -13,7 +13,6 @@ const SHOWN_SLOT_COUNT = 3;
 export function SessionOutline({ slots }: { slots: ExerciseSlot[] }): ReactElement {
   const { t } = useTranslation('today');
   const unprotectedSlots = slots.filter((slot) => slot.protectedCategory === null);
-  const hiddenCount = unprotectedSlots.length - SHOWN_SLOT_COUNT;
   const protectedNames = slots.flatMap(({ protectedCategory }) =>
     protectedCategory ? [t(`protected.${protectedCategory}`)] : [],
   );
@@ -36,12 +35,6 @@ export function SessionOutline({ slots }: { slots: ExerciseSlot[] }): ReactEleme
           </Text>
         </View>
       )}
-      <View className="flex-row items-center gap-1">
-        <Text variant="captionStrong" tone="accent" className="shrink">
-          {hiddenCount > 0 ? t('session.more', { count: hiddenCount }) : t('session.seeAll')}
-        </Text>
-        <Icon name="chevron-forward" size={14} tone="accent" />
-      </View>
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { PlanChangesCard } from '@/components/week/PlanChangesCard';
-import { PlanGateCard } from '@/components/subscription/PlanGateCard';
 import type { TodayPlan } from '@/domain/planning/todayPlan';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
@@ -27,7 +26,6 @@ export function TodayAgenda({ plan }: { plan: TodayPlan }): ReactElement {
   return (
     <>
       {hasMatch && <MatchDayCard matches={day.matches} lock={lock} />}
-      {!lock && <PlanGateCard />}
       {session && (!lock || session.status === 'done') && <SessionStatusCard session={session} />}
       {isFree && <RedDayOffer />}
       {isFree && missedSessionCard}

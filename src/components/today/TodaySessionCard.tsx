@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { getSessionHref } from '@/components/week/getSessionHref';
 import { SessionReasons } from '@/components/week/SessionReasons';
 import type { PlannedSession } from '@/domain/planning/types';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useReasonText } from '@/hooks/useReasonText';
 import { formatMinutes } from '@/utils/format';
 import { getSessionTitle } from '@/utils/sessionText';
@@ -17,11 +19,14 @@ import { StartSessionButton } from './StartSessionButton';
 
 /** The preview lists the rest, so that the start button stays in reach. */
 const SHOWN_REASON_COUNT = 3;
+/** Below this height the list of exercises would push the start button under the tab bar. */
+const EXERCISE_LIST_MIN_HEIGHT = 720;
 
 export function TodaySessionCard({ session }: { session: PlannedSession }): ReactElement {
   const { t } = useTranslation(['today', 'week', 'common']);
   const router = useRouter();
   const getReasonText = useReasonText();
+  const isShort = useIsShort(EXERCISE_LIST_MIN_HEIGHT);
   const placement = getReasonText(session.placement);
   const painSwaps = session.slots
     .flatMap((slot) => slot.reasons)
@@ -47,7 +52,13 @@ export function TodaySessionCard({ session }: { session: PlannedSession }): Reac
             </Text>
           </View>
         </View>
-        <SessionOutline slots={session.slots} />
+        {!isShort && <SessionOutline slots={session.slots} />}
+        <View className="flex-row items-center gap-1">
+          <Text variant="captionStrong" tone="accent" className="shrink">
+            {t('session.seeAll', { count: session.slots.length })}
+          </Text>
+          <Icon name="chevron-forward" size={14} tone="accent" />
+        </View>
       </Pressable>
       <SessionReasons
         session={session}

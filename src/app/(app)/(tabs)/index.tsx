@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { PasskeyOfferCard } from '@/components/auth/PasskeyOfferCard';
-import { CheckInPrompt } from '@/components/checkIn/CheckInPrompt';
 import { PainFollowUpCard } from '@/components/safety/PainFollowUpCard';
 import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
 import { ActiveSessionCard } from '@/components/session/ActiveSessionCard';
+import { PlanGateCard } from '@/components/subscription/PlanGateCard';
 import { SyncStatusLine } from '@/components/sync/SyncStatusLine';
+import { DailyPrompt } from '@/components/today/DailyPrompt';
 import { NoGamesCard } from '@/components/today/NoGamesCard';
 import { SeasonOutlook } from '@/components/today/SeasonOutlook';
 import { TodayAgenda } from '@/components/today/TodayAgenda';
@@ -25,8 +26,9 @@ export default function TodayRoute(): ReactElement | null {
       <TodayHeader />
       <WeekStrip week={plan.week} />
       {lock ? <TrainingLockCard lock={lock} /> : <ActiveSessionCard />}
+      {!lock && <PlanGateCard />}
       {!lock && <NoGamesCard plan={plan} />}
-      <CheckInPrompt />
+      <DailyPrompt />
       <PainFollowUpCard />
       <TodayAgenda plan={plan} />
       <SeasonOutlook plan={plan} />
