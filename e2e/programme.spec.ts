@@ -40,7 +40,7 @@ test('a clip that fails leaves the written cues', async ({ page }) => {
 
   await launchApp(page, { player: await createPlayer(), path: '/exercise/tempoSquat' });
 
-  await expect(page.getByText('The clip didn’t load')).toBeVisible();
+  await expect(page.getByText("The clip didn't load")).toBeVisible();
   await expect(page.getByText('Go down for a slow count of three.')).toBeVisible();
 });
 

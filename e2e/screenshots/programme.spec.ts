@@ -44,7 +44,7 @@ test('exercise clip', async ({ page }) => {
 
   await blockClipDownloads(page);
   await page.reload();
-  await captureAt(page, 'The clip didn’t load', 'exercise-clip-failed');
+  await captureAt(page, "The clip didn't load", 'exercise-clip-failed');
 });
 
 test("a session's exercises", async ({ page }) => {

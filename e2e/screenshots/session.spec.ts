@@ -113,7 +113,7 @@ test('superset and sheets', async ({ page }) => {
 
 test('last set and summary', async ({ page }) => {
   await openSession(page, Infinity, { startedAt: `${TODAY}T06:06:00Z` });
-  await expect(page.getByText('That’s the lot')).toBeVisible();
+  await expect(page.getByText("That's the lot")).toBeVisible();
   await captureScreen(page, 'session-all-done');
 
   await pressButton(page, 'Finish session');

@@ -77,7 +77,7 @@ describe('exercise detail', () => {
 
     await act(() => void emitter.emit('statusChange', { status: 'error' }));
 
-    expect(screen.getByText(/The clip didn’t load/)).toBeOnTheScreen();
+    expect(screen.getByText(/The clip didn't load/)).toBeOnTheScreen();
     expect(screen.getByText(SQUAT_CUE)).toBeOnTheScreen();
   });
 
@@ -199,7 +199,7 @@ describe('coaching rules, signed out', () => {
     await fireEvent.press(await screen.findByRole('button', { name: /^Open Calf muscle strain/ }));
     await advanceTime(0);
 
-    expect(screen.getByText(/Couldn’t open the link/)).toBeOnTheScreen();
+    expect(screen.getByText(/Couldn't open the link/)).toBeOnTheScreen();
   });
 
   test('labels a rule with no source as coaching judgement', async () => {

@@ -541,7 +541,7 @@ describe('resuming and ending', () => {
     const session = createStartedSession([], { date: '2026-10-08' });
     const { api } = await openSession({ session, loggedSetCount: 3, url: '/' });
 
-    await pressButton('Finish it there');
+    await pressButton('Save as done');
     await syncApp();
 
     expect(api.listRecords('sessions')).toContainEqual({
