@@ -41,7 +41,7 @@ def _find_covered_ids(
     games: list[Game], fixtures: list[Fixture], options: ImportOptions
 ) -> set[str]:
     """Return the ids of the fixtures from the month of the first game to that of the last."""
-    dates = [game.date for game in games if game.doubt is None]
+    dates = [game.date for game in games if game.doubt in (None, "rearranged")]
     if not dates:
         return set()
     start, end = min(dates) + relativedelta(day=1), max(dates) + relativedelta(day=31)
@@ -98,7 +98,7 @@ def _is_current(game: Game, _fixture: Fixture) -> bool:
 
 
 def _is_respelled(game: Game, fixture: Fixture) -> bool:
-    shorter, longer = sorted(map(_get_opponent_key, (game, fixture)), key=len)
+    shorter, longer = sorted([_get_opponent_key(game), _get_opponent_key(fixture)], key=len)
     return game.doubt is None and shorter in longer
 
 

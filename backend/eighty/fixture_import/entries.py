@@ -29,6 +29,6 @@ class Entry:
     # The team of the entry's column, row or section, where the file gives one.
     team: str | None = None
     section: Section = field(default_factory=Section)
-    # True for a calendar's event, whose title need not name an opponent.
+    # True where the title may be about anything, as that of a calendar's event is.
     is_event: bool = False
     is_repeating: bool = False

@@ -10,6 +10,8 @@ MAX_ROW_COUNT = 5000
 # The header and the titles above it, which do not count towards `MAX_ROW_COUNT`.
 MAX_HEADER_ROW_COUNT = 30
 MAX_COLUMN_COUNT = 100
+# A row has one entry for each team column.
+MAX_ENTRY_COUNT = 25_000
 # Bounds the work of the text patterns on one cell or line.
 MAX_TEXT_LENGTH = 400
 

@@ -4,7 +4,12 @@ from collections import Counter
 from dataclasses import dataclass
 
 from eighty.fixture_import.entries import Entry
-from eighty.fixture_import.text.names import create_team_key, is_not_a_game, is_placeholder
+from eighty.fixture_import.text.names import (
+    create_team_key,
+    is_not_a_game,
+    is_placeholder,
+    is_squad,
+)
 
 
 @dataclass(frozen=True)
@@ -68,7 +73,11 @@ def choose_team(sides: list[Side], teams: list[FileTeam], names: tuple[str, ...]
 
     games = {id(side.entry) for side in sides if side.team and _is_game(side)}
     ever_present = [team.name for team in teams if team.game_count >= len(games)]
-    return ever_present[0] if len(ever_present) == 1 else None
+    if len(ever_present) != 1:
+        return None
+    # A nickname may be any squad's, but a list headed "Vets" is not the 1st XV's.
+    is_other_squad = is_squad(ever_present[0]) and any(map(is_squad, names))
+    return None if is_other_squad else ever_present[0]
 
 
 def select_sides(sides: list[Side], team: str | None) -> list[Side]:

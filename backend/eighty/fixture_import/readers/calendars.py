@@ -13,6 +13,12 @@ from eighty.fixture_import.readers.rows import clean_cell
 from eighty.fixture_import.text.titles import parse_title, parse_venue
 
 CALENDAR_START = re.compile(r"\s*BEGIN:VCALENDAR", re.IGNORECASE)
+LINE_FOLD = re.compile(r"(?:\r\n?|\n)[ \t]")
+# icalendar's time goes on decoding properties, so it is given only those that an import reads.
+USED_PROPERTY = re.compile(
+    r"(BEGIN|END|DTSTART|SUMMARY|LOCATION|DESCRIPTION|STATUS|RRULE|RDATE|TZ[A-Z]+)[:;]",
+    re.IGNORECASE,
+)
 
 
 def read_calendar(text: str) -> Iterator[Entry]:
@@ -25,9 +31,11 @@ def read_calendar(text: str) -> Iterator[Entry]:
 
 def _load_events(text: str) -> list[Component]:
     message = "That calendar file is damaged or cut short. Download it again."
+    lines = LINE_FOLD.sub("", text).splitlines()
+    used_lines = [line.strip() for line in lines if USED_PROPERTY.match(line)]
     try:
         # As bytes, since icalendar treats a one-line string as a path to open.
-        calendars = Calendar.from_ical(text.strip().encode(), multiple=True)
+        calendars = Calendar.from_ical("\r\n".join(used_lines).encode(), multiple=True)
     # A damaged file raises value, key, type or attribute errors, depending on the property.
     except Exception as error:
         raise FileError(message) from error

@@ -20,7 +20,8 @@ def read_text(text: str) -> Iterator[Entry]:
     for delimiter in DELIMITERS:
         if has_header([create_row(0, line.split(delimiter)) for line in first_lines]):
             return read_table(collect_rows(_split_rows(lines, delimiter)))
-    rows = (create_row(number, line.split("\t")) for number, line in enumerate(lines, start=1))
+    numbered_lines = enumerate(lines, start=1)
+    rows = (create_row(number, line.split("\t")) for number, line in numbered_lines if line.strip())
     return read_lines(collect_rows(rows))
 
 
@@ -30,7 +31,8 @@ def _split_rows(lines: list[str], delimiter: str) -> Iterator[Row]:
         # In strict mode an unclosed quotation mark is an error, and does not swallow later rows.
         reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
         for number, cells in enumerate(reader, start=1):
-            yield create_row(number, cells)
+            if any(cells):
+                yield create_row(number, cells)
     except csv.Error:
         message = f"Row {number + 1} has a stray quotation mark. Remove it and try again."
         raise FileError(message) from None

@@ -1,8 +1,16 @@
 """Chooses a reader by the file's content, since phones report names and types unreliably."""
 
+from itertools import islice
+
 from eighty.errors import MEGABYTE
 from eighty.fixture_import.entries import Entry
-from eighty.fixture_import.errors import MAX_FILE_BYTES, MAX_ROW_COUNT, FileError, TooManyRowsError
+from eighty.fixture_import.errors import (
+    MAX_ENTRY_COUNT,
+    MAX_FILE_BYTES,
+    MAX_ROW_COUNT,
+    FileError,
+    TooManyRowsError,
+)
 from eighty.fixture_import.readers.calendars import CALENDAR_START, read_calendar
 from eighty.fixture_import.readers.delimited import read_text
 from eighty.fixture_import.readers.workbooks import read_workbook
@@ -26,11 +34,15 @@ def read_entries(content: bytes) -> list[Entry]:
             raise FileError(message)
 
     if content.startswith(ZIP_SIGNATURE):
-        entries = list(read_workbook(content))
+        reader = read_workbook(content)
     else:
         text = _decode_text(content)
-        entries = list(read_calendar(text) if CALENDAR_START.match(text) else read_text(text))
-    if len({(entry.row.sheet, entry.row.number) for entry in entries}) > MAX_ROW_COUNT:
+        reader = read_calendar(text) if CALENDAR_START.match(text) else read_text(text)
+    entries = list(islice(reader, MAX_ENTRY_COUNT + 1))
+    row_count = len({(entry.row.sheet, entry.row.number) for entry in entries})
+    if len(entries) > MAX_ENTRY_COUNT:
+        raise FileError(f"That has more than the limit of {MAX_ENTRY_COUNT:,} games.", "too_large")
+    if row_count > MAX_ROW_COUNT:
         raise TooManyRowsError
     return entries
 

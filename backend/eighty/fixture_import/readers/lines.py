@@ -13,6 +13,10 @@ from eighty.fixture_import.text.titles import BREAK, SCORE, VERSUS, parse_title
 # "[03/08/2026, 19:02] Sam: " and "03/08/2026, 19:02 - Sam: ", which a chat app adds when copying.
 CHAT_PREFIX = re.compile(r"^(\[[\d/.,: apm]+\]|[\d/.]+, [\d:]+( [ap]m)? -) [^:]+: ", re.IGNORECASE)
 LEADING_DAY = re.compile(rf"\W*(({WEEKDAY},? )?\d\d?{ORDINAL})(?![\w:./]| xv| team)", re.IGNORECASE)
+# More words than this may be a sentence, such as "Subs are due by 30 Sept".
+MAX_NAME_WORD_COUNT = 3
+# How far below a game its time, venue or status may be.
+MAX_DETAIL_LINE_COUNT = 6
 
 
 @dataclass
@@ -101,13 +105,13 @@ def _read_single_game(block: Block, row: Row, game_indexes: list[int]) -> Iterat
         row, game_text = block.lines[game_indexes[0]]
         texts = [game_text, *_select_details(block.lines)]
     else:
-        texts = [text for _, text in block.lines[:6]]
+        texts = [text for _, text in block.lines[:MAX_DETAIL_LINE_COUNT]]
     yield _create_entry(block, row, BREAK.join(texts))
 
 
 def _select_details(lines: list[tuple[Row, str]]) -> list[str]:
     """Return the lines that hold only a time, venue or status. Other lines are conversation."""
-    return [text for _, text in lines[:6] if not parse_title(text).names]
+    return [text for _, text in lines[:MAX_DETAIL_LINE_COUNT] if not parse_title(text).names]
 
 
 def _create_entry(block: Block, row: Row, text: str) -> Entry:
@@ -119,4 +123,5 @@ def _create_entry(block: Block, row: Row, text: str) -> Entry:
         time_text=title.time_text,
         team=title.squad or block.section.team,
         section=block.section,
+        is_event=any(len(name.split()) > MAX_NAME_WORD_COUNT for name in title.names[:1]),
     )

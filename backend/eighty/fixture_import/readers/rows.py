@@ -15,6 +15,7 @@ from eighty.fixture_import.errors import (
 )
 
 INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f-\x9f\xad\u200b-\u200f\u2060\ufeff]")
+WORD_CHARACTER = re.compile(r"[^\W_]")
 
 
 def clean_cell(text: str) -> str:
@@ -28,9 +29,11 @@ def create_row(number: int, cells: list[str], sheet: str | None = None) -> Row:
 
 
 def collect_rows(rows: Iterable[Row]) -> list[Row]:
-    """Return the rows that are not empty. Stops reading as soon as there are too many."""
+    """Return the rows that hold a letter or digit. Stops reading as soon as there are too many."""
     limit = MAX_ROW_COUNT + MAX_HEADER_ROW_COUNT
-    filled_rows = list(islice((row for row in rows if any(row.cells)), limit + 1))
+    filled_rows = list(
+        islice((row for row in rows if WORD_CHARACTER.search("".join(row.cells))), limit + 1)
+    )
     if len(filled_rows) > limit:
         raise TooManyRowsError
     return filled_rows

@@ -1,12 +1,13 @@
 """Reads rows that have a header, from a CSV file, a worksheet or pasted cells."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
 from eighty.fixture_import.entries import Entry, Row
 from eighty.fixture_import.errors import MAX_HEADER_ROW_COUNT
 from eighty.fixture_import.readers.columns import Layout, OpponentColumn, find_layout
 from eighty.fixture_import.text.headings import Section, apply_heading
+from eighty.fixture_import.text.names import is_not_a_game
 from eighty.fixture_import.text.titles import Title, parse_status, parse_title, parse_venue
 
 
@@ -33,22 +34,26 @@ def read_table(rows: list[Row], team: str | None = None) -> Iterator[Entry]:
 
 
 def _read_row(row: Row, layout: Layout, section: Section) -> Iterator[Entry]:
-    for column in layout.opponent_columns or [None]:
+    # A table of home and away teams has no opponent column.
+    columns: Sequence[OpponentColumn | None] = layout.opponent_columns or (None,)
+    for column in columns:
         venue_indexes = column.venue_indexes if column else layout.indexes["venue"]
         time_indexes = column.time_indexes if column else layout.indexes["time"]
         venue_cells = _get_cells(row, venue_indexes)
         time_text = _get_first_cell(row, time_indexes)
         title = _read_title(row, layout, column, venue_cells)
-        # A blank cell is a free week, unless the rest of the row describes a game.
         is_shared_row = column is not None and column.team is not None
-        if not title.names and (is_shared_row or not (venue_cells or time_text)):
+        # A blank cell is a free week, unless the rest of the row describes a game.
+        describes_game = (venue_cells or time_text) and not any(map(is_not_a_game, venue_cells))
+        if not title.names and (is_shared_row or not describes_game):
             continue
 
         status_cells = [*_get_cells(row, layout.indexes["status"]), time_text, *venue_cells]
-        description = _get_first_cell(row, layout.indexes["description"])
-        statuses = map(
-            parse_status, status_cells if is_shared_row else [*status_cells, description]
-        )
+        if not is_shared_row:
+            # Later words of a note may be about another game, as in "Moved after postponed tie".
+            note = _get_first_cell(row, layout.indexes["description"])
+            status_cells.append(" ".join(note.split()[:2]))
+        statuses = map(parse_status, status_cells)
         own_team = _get_first_cell(row, layout.indexes["team"])
         if column and column.index in layout.indexes["team"]:
             own_team = ""

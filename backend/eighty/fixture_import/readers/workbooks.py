@@ -70,7 +70,7 @@ def _iterate_rows(content: bytes) -> Iterator[Row]:
             if sheet.sheet_state != "visible":
                 continue
             # Some programs declare a range smaller than the one they fill.
-            sheet.reset_dimensions()  # type: ignore[attr-defined]
+            sheet.reset_dimensions()
             for number, values in enumerate(sheet.iter_rows(values_only=True), start=1):
                 scanned_row_count += 1
                 if scanned_row_count > MAX_SCANNED_ROW_COUNT:

@@ -12,12 +12,14 @@ from eighty.sync.records.fixtures import FixtureStatus
 BREAK = " | "
 
 STATUS_PATTERNS: dict[FixtureStatus, re.Pattern[str]] = {
-    "postponed": re.compile(r"\b(postponed|ppd?|p ?[-–v] ?p)\b|\(p\)|^p$", re.IGNORECASE),
+    "postponed": re.compile(r"\b(postponed(?! from)|ppd?|p ?[-–v] ?p)\b|\(p\)|^p$", re.IGNORECASE),
     "cancelled": re.compile(
         r"\b(cancell?ed|canx|called off|(home |away )?walkover|[ha]wo|conceded)\b|^off$", re.I
     ),
 }
-VENUE_CELL = re.compile(r"\W*(?:([ha])\W*$|(home|away)\b(?! park| farm))", re.IGNORECASE)
+VENUE_CELL = re.compile(
+    r"^\W*(?:([ha])\W*$|(home|away)\b(?! park| farm))|\((h|a|home|away)\)", re.IGNORECASE
+)
 VENUE_IN_TEXT = re.compile(
     r"[(\[] ?(h|a|home|away) ?\*?[)\]]"
     r"|\b(?:at )?(home|away)\b(?! (?:park|farm|guard))(?: (?:match|game|fixture))?(?: to| at)?\b"
@@ -64,7 +66,7 @@ class Title:
 
 def parse_venue(cell: str) -> bool | None:
     """Return True for a cell such as "H*" or "Home match", False for away, else None."""
-    match = VENUE_CELL.match(cell)
+    match = VENUE_CELL.search(cell)
     return None if match is None else _is_home(match)
 
 

@@ -1,0 +1,3 @@
+from tests.teams.conftest import member, organiser, outsider, team
+
+__all__ = ["member", "organiser", "outsider", "team"]
