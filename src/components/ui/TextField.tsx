@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputInstance, type TextInputProps } from 're
 
 import { FONT_FAMILIES } from '@/constants/fonts';
 import { useThemeColors } from '@/hooks/useThemeColors';
+import { joinClassNames } from '@/utils/joinClassNames';
 
 import { Field, getInputClassName, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -46,7 +47,12 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accentText}
-          className="min-h-[50px] min-w-0 flex-1 py-2 text-[16px] text-text web:outline-none"
+          // A phone grows a multiline field without bound, unless it has a height.
+          className={joinClassNames(
+            'min-w-0 flex-1 text-[16px] text-text web:outline-none',
+            inputProps.multiline ? 'h-48 py-3' : 'min-h-[50px] py-2',
+          )}
+          textAlignVertical={inputProps.multiline ? 'top' : undefined}
           style={isMonospaced && { fontFamily: FONT_FAMILIES.figureBold }}
           onFocus={(event) => {
             setIsFocused(true);
