@@ -4,14 +4,9 @@ import { createSaturdayFixtures } from '@test/factories/records';
 
 import { launchApp, setOffline } from './support/app';
 import { createPlayer, listRecords } from './support/backend';
+import { finishEarly, startSession } from './support/session';
 
 const createProp = () => createPlayer({ records: { extraFixtures: createSaturdayFixtures() } });
-
-async function startSession(page: Page) {
-  await page.getByRole('button', { name: 'Start session' }).click();
-  await page.getByRole('button', { name: 'Skip warm-up' }).click();
-  await expect(page.getByRole('heading', { name: 'Back squat', exact: true })).toBeVisible();
-}
 
 /** Logs set `setNumber` as 5 reps of 100 kg at RPE 7. */
 async function logSquat(page: Page, setNumber: number) {
@@ -19,13 +14,6 @@ async function logSquat(page: Page, setNumber: number) {
   await page.getByLabel('Weight in kg').fill('100');
   await page.getByLabel('Reps', { exact: true }).fill('5');
   await page.getByRole('button', { name: 'Log set at effort 7' }).click();
-}
-
-async function finishEarly(page: Page) {
-  await page.getByRole('button', { name: /All exercises/ }).click();
-  await page.getByRole('button', { name: 'Finish session' }).click();
-  await page.getByRole('button', { name: 'Finish now' }).click();
-  await expect(page.getByText('What you did')).toBeVisible();
 }
 
 test('acceptance 7: three sets of five squats at 100 kg and RPE 7 make the next target 105 kg', async ({
