@@ -7,6 +7,8 @@ import type { Prescription } from './content/types';
 import { createTargetFields } from './slotTarget';
 import type { Exercise, ExerciseCategory, SessionRequest } from './types';
 
+type SlotConditions = Pick<SessionRequest, 'equipment' | 'age'>;
+
 const LIFT_CATEGORIES: ExerciseCategory[] = ['squat', 'singleLeg', 'hinge', 'push', 'pull'];
 const UNLOADED_LIFT_REST_SECONDS = 90;
 const MINOR_RPE_CAP = 8;
@@ -46,7 +48,7 @@ function applyYouthExercise(slot: ExerciseSlot): ExerciseSlot {
   return youthReplacementId ? replaceSlotExercise(slot, getExercise(youthReplacementId)) : slot;
 }
 
-export function applyLocation(slot: ExerciseSlot, equipment: TrainingLocation): ExerciseSlot {
+function applyLocation(slot: ExerciseSlot, equipment: TrainingLocation): ExerciseSlot {
   const exercise = getExercise(slot.exerciseId);
   if (exercise.locations.includes(equipment)) return slot;
 
@@ -84,16 +86,8 @@ function applyRpeCap(slot: ExerciseSlot, rpeCap: number): ExerciseSlot {
   return { ...slot, rpeCap: Math.min(slot.rpeCap ?? rpeCap, rpeCap) };
 }
 
-/** Returns `prescription` as a slot that suits the player's equipment and age. */
-export function createSlot(
-  prescription: Prescription,
-  { equipment, age }: Pick<SessionRequest, 'equipment' | 'age'>,
-): ExerciseSlot {
-  const slot = toSlot(
-    equipment === 'home' && prescription.home
-      ? { ...prescription, ...prescription.home, percentOneRm: undefined }
-      : prescription,
-  );
+/** Returns `slot` with the exercise, dose and effort cap that suit the player's equipment and age. */
+export function adaptSlot(slot: ExerciseSlot, { equipment, age }: SlotConditions): ExerciseSlot {
   if (age < YOUTH_AGE_LIMIT) {
     // The second pass covers a home exercise whose gym counterpart is a barbell lift.
     const youthSlot = applyYouthExercise(applyLocation(applyYouthExercise(slot), equipment));
@@ -101,4 +95,13 @@ export function createSlot(
   }
   const localSlot = applyLocation(slot, equipment);
   return age < ADULT_AGE ? applyRpeCap(localSlot, MINOR_RPE_CAP) : localSlot;
+}
+
+export function createSlot(prescription: Prescription, conditions: SlotConditions): ExerciseSlot {
+  const slot = toSlot(
+    conditions.equipment === 'home' && prescription.home
+      ? { ...prescription, ...prescription.home, percentOneRm: undefined }
+      : prescription,
+  );
+  return adaptSlot(slot, conditions);
 }

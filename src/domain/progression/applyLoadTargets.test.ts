@@ -81,6 +81,14 @@ describe('the effort rule', () => {
     expect(planSlot(createLoadContext([createTraining({ slot: curl })]), curl).targetKg).toBe(14);
   });
 
+  test('names the increase from a 22.7 kg dumbbell without floating-point error', () => {
+    const curl = { exerciseId: 'dumbbellCurl', targetKg: 22.7 };
+
+    const slot = planSlot(createLoadContext([createTraining({ slot: curl })]), curl);
+
+    expect(slot.reasons[0]?.values.increaseKg).toBe(1.3);
+  });
+
   test('keeps the last load when the change is overridden', () => {
     const context = createLoadContext([createTraining()], { overrides: ['load:backSquat'] });
 
@@ -127,6 +135,23 @@ describe('a layoff', () => {
     ]);
 
     expect(planSlot(context).targetKg).toBe(90);
+  });
+
+  test('does not cut again a load that was already cut for a layoff', () => {
+    const earlier = createTraining({ date: '2026-08-03' });
+    const slot = planSlot(createLoadContext([earlier], { today: '2026-09-07' }));
+    const comeback = createTraining({ date: '2026-09-07', slot });
+
+    expect(planSlot(createLoadContext([earlier, comeback])).targetKg).toBe(90);
+  });
+
+  test('does not apply to a lift that a light session has kept up', () => {
+    const context = createLoadContext([
+      createTraining({ date: '2026-08-31', sets: repeatSet(3, { rpe: 8 }) }),
+      createTraining({ template: 'lightCombined', slot: { targetKg: 80, targetReps: 3 } }),
+    ]);
+
+    expect(planSlot(context).targetKg).toBe(100);
   });
 
   test('does not apply after 27 days', () => {

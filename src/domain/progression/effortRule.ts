@@ -16,7 +16,10 @@ export function isStale(result: LiftResult, context: LoadContext): boolean {
   return countDaysBetween(result.date, context.today) >= LAYOFF_DAYS;
 }
 
-/** Returns `kg` less 10% after 28 days without `exercise` in any session; otherwise null. */
+/**
+ * Returns `kg` less 10% after 28 days without `exercise` in any session; otherwise null. Two
+ * layoffs in a row cut once, or a lift that comes round every month would shrink to nothing.
+ */
 export function findLayoffTarget(
   exercise: Exercise,
   kg: number,
@@ -26,9 +29,10 @@ export function findLayoffTarget(
   const latest = findLatestResult(context.history, exercise.id);
   if (!latest || !isStale(latest, context)) return null;
 
-  const targetKg = decreaseLoad(kg, LAYOFF_FRACTION, scale);
+  const isAlreadyCut = latest.slot.reasons.some(({ code }) => code === 'progression.layoff');
+  const targetKg = isAlreadyCut ? kg : decreaseLoad(kg, LAYOFF_FRACTION, scale);
   const weekCount = Math.floor(countDaysBetween(latest.date, context.today) / 7);
-  const code = targetKg < kg ? 'progression.layoff' : 'progression.lightestLoad';
+  const code = isAlreadyCut || targetKg < kg ? 'progression.layoff' : 'progression.lightestLoad';
   return {
     targetKg,
     reason: createProgressionReason(code, exercise.id, { weekCount, kg: targetKg }),
@@ -75,6 +79,7 @@ export function applyEffortRule(
   const increaseKg =
     exercise.implement === 'backpack' ? scale.stepKg : INCREASE_KG[exercise.region];
   const targetKg = increaseLoad(lastKg, increaseKg, scale);
-  const values = { lastKg, increaseKg: targetKg - lastKg };
+  // A load such as 22.7 kg leaves floating-point error in the difference.
+  const values = { lastKg, increaseKg: Number((targetKg - lastKg).toFixed(2)) };
   return { targetKg, reason: createProgressionReason('progression.easy', exercise.id, values) };
 }

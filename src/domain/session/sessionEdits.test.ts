@@ -1,5 +1,8 @@
+import { buildSession } from '@/domain/programme/buildSession';
 import { getExercise } from '@/domain/programme/catalogue';
 import type { Session } from '@/types/records';
+import { createSessionRequest } from '@test/factories/programme';
+import { createSession } from '@test/factories/records';
 import { createPainRestriction } from '@test/factories/safety';
 import {
   createLoadContext,
@@ -133,4 +136,21 @@ describe('restrictSession', () => {
 
     expect(session.slots[0]).toMatchObject({ exerciseId: 'backSquat', targetSets: 2 });
   });
+});
+
+test('a switch to the gym gives a player under 16 no barbell lift', () => {
+  const { slots } = buildSession(
+    createSessionRequest({ template: 'maintenance', age: 14, equipment: 'home' }),
+  );
+  const started = {
+    session: createSession({ slots, equipment: 'home' }),
+    sets: [],
+    loadContext: createLoadContext([], { age: 14 }),
+  };
+
+  const session = changeEquipment(started, 'gym');
+
+  expect(listExerciseIds(session).filter((id) => getExercise(id).implement === 'barbell')).toEqual(
+    [],
+  );
 });

@@ -1,5 +1,5 @@
 import { replaceSlotExercise } from '@/domain/programme/alternatives';
-import { applyLocation } from '@/domain/programme/createSlot';
+import { adaptSlot } from '@/domain/programme/createSlot';
 import { estimateSessionMinutes } from '@/domain/programme/sessionDuration';
 import { trimSlots } from '@/domain/programme/trimSlots';
 import type { Exercise } from '@/domain/programme/types';
@@ -56,7 +56,7 @@ export function swapExercise(
 
 export function changeEquipment(started: StartedSession, equipment: TrainingLocation): Session {
   const session = replaceExercises(started, (slots) =>
-    slots.map((slot) => applyLocation(slot, equipment)),
+    slots.map((slot) => adaptSlot(slot, { equipment, age: started.loadContext.age })),
   );
   return { ...session, equipment };
 }

@@ -15,6 +15,7 @@ export const JUMP_SQUAT: Prescription = {
   exerciseId: 'loadedJumpSquat',
   sets: 4,
   target: 3,
+  percentOneRm: 20,
   restSeconds: 90,
 };
 
