@@ -8,6 +8,7 @@ import { selectProgressInput } from '@/store/player/progressSelectors';
 import { usePlayerAge } from './useAccount';
 import { useOlderMonths } from './useOlderMonths';
 import { usePlayerSelector } from './usePlayerSelector';
+import { useSafetyStatus } from './useSafetyStatus';
 import { useToday } from './useToday';
 
 /** Returns null while the older months load. Out of focus, it keeps its last result. */
@@ -18,10 +19,11 @@ export function useProgress(): Progress | null {
   useOlderMonths('weekSummaries');
   const today = useToday();
   const age = usePlayerAge();
+  const { pauses } = useSafetyStatus();
   // The tab stays mounted during a session, and must not render its charts for each logged set.
   const isFocused = useIsFocused();
   const input = usePlayerSelector(
-    useShallow((store) => (isFocused ? selectProgressInput(store, today, age) : null)),
+    useShallow((store) => (isFocused ? selectProgressInput(store, { today, age, pauses }) : null)),
   );
 
   const [built, setBuilt] = useState<{ input: ProgressInput; progress: Progress }>();

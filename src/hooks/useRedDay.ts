@@ -1,4 +1,5 @@
 import type { PlannedSession } from '@/domain/planning/types';
+import { isRedCheckIn } from '@/domain/readiness/applyReadiness';
 import { READINESS_OVERRIDE_KEY } from '@/domain/readiness/reasons';
 
 import { usePlanActions } from './usePlanActions';
@@ -17,7 +18,7 @@ export function useRedDay(): RedDay {
   const checkIn = useTodayCheckIn();
   const { moveSession, setRecovery, overrideSession } = usePlanActions();
   return {
-    isRed: checkIn?.colour === 'red' && !checkIn.overridden,
+    isRed: isRedCheckIn(checkIn),
     restoreSession(session) {
       if (session.date === today) setRecovery(session, false);
       else moveSession(session, today);

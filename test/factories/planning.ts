@@ -12,6 +12,7 @@ import type {
 } from '@/types/records';
 
 import { createProfile, createSeason, TODAY } from './records';
+import { createSafetyStatus } from './safety';
 
 export function createMatch(overrides: Partial<Match> = {}): Match {
   return {
@@ -51,7 +52,7 @@ export function createPlanInput(overrides: Partial<PlanInput> = {}): PlanInput {
     liftHistory: buildLiftHistory({ sessions: [], sets: [], oneRms: [] }),
     exerciseSwaps: [],
     checkIn: null,
-    safety: { lock: null, painRestrictions: [], recoveryOffer: null, returnDates: [] },
+    safety: createSafetyStatus(),
     ...overrides,
   };
 }

@@ -2,7 +2,7 @@ import { addDays, toLocalInstant } from '@/domain/calendar';
 import { deriveCases } from '@/domain/safety/headInjury/deriveCases';
 import { toTimestamp } from '@/domain/safety/headInjury/eventDrafts';
 import type { HeadInjuryCase } from '@/domain/safety/headInjury/types';
-import type { PainRestriction } from '@/domain/safety/types';
+import type { PainRestriction, SafetyStatus } from '@/domain/safety/types';
 import type { HeadInjuryEvent, IllnessReport, PainReport, TimeOfDay } from '@/types/records';
 
 import { TODAY } from './records';
@@ -99,6 +99,17 @@ export function createIllnessReport(overrides: Partial<IllnessReport> = {}): Ill
     reportedAt: getCaseInstant(0, '07:00').toISOString(),
     assessedAt: null,
     endedAt: null,
+    ...overrides,
+  };
+}
+
+export function createSafetyStatus(overrides: Partial<SafetyStatus> = {}): SafetyStatus {
+  return {
+    lock: null,
+    painRestrictions: [],
+    recoveryOffer: null,
+    returnDates: [],
+    pauses: [],
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-import { createPlanInput, getSession, listCodes } from '@test/factories/planning';
+import { advanceTo, createPlanInput, getSession, listCodes } from '@test/factories/planning';
 import {
   createCheckIn,
   createDecision,
@@ -6,16 +6,15 @@ import {
   createSession,
   TODAY,
 } from '@test/factories/records';
+import { createSafetyStatus } from '@test/factories/safety';
+import { createOneRm } from '@test/factories/training';
 
+import { buildLiftHistory } from '@/domain/progression/liftHistory';
 import { createSafetyReason } from '@/domain/safety/reasons';
-import type { PainRestriction, SafetyStatus, TrainingLock } from '@/domain/safety/types';
+import type { PainRestriction, TrainingLock } from '@/domain/safety/types';
 import type { BodyArea } from '@/types/records';
 
 import { planWeek } from './planWeek';
-
-function createSafety(overrides: Partial<SafetyStatus>): SafetyStatus {
-  return { lock: null, painRestrictions: [], recoveryOffer: null, returnDates: [], ...overrides };
-}
 
 function createLock(until: string | null): TrainingLock {
   return { kind: 'illness', reason: createSafetyReason('safety.illnessPause'), until };
@@ -64,7 +63,7 @@ describe('readiness', () => {
 describe('locks', () => {
   test('an open-ended lock locks every unfinished session', () => {
     const input = createPlanInput({
-      safety: createSafety({ lock: createLock(null) }),
+      safety: createSafetyStatus({ lock: createLock(null) }),
       sessions: [createSession()],
     });
 
@@ -76,7 +75,7 @@ describe('locks', () => {
   });
 
   test('a lock with an end frees the days after it', () => {
-    const safety = createSafety({ lock: createLock('2026-10-13T09:00:00Z') });
+    const safety = createSafetyStatus({ lock: createLock('2026-10-13T09:00:00Z') });
 
     expect(
       planWeek(createPlanInput({ safety }), TODAY).sessions.map(({ status }) => status),
@@ -84,7 +83,7 @@ describe('locks', () => {
   });
 
   test('a locked session cannot be moved', () => {
-    const safety = createSafety({ lock: createLock(null) });
+    const safety = createSafetyStatus({ lock: createLock(null) });
 
     expect(getSession(planWeek(createPlanInput({ safety }), TODAY), 'strength').isMovable).toBe(
       false,
@@ -92,12 +91,83 @@ describe('locks', () => {
   });
 });
 
-test('prehab replaces a session that pain has emptied', () => {
-  const safety = createSafety({
-    painRestrictions: [createRemoval('quadriceps'), createRemoval('hamstring')],
+describe('a session that pain has emptied', () => {
+  const THURSDAY = '2026-10-15';
+  const safety = createSafetyStatus({ painRestrictions: [createRemoval('quadriceps')] });
+
+  test('becomes prehab', () => {
+    expect(getSession(planWeek(createPlanInput({ safety }), TODAY), 'power').template).toBe(
+      'prehab',
+    );
   });
 
-  expect(getSession(planWeek(createPlanInput({ safety }), TODAY), 'power').template).toBe('prehab');
+  test.each(['amber', 'red'] as const)('still follows a check-in that is %s', (colour) => {
+    const checkIn = createCheckIn({ date: THURSDAY, colour });
+
+    const session = getSession(planWeek(createPlanInput({ safety, checkIn }), TODAY), 'power');
+
+    expect(session.reasons[0]).toMatchObject({
+      code: `readiness.${colour}`,
+      overrideKey: 'readiness',
+    });
+  });
+
+  test('keeps the supervision note under 18', () => {
+    const input = createPlanInput({ safety, dateOfBirth: '2009-06-01' });
+
+    const session = getSession(planWeek(input, TODAY), 'power');
+
+    expect(listCodes(session.reasons)).toContain('programme.underEighteen');
+  });
+
+  test('says to rest when no prehab is left either', () => {
+    const painRestrictions = [
+      createRemoval('trunk'),
+      createRemoval('upperBack'),
+      createRemoval('knee'),
+    ];
+    const input = createPlanInput({ safety: createSafetyStatus({ painRestrictions }) });
+
+    const session = getSession(planWeek(input, TODAY), 'strength');
+
+    expect([session.slots, session.reasons[0]?.code]).toEqual([[], 'planning.restForPain']);
+  });
+});
+
+describe('an earlier week', () => {
+  const nextMonday = advanceTo(createPlanInput(), '2026-10-19');
+
+  test('shows the sessions of a training pause as locked, not missed', () => {
+    const safety = createSafetyStatus({ pauses: [{ start: '2026-10-14', end: '2026-10-16' }] });
+
+    const week = planWeek({ ...nextMonday, safety }, TODAY);
+
+    expect(week.sessions.map(({ status }) => status)).toEqual(['missed', 'locked', 'missed']);
+  });
+
+  test("is not changed by today's pain", () => {
+    const safety = createSafetyStatus({ painRestrictions: [createRemoval('quadriceps')] });
+
+    const week = planWeek({ ...nextMonday, safety }, TODAY);
+
+    expect(getSession(week, 'power').template).toBe('powerPrimer');
+  });
+});
+
+describe('a lasting swap from a hold to Nordic curls', () => {
+  const exerciseSwaps = [
+    { id: 'benchIsometricBridge', replacementId: 'nordicCurl' },
+    { id: 'floorHeelDig', replacementId: 'anchoredNordicCurl' },
+  ];
+
+  test.each([
+    ['power', 'benchIsometricBridge'],
+    ['recovery', 'floorHeelDig'],
+  ] as const)('is left out of %s next to a game', (type, expectedExerciseId) => {
+    const { slots } = getSession(planWeek(createPlanInput({ exerciseSwaps }), TODAY), type);
+
+    expect(slots.find(({ id }) => id === 'hamstring')?.exerciseId).toBe(expectedExerciseId);
+  });
 });
 
 test('45 minutes keeps Nordic curls and neck work and trims the rest', () => {
@@ -108,4 +178,13 @@ test('45 minutes keeps Nordic curls and neck work and trims the rest', () => {
   const exerciseIds = session.slots.map(({ exerciseId }) => exerciseId);
   expect(exerciseIds).toEqual(expect.arrayContaining(['nordicCurl', 'bandNeckIsometric']));
   expect(listCodes(session.reasons)).toEqual(['programme.timeFit']);
+});
+
+test('a first jump squat takes a fifth of the back squat, shared between two dumbbells', () => {
+  const oneRms = [createOneRm({ kg: 160 })];
+  const liftHistory = buildLiftHistory({ sessions: [], sets: [], oneRms });
+
+  const { slots } = getSession(planWeek(createPlanInput({ liftHistory }), TODAY), 'power');
+
+  expect(slots.find(({ id }) => id === 'jumpSquat')?.targetKg).toBe(16);
 });

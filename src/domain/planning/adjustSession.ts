@@ -4,6 +4,8 @@ import { estimateSessionMinutes } from '@/domain/programme/sessionDuration';
 import { applyLoadTargets } from '@/domain/progression/applyLoadTargets';
 import { applyReadiness } from '@/domain/readiness/applyReadiness';
 import { applyPainRestrictions } from '@/domain/safety/applyPainRestrictions';
+import { isPausedOn } from '@/domain/safety/pauses';
+import type { SafetyStatus } from '@/domain/safety/types';
 import type { ExerciseSlot } from '@/types/records';
 
 import type { BuiltWeekSession } from './buildWeekSessions';
@@ -32,12 +34,14 @@ function applyPain(session: BuiltWeekSession, { safety }: PlanInput): BuiltWeekS
   if (!isEmptied) return { ...session, slots, reasons: [...reasons, ...session.reasons] };
 
   const prehab = buildSession({ ...request, template: 'prehab', includesSpeedBlock: false });
+  const prehabSlots = restrictSlots(prehab.slots).slots;
+  const code = prehabSlots.length > 0 ? 'planning.prehabForPain' : 'planning.restForPain';
   return {
     ...session,
     type: 'prehab',
     template: 'prehab',
-    slots: restrictSlots(prehab.slots).slots,
-    reasons: [createPlanningReason('planning.prehabForPain'), ...reasons],
+    slots: prehabSlots,
+    reasons: [createPlanningReason(code), ...reasons, ...prehab.reasons],
   };
 }
 
@@ -53,15 +57,17 @@ function applyLoads(session: BuiltWeekSession, input: PlanInput): BuiltWeekSessi
   return { ...session, slots };
 }
 
-/** Locks an unfinished session on any day up to the last of the lock. Earlier weeks' misses stand. */
-function applyLock(
-  session: PlannedSession,
-  { safety: { lock }, today }: PlanInput,
-): PlannedSession {
+/** Locks an unfinished session on any day up to the last of the lock. */
+function applyLock(session: PlannedSession, { lock }: SafetyStatus): PlannedSession {
   if (!lock || session.status === 'done' || session.status === 'skipped') return session;
-  if (session.status === 'missed' && session.date < getWeekStart(today)) return session;
   if (lock.until !== null && session.date > toCalendarDate(new Date(lock.until))) return session;
   return { ...session, status: 'locked', isMovable: false, reasons: [lock.reason] };
+}
+
+/** A session that fell in a training pause was not the player's to miss. */
+function applyPastPauses(session: PlannedSession, { pauses }: SafetyStatus): PlannedSession {
+  if (session.status !== 'missed' || !isPausedOn(session.date, pauses)) return session;
+  return { ...session, status: 'locked', isMovable: false };
 }
 
 function toPlannedSession({ request, started, ...session }: BuiltWeekSession): PlannedSession {
@@ -73,12 +79,16 @@ function toPlannedSession({ request, started, ...session }: BuiltWeekSession): P
 }
 
 /**
- * Applies what is known of the player today: readiness, pain, loads, then any lock. A started
- * session keeps the contents that it started with, and only the lock applies.
+ * Applies what is known of the player today: pain, readiness, loads, then any lock. A started
+ * session keeps the contents that it started with, and an earlier week stays as it was planned.
  */
 export function adjustSession(session: BuiltWeekSession, input: PlanInput): PlannedSession {
-  const adjustedSession = session.started
-    ? session
-    : applyLoads(applyPain(applyCheckIn(session, input), input), input);
-  return applyLock(toPlannedSession(adjustedSession), input);
+  const { safety, today } = input;
+  if (session.started) return applyLock(toPlannedSession(session), safety);
+  if (session.weekStart < getWeekStart(today))
+    return applyPastPauses(toPlannedSession(session), safety);
+
+  // Readiness follows pain, so that it also reaches the prehab that replaces an emptied session.
+  const adjustedSession = applyLoads(applyCheckIn(applyPain(session, input), input), input);
+  return applyLock(toPlannedSession(adjustedSession), safety);
 }

@@ -1,7 +1,8 @@
 import { calculateAge } from '@/domain/calendar';
 import { buildSession } from '@/domain/programme/buildSession';
+import { isEasedForMatch } from '@/domain/programme/matchProximity';
 import type { SessionRequest } from '@/domain/programme/types';
-import { applyExerciseSwaps } from '@/domain/progression/applyExerciseSwaps';
+import { applyExerciseSwaps, listLightSwaps } from '@/domain/progression/applyExerciseSwaps';
 import type { Session, TrainingLocation } from '@/types/records';
 
 import type { Ramp } from './ramps';
@@ -18,13 +19,20 @@ export interface BuiltWeekSession extends Omit<PlannedSession, 'minutes'> {
   started: Session | null;
 }
 
+/** A session that was started without sprints can no longer gain them. */
+function canHoldSprints(session: ScheduledSession): boolean {
+  const { type, started } = session;
+  if (!started || type === 'speed') return isActive(session);
+  return started.slots.some(({ protectedCategory }) => protectedCategory === 'speed');
+}
+
 /** Returns the session that holds a 35+ player's weekly sprints: speed, else strength, else power. */
 export function findSpeedSession(sessions: ScheduledSession[]): ScheduledSession | undefined {
-  const activeSessions = sessions.filter(isActive);
+  const candidates = sessions.filter(canHoldSprints);
   return (
-    activeSessions.find(({ type }) => type === 'speed') ??
-    activeSessions.find(({ type }) => type === 'strength') ??
-    activeSessions.find(({ type }) => type === 'power')
+    candidates.find(({ type }) => type === 'speed') ??
+    candidates.find(({ type }) => type === 'strength') ??
+    candidates.find(({ type }) => type === 'power')
   );
 }
 
@@ -82,7 +90,9 @@ function buildSessions(input: PlanInput, week: WeekSchedule): BuiltWeekSession[]
     const built = buildSession(request);
     includesDeferredUpperBody ||= built.hasDeferredUpperBody;
 
-    const slots = applyExerciseSwaps(built.slots, input.exerciseSwaps, request.equipment);
+    const isLight = session.type === 'recovery' || isEasedForMatch(request);
+    const swaps = isLight ? listLightSwaps(input.exerciseSwaps) : input.exerciseSwaps;
+    const slots = applyExerciseSwaps(built.slots, swaps, request.equipment);
     const contentReasons = isShortenedForBye(input, week, session)
       ? [
           createPlanningReason('planning.shortRunningOnBye'),

@@ -7,6 +7,12 @@ import type { PlanningDay } from './types';
 
 type DayChoice = { day: PlanningDay } | { day: null; reason: Reason };
 
+interface DayConditions {
+  minimumRestDays: number;
+  /** True for a session that the stored week summary has on today or a later day. */
+  isScheduled: boolean;
+}
+
 function comparePenalties(first: number[], second: number[]): number {
   const index = first.findIndex((penalty, position) => penalty !== second[position]);
   return (first[index] ?? 0) - (second[index] ?? 0);
@@ -26,7 +32,7 @@ export function chooseDay(
   goal: SessionGoal,
   days: PlanningDay[],
   occupants: Occupant[],
-  minimumRestDays: number,
+  { minimumRestDays, isScheduled }: DayConditions,
 ): DayChoice {
   const values = { type: goal.type };
   const legalDays = days.filter(
@@ -40,15 +46,19 @@ export function chooseDay(
   }
 
   const hasSpareRestDay = days.filter((day) => isRestDay(day, occupants)).length > minimumRestDays;
-  const candidates = goal.isEssential
-    ? legalDays.filter((day) => !day.isPast)
-    : legalDays.filter((day) => hasSpareRestDay || !isRestDay(day, occupants));
-  const bestDay = findBestDay(goal, candidates);
-  if (!bestDay && !goal.isEssential) {
+  const candidates = legalDays.filter(
+    (day) => goal.isEssential || hasSpareRestDay || !isRestDay(day, occupants),
+  );
+  if (candidates.length === 0) {
     return { day: null, reason: createPlanningReason('planning.restDayKept', values) };
   }
 
   // Any other session lapses once its best day has passed, so that nothing piles up at the weekend.
+  const takesLaterDay = goal.isEssential || isScheduled;
+  const bestDay = findBestDay(
+    goal,
+    takesLaterDay ? candidates.filter((day) => !day.isPast) : candidates,
+  );
   if (!bestDay || bestDay.isPast) {
     return { day: null, reason: createPlanningReason('planning.noDayLeft', values) };
   }

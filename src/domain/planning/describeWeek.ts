@@ -82,7 +82,7 @@ export function describeWeek(
     };
   });
 
-  const seasonWeek = getSeasonWeek(season, weekStart);
+  const seasonWeek = getSeasonWeek(season, weekStart, input.seasons);
   const hasTwoGames =
     isTwoGameWeek(matchOffsets, 0) && !overrides.includes(WEEK_OVERRIDE_KEYS.twoGameWeek);
   const kind = getWeekKind(days, seasonWeek.period, hasTwoGames);

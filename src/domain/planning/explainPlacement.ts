@@ -8,10 +8,13 @@ import type { PlanningWeek } from './types';
 export function explainPlacement({ type, day, decision }: Placement, week: PlanningWeek): Reason {
   const { daysSinceMatch, daysToMatch } = day;
   if (decision?.movedTo === day.date) return createPlanningReason('planning.chosenDay');
+  // A game can move next to, or onto, a session that is already done or missed.
+  if (day.matches.length > 0) return createPlanningReason('planning.gameDay');
   if (daysSinceMatch === 1) return createPlanningReason('planning.dayAfterGame');
   if (type === 'recovery' && daysSinceMatch === 2) {
     return createPlanningReason('planning.recoveryAfterGame');
   }
+  if (daysToMatch === 1) return createPlanningReason('planning.dayBeforeGame');
   if (type === 'power' && daysToMatch <= 3) {
     return createPlanningReason('planning.powerBeforeGame', { dayCount: daysToMatch });
   }

@@ -1,6 +1,14 @@
 import { calculateAge } from '@/domain/calendar';
 import { ADULT_AGE } from '@/domain/programme/ageLimits';
-import type { CalendarDate, Decision, Reason, Session, SessionType } from '@/types/records';
+import { isRedCheckIn } from '@/domain/readiness/applyReadiness';
+import type {
+  CalendarDate,
+  CheckIn,
+  Decision,
+  Reason,
+  Session,
+  SessionType,
+} from '@/types/records';
 
 import { chooseDay } from './chooseDay';
 import { findConflict } from './constraints';
@@ -30,6 +38,12 @@ function listStartedSessions(sessions: Session[], week: PlanningWeek): Session[]
   return sessions
     .filter((session) => session.planKey.startsWith(week.weekStart))
     .sort((first, second) => Number(!first.finishedAt) - Number(!second.finishedAt));
+}
+
+/** Returns `days` with the day of a red `checkIn` unavailable. */
+function closeRedDay(days: PlanningDay[], checkIn: CheckIn | null): PlanningDay[] {
+  if (!isRedCheckIn(checkIn)) return days;
+  return days.map((day) => (day.date === checkIn?.date ? { ...day, isUnavailable: true } : day));
 }
 
 /**
@@ -96,7 +110,12 @@ export function placeSessions(
   const minimumRestDays = getMinimumRestDays(week, age);
   for (const { goal, key } of goals) {
     if (isPlaced(key)) continue;
-    const choice = chooseDay(goal, days, placements, minimumRestDays);
+    const scheduledDate = summary?.sessions.find((session) => session.key === key)?.date;
+    // A red day keeps its own session but gains no other, for example once that has moved to tomorrow.
+    const openDays =
+      summary && scheduledDate !== input.today ? closeRedDay(days, input.checkIn) : days;
+    const isScheduled = scheduledDate !== undefined;
+    const choice = chooseDay(goal, openDays, placements, { minimumRestDays, isScheduled });
     if (choice.day) addPlacement(key, goal.type, choice.day);
     else if (goal.type !== 'recovery') reasons.push(choice.reason);
   }

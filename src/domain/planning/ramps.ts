@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween } from '@/domain/calendar';
+import { isPausedAllDay } from '@/domain/safety/pauses';
 import type { CalendarDate } from '@/types/records';
 
 import { hasShortPreseason } from './seasonWeeks';
@@ -18,13 +19,15 @@ export interface Ramp {
  * Returns the day on which the player came back from 14 days with no session or match, if that ramp
  * is still running. It is today for as long as the gap lasts.
  */
-function findReturnFromInactivity({ today, sessions, matches }: PlanInput): CalendarDate | null {
+function findReturnFromInactivity(input: PlanInput): CalendarDate | null {
+  const { today, sessions, matches, safety } = input;
   const lastExpiredStart = addDays(today, -RAMP_DAYS);
   if (!sessions.some(({ date }) => date <= lastExpiredStart)) return null;
 
+  const playedMatches = matches.filter(({ date }) => !isPausedAllDay(date, safety.pauses));
   let lastEarlierDate = '';
   let firstRecentDate = today;
-  for (const { date } of [...sessions, ...matches]) {
+  for (const { date } of [...sessions, ...playedMatches]) {
     if (date <= lastExpiredStart) {
       if (date > lastEarlierDate) lastEarlierDate = date;
     } else if (date < firstRecentDate) {
@@ -39,12 +42,10 @@ function findReturnFromInactivity({ today, sessions, matches }: PlanInput): Cale
 export function listRamps(input: PlanInput): Ramp[] {
   const ramps = [
     ...input.safety.returnDates.map((start): Ramp => ({ start, code: 'planning.headInjuryRamp' })),
-    ...input.seasons
-      .filter(hasShortPreseason)
-      .map((season): Ramp => ({
-        start: season.preseasonStart,
-        code: 'planning.shortPreseasonRamp',
-      })),
+    ...input.seasons.filter(hasShortPreseason).map((season): Ramp => ({
+      start: season.preseasonStart,
+      code: 'planning.shortPreseasonRamp',
+    })),
   ];
   const returnDate = findReturnFromInactivity(input);
   return returnDate ? [...ramps, { start: returnDate, code: 'planning.inactivityRamp' }] : ramps;

@@ -26,6 +26,8 @@ const RAMP = { ruleId: 'planning.ramp', overrideKey: WEEK_OVERRIDE_KEYS.ramp };
 
 export const planningReasonDefinitions = {
   // Why a session is on its day.
+  'planning.gameDay': MATCH_WINDOW,
+  'planning.dayBeforeGame': MATCH_WINDOW,
   'planning.dayAfterGame': { ruleId: 'planning.recovery' },
   'planning.recoveryAfterGame': { ruleId: 'planning.veteranRecovery' },
   'planning.daysAfterGame': { ruleId: 'planning.strengthDay' },
@@ -68,6 +70,7 @@ export const planningReasonDefinitions = {
   },
   'planning.recoveryVersion': { ruleId: 'planning.recovery' },
   'planning.prehabForPain': { ruleId: 'planning.prehab' },
+  'planning.restForPain': { ruleId: 'planning.prehab' },
   'planning.movedToTomorrow': { ruleId: 'readiness.red' },
   'planning.moveReleased': REPLANNING,
 

@@ -2,6 +2,7 @@ import { createPlanInput } from '@test/factories/planning';
 import { createSeason } from '@test/factories/records';
 
 import { planSeason } from './planSeason';
+import { planWeek } from './planWeek';
 import { findSeason, getSeasonWeek } from './seasonWeeks';
 
 describe('getSeasonWeek', () => {
@@ -40,6 +41,17 @@ describe('getSeasonWeek', () => {
 
     expect(getSeasonWeek(season, '2026-08-24').phase).toBe('laterPreseason');
   });
+});
+
+test('off-season weeks count from the last season once the next has dates', () => {
+  const nextSeason = createSeason({
+    preseasonStart: '2027-07-05',
+    seasonStart: '2027-09-04',
+    seasonEnd: '2028-04-22',
+  });
+  const input = createPlanInput({ today: '2027-05-17', seasons: [createSeason(), nextSeason] });
+
+  expect(planWeek(input, '2027-05-17').weekNumber).toBe(4);
 });
 
 describe('findSeason', () => {

@@ -29,6 +29,11 @@ export function findSeason(
   return begun.at(-1) ?? unfinished[0] ?? sorted.at(-1) ?? null;
 }
 
+/** Returns the latest season whose pre-season has begun by `date`. */
+export function findLastBegunSeason(seasons: Season[], date: CalendarDate): Season | null {
+  return sortSeasons(seasons).findLast((season) => season.preseasonStart <= date) ?? null;
+}
+
 export function hasShortPreseason(season: Season): boolean {
   return countDaysBetween(season.preseasonStart, season.seasonStart) < FULL_PRESEASON_WEEKS * 7;
 }
@@ -55,10 +60,16 @@ function getInSeasonPhase(weekIndex: number, weekCount: number): Phase {
 }
 
 /** Locates the week of `weekStart` in `season`. A week that holds any day of a period belongs to it. */
-export function getSeasonWeek(season: Season, weekStart: CalendarDate): SeasonWeek {
+export function getSeasonWeek(
+  season: Season,
+  weekStart: CalendarDate,
+  seasons: Season[] = [season],
+): SeasonWeek {
   const weekEnd = addDays(weekStart, 6);
   if (weekEnd < season.preseasonStart || weekStart > season.seasonEnd) {
-    const weekNumber = Math.max(1, countWeeksBetween(season.seasonEnd, weekStart));
+    // Between two of `seasons`, `season` is the coming one, and the weeks count from the one before.
+    const { seasonEnd } = findLastBegunSeason(seasons, weekStart) ?? season;
+    const weekNumber = Math.max(1, countWeeksBetween(seasonEnd, weekStart));
     return { season, period: 'offSeason', phase: 'offSeason', weekNumber, weekCount: 0 };
   }
   if (weekEnd < season.seasonStart) {

@@ -37,14 +37,14 @@ export interface ScheduleInput {
   decisions: Decision[];
   weekSummaries: WeekSummary[];
   sessions: Session[];
+  /** Today's check-in. */
+  checkIn: CheckIn | null;
 }
 
 /** Everything that the plan is derived from. */
 export interface PlanInput extends ScheduleInput {
   liftHistory: LiftHistory;
   exerciseSwaps: ExerciseSwap[];
-  /** Today's check-in. */
-  checkIn: CheckIn | null;
   safety: SafetyStatus;
 }
 

@@ -12,6 +12,7 @@ import {
   createSlot,
   TODAY,
 } from '@test/factories/records';
+import { createSafetyStatus } from '@test/factories/safety';
 
 import { planWeek } from './planWeek';
 import type { PlanInput, WeekPlan } from './types';
@@ -80,7 +81,7 @@ describe('a big game', () => {
 });
 
 describe('ramps', () => {
-  const safety = { lock: null, painRestrictions: [], recoveryOffer: null, returnDates: [TODAY] };
+  const safety = createSafetyStatus({ returnDates: [TODAY] });
 
   test.each([
     ['2026-10-12', 60],
@@ -126,6 +127,15 @@ describe('ramps', () => {
     expect(
       getRampPercent(createPlanInput({ sessions: [createSession({ date: '2026-09-14' })] })),
     ).toBeUndefined();
+  });
+
+  test('games during a training pause are not activity', () => {
+    const input = createPlanInput({
+      sessions: [createSession({ date: '2026-09-21' })],
+      safety: createSafetyStatus({ pauses: [{ start: '2026-09-22', end: '2026-10-11' }] }),
+    });
+
+    expect(getRampPercent(input)).toBe(60);
   });
 
   test('joining mid-season does not ramp', () => {

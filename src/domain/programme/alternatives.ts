@@ -29,6 +29,13 @@ export function findAlternatives(exerciseId: string, filter: AlternativeFilter):
     );
 }
 
+/** Recovery and pre-match sessions rely on holds and unloaded work, so a swap must keep them so. */
+export function isHarderThan(replacement: Exercise, original: Exercise): boolean {
+  const addsLoad = isGymLift(replacement) && !isGymLift(original);
+  const replacesHold = original.measure === 'seconds' && replacement.measure !== 'seconds';
+  return addsLoad || replacesHold;
+}
+
 function calculateReplacementTarget(slot: ExerciseSlot, replacement: Exercise): number {
   const original = getExercise(slot.exerciseId);
   // Five reps of a heavy lift are no dose for a bodyweight, band or backpack exercise.

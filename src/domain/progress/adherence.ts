@@ -1,3 +1,5 @@
+import { isPausedOn } from '@/domain/safety/pauses';
+import type { TrainingPause } from '@/domain/safety/types';
 import type { CalendarDate, Session, WeekSummary } from '@/types/records';
 
 export interface WeekAdherence {
@@ -8,22 +10,33 @@ export interface WeekAdherence {
   dueCount: number;
 }
 
-/** Returns one entry for each summary that planned a session, oldest first. */
+/**
+ * Returns one entry for each summary that planned a session, oldest first. A session that was not
+ * done during one of `pauses` does not count as planned.
+ */
 export function listWeekAdherence(
   weekSummaries: WeekSummary[],
   finishedSessions: Session[],
+  pauses: TrainingPause[],
   today: CalendarDate,
 ): WeekAdherence[] {
   const doneKeys = new Set(finishedSessions.map(({ planKey }) => planKey));
+
   return weekSummaries
-    .filter(({ weekStart, sessions }) => weekStart <= today && sessions.length > 0)
-    .sort((first, second) => (first.weekStart < second.weekStart ? -1 : 1))
-    .map(({ weekStart, sessions }) => ({
-      weekStart,
-      plannedCount: sessions.length,
-      doneCount: sessions.filter(({ key }) => doneKeys.has(key)).length,
-      dueCount: sessions.filter(({ key, date }) => doneKeys.has(key) || date < today).length,
-    }));
+    .map(({ weekStart, sessions }) => {
+      const doneCount = sessions.filter(({ key }) => doneKeys.has(key)).length;
+      const openSessions = sessions.filter(
+        ({ key, date }) => !doneKeys.has(key) && !isPausedOn(date, pauses),
+      );
+      return {
+        weekStart,
+        plannedCount: doneCount + openSessions.length,
+        doneCount,
+        dueCount: doneCount + openSessions.filter(({ date }) => date < today).length,
+      };
+    })
+    .filter(({ weekStart, plannedCount }) => weekStart <= today && plannedCount > 0)
+    .sort((first, second) => (first.weekStart < second.weekStart ? -1 : 1));
 }
 
 /** Returns a whole percentage, or null while no session has been due. */

@@ -1,13 +1,14 @@
 import type { WeekSummary } from '@/types/records';
 import { createCheckInHistory } from '@test/factories/readiness';
 import { createCheckIn, createSeason, createSession, TODAY } from '@test/factories/records';
-import { createTraining } from '@test/factories/training';
+import { createTraining, toRecords } from '@test/factories/training';
 
 import { buildProgress, type ProgressInput } from './buildProgress';
 
 function createInput(overrides: Partial<ProgressInput> = {}): ProgressInput {
   return {
-    season: createSeason(),
+    seasons: [createSeason()],
+    pauses: [],
     sessions: [],
     sets: [],
     oneRms: [],
@@ -74,6 +75,66 @@ describe('season totals', () => {
 
     expect(buildProgress(input).totals.adherencePercent).toBe(100);
   });
+});
+
+describe('a training pause', () => {
+  const pauses = [{ start: '2026-09-26', end: '2026-10-08' }];
+
+  test('takes its sessions out of the plan', () => {
+    const input = createInput({
+      pauses,
+      weekSummaries: [
+        createWeekSummary('2026-09-21'),
+        createWeekSummary('2026-09-28', '2026-10-01'),
+      ],
+      sessions: [createSession({ date: '2026-09-21' })],
+    });
+
+    expect(buildProgress(input)).toMatchObject({
+      totals: { adherencePercent: 100 },
+      weeks: [{ weekStart: '2026-09-21' }],
+    });
+  });
+
+  test('counts the game on its first day but no game after that', () => {
+    const matchDates = ['2026-09-26', '2026-10-03'];
+
+    expect(buildProgress(createInput({ pauses, matchDates })).totals.matchCount).toBe(1);
+  });
+});
+
+describe('before a pre-season begins', () => {
+  const nextSeason = createSeason({
+    preseasonStart: '2027-07-05',
+    seasonStart: '2027-09-04',
+    seasonEnd: '2028-04-22',
+  });
+  const sessions = [createSession({ date: '2026-03-02' }), createSession({ date: '2026-10-05' })];
+
+  test('the totals are still those of the last season', () => {
+    const seasons = [nextSeason, createSeason()];
+
+    const { totals } = buildProgress(createInput({ seasons, sessions, today: '2027-06-01' }));
+
+    expect(totals.sessionCount).toBe(1);
+  });
+
+  test("a new player's totals cover everything", () => {
+    const { totals } = buildProgress(createInput({ seasons: [nextSeason], sessions }));
+
+    expect(totals.sessionCount).toBe(2);
+  });
+});
+
+test('compares no lift with a season start that is still to come', () => {
+  const trainings = [
+    createTraining({ date: '2026-07-06', sets: [{ kg: 110, reps: 1, rpe: 8 }] }),
+    createTraining({ date: '2026-07-13', sets: [{ kg: 100, reps: 1, rpe: 8 }] }),
+  ];
+
+  const { lifts } = buildProgress(createInput({ ...toRecords(trainings), today: '2026-07-20' }));
+
+  expect(lifts[0]?.seasonChange).toBeNull();
 });
 
 test("lists this season's weeks oldest first", () => {

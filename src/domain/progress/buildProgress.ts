@@ -1,4 +1,5 @@
 import { getWeekStart } from '@/domain/calendar';
+import { findLastBegunSeason } from '@/domain/planning/seasonWeeks';
 import { buildLiftHistory } from '@/domain/progression/liftHistory';
 import { findCurrentOneRm, type OneRmFigure } from '@/domain/progression/oneRm';
 import { findPersonalRecords, type PersonalRecord } from '@/domain/progression/personalRecords';
@@ -9,6 +10,8 @@ import {
   type StrengthChange,
 } from '@/domain/progression/strengthTrend';
 import type { OneRmContext } from '@/domain/progression/types';
+import { isPausedAllDay } from '@/domain/safety/pauses';
+import type { TrainingPause } from '@/domain/safety/types';
 import type { SessionWithSets } from '@/domain/session/sessionHistory';
 import type {
   CalendarDate,
@@ -26,7 +29,8 @@ import { buildReadinessTrends, type ReadinessMetric, type ReadinessTrend } from 
 const RECENT_SESSION_COUNT = 3;
 
 export interface ProgressInput extends Omit<OneRmContext, 'history'> {
-  season: Season;
+  seasons: Season[];
+  pauses: TrainingPause[];
   sessions: Session[];
   sets: SetLog[];
   oneRms: OneRm[];
@@ -40,7 +44,7 @@ export interface LiftProgress extends OneRmSeries {
   seasonChange: StrengthChange | null;
 }
 
-/** Counted from the first day of pre-season. */
+/** Counted from the first week of the latest pre-season to have begun; before any has, from the start. */
 export interface SeasonTotals {
   sessionCount: number;
   adherencePercent: number | null;
@@ -61,18 +65,20 @@ export interface Progress {
 
 /** Derives everything that the Progress tab shows from the player's whole history. */
 export function buildProgress(input: ProgressInput): Progress {
-  const { season, today, age, oneRmMode, matchDates } = input;
+  const { pauses, today, age, oneRmMode } = input;
+  const season = findLastBegunSeason(input.seasons, today);
+  const matchDates = input.matchDates.filter((date) => !isPausedAllDay(date, pauses));
   const history = buildLiftHistory(input);
   const context = { history, today, age, oneRmMode };
 
   const finishedSessions = input.sessions
     .filter(({ finishedAt }) => finishedAt !== null)
     .sort((first, second) => (first.startedAt > second.startedAt ? -1 : 1));
-  const firstWeekStart = getWeekStart(season.preseasonStart);
+  const firstWeekStart = season ? getWeekStart(season.preseasonStart) : '';
   const seasonSummaries = input.weekSummaries.filter(
     ({ weekStart }) => weekStart >= firstWeekStart,
   );
-  const weeks = listWeekAdherence(seasonSummaries, finishedSessions, today);
+  const weeks = listWeekAdherence(seasonSummaries, finishedSessions, pauses, today);
 
   return {
     totals: {
@@ -83,7 +89,7 @@ export function buildProgress(input: ProgressInput): Progress {
     lifts: buildOneRmSeries(history).map((series) => ({
       ...series,
       current: findCurrentOneRm(series.exerciseId, context),
-      seasonChange: compareWithSeasonStart(series, season.seasonStart, context),
+      seasonChange: season && compareWithSeasonStart(series, season.seasonStart, context),
     })),
     records: findPersonalRecords(history),
     weeks,

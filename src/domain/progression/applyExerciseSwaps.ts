@@ -1,4 +1,4 @@
-import { replaceSlotExercise } from '@/domain/programme/alternatives';
+import { isHarderThan, replaceSlotExercise } from '@/domain/programme/alternatives';
 import { findExercise } from '@/domain/programme/catalogue';
 import type { ExerciseSlot, ExerciseSwap, TrainingLocation } from '@/types/records';
 
@@ -20,6 +20,15 @@ export function applyExerciseSwaps(
 
     exerciseIds.add(replacement.id);
     return replaceSlotExercise(slot, replacement);
+  });
+}
+
+/** Returns the `swaps` that may apply to recovery and just before a match: those that add no load. */
+export function listLightSwaps(swaps: ExerciseSwap[]): ExerciseSwap[] {
+  return swaps.filter(({ id, replacementId }) => {
+    const original = findExercise(id);
+    const replacement = findExercise(replacementId);
+    return original && replacement && !isHarderThan(replacement, original);
   });
 }
 

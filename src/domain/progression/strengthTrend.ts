@@ -58,12 +58,13 @@ function findStartPoint(points: OneRmFigure[], seasonStart: CalendarDate): OneRm
   return preseasonPoints.reduce((best, point) => (point.kg > best.kg ? point : best));
 }
 
-/** Returns null until the lift has a figure later than its starting one. */
+/** Returns null until the season has started and the lift has a figure later than its starting one. */
 export function compareWithSeasonStart(
   { exerciseId, points }: OneRmSeries,
   seasonStart: CalendarDate,
   context: OneRmContext,
 ): StrengthChange | null {
+  if (context.today < seasonStart) return null;
   const start = findStartPoint(points, seasonStart);
   const current = findCurrentOneRm(exerciseId, context);
   if (!start || !current || start === points.at(-1)) return null;

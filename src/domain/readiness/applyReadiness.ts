@@ -6,6 +6,11 @@ function canCutSet(slot: ExerciseSlot): boolean {
   return slot.protectedCategory === null && slot.targetSets > 1;
 }
 
+/** Returns true for a red `checkIn` that the player has not overridden. */
+export function isRedCheckIn(checkIn: CheckIn | null): boolean {
+  return checkIn?.colour === 'red' && !checkIn.overridden;
+}
+
 /**
  * Adjusts the session planned for the day of `checkIn`. Amber cuts one set from each unprotected
  * slot. Red only adds its reason, because the player chooses between tomorrow and recovery.

@@ -11,6 +11,7 @@ const CLEAR_STATUS: SafetyStatus = {
   painRestrictions: [],
   recoveryOffer: null,
   returnDates: [],
+  pauses: [],
 };
 const CLUB_NIGHT = { weekday: 0, time: '19:00' };
 

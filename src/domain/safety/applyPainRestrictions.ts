@@ -1,9 +1,10 @@
 import {
   findAlternatives,
+  isHarderThan,
   loadsAnyArea,
   replaceSlotExercise,
 } from '@/domain/programme/alternatives';
-import { getExercise, isGymLift } from '@/domain/programme/catalogue';
+import { getExercise } from '@/domain/programme/catalogue';
 import type { Exercise } from '@/domain/programme/types';
 import type { ExerciseSlot, Reason, TrainingLocation } from '@/types/records';
 
@@ -49,13 +50,6 @@ function findStrictestRestriction(
     matches.find(({ action }) => action === 'remove') ??
     matches[0]
   );
-}
-
-/** Recovery and pre-match sessions rely on holds and unloaded work, so a swap must keep them so. */
-function isHarderThan(replacement: Exercise, original: Exercise): boolean {
-  const addsLoad = isGymLift(replacement) && !isGymLift(original);
-  const replacesHold = original.measure === 'seconds' && replacement.measure !== 'seconds';
-  return addsLoad || replacesHold;
 }
 
 function createPainReason(

@@ -28,6 +28,7 @@ it('restricts nothing without safety records', () => {
     painRestrictions: [],
     recoveryOffer: null,
     returnDates: [],
+    pauses: [],
   });
 });
 
@@ -208,5 +209,44 @@ describe('illness', () => {
       createIllnessReport(),
     ];
     expect(getSafetyStatus(createInput({ illnessReports })).recoveryOffer).toBeNull();
+  });
+});
+
+describe('pauses', () => {
+  it('run from the injury date while a case is active', () => {
+    const headInjuryEvents = createCaseEvents(1, { injuryDate: '2026-10-10' });
+    expect(getSafetyStatus(createInput({ headInjuryEvents })).pauses).toEqual([
+      { start: '2026-10-10', end: null },
+    ]);
+  });
+
+  it('end on the day that a case closes', () => {
+    const headInjuryEvents = [...createCaseEvents(6), createHeadInjuryEvent('doctorCleared', 21)];
+    expect(
+      getSafetyStatus(createInput({ headInjuryEvents, now: getCaseInstant(30) })).pauses,
+    ).toEqual([{ start: '2026-10-12', end: '2026-11-02' }]);
+  });
+
+  it('include the hours after an illness ends', () => {
+    const illnessReports = [createIllnessReport({ symptoms: ['vomiting'], endedAt: NOON })];
+    expect(
+      getSafetyStatus(createInput({ illnessReports, now: getCaseInstant(30) })).pauses,
+    ).toEqual([{ start: '2026-10-12', end: '2026-10-14' }]);
+  });
+
+  it('end when an emergency is assessed', () => {
+    const assessedAt = getCaseInstant(3).toISOString();
+    const painReports = [createPainReport({ redFlags: ['coldLimb'], assessedAt })];
+    expect(getSafetyStatus(createInput({ painReports, now: getCaseInstant(30) })).pauses).toEqual([
+      { start: '2026-10-12', end: '2026-10-15' },
+    ]);
+  });
+
+  it('leave out a head cold and pain that is no emergency', () => {
+    const input = createInput({
+      illnessReports: [createIllnessReport({ symptoms: ['sneezing'] })],
+      painReports: [createPainReport({ redFlags: ['deformity'] })],
+    });
+    expect(getSafetyStatus(input).pauses).toEqual([]);
   });
 });

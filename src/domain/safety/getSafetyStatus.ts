@@ -9,6 +9,7 @@ import {
 } from './illness';
 import { compareInstants } from './instants';
 import { getPainRestrictions, isPainAwaitingAssessment } from './pain';
+import { listPauses } from './pauses';
 import { createSafetyReason } from './reasons';
 import type { SafetyStatus, TrainingLock } from './types';
 
@@ -64,5 +65,6 @@ export function getSafetyStatus(input: SafetyInput): SafetyStatus {
     painRestrictions: getPainRestrictions(input.painReports),
     recoveryOffer: offersRecovery ? createSafetyReason('safety.headCold') : null,
     returnDates: cases.flatMap(({ closure }) => (closure ? [closure.date] : [])).sort(),
+    pauses: listPauses(cases, input.painReports, input.illnessReports),
   };
 }

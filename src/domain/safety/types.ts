@@ -8,6 +8,13 @@ export interface TrainingLock {
   until: Instant | null;
 }
 
+/** The days of a past or current lock. Both ends are inclusive. */
+export interface TrainingPause {
+  start: CalendarDate;
+  /** Null while the end is unknown. */
+  end: CalendarDate | null;
+}
+
 /** What one open pain report does to the exercises that load its area. */
 export interface PainRestriction {
   reportId: string;
@@ -25,4 +32,6 @@ export interface SafetyStatus {
   recoveryOffer: Reason | null;
   /** The days on which head-injury cases closed, in ascending order. The plan ramps up from each. */
   returnDates: CalendarDate[];
+  /** Every lock that the player has had, in no fixed order. They can overlap. */
+  pauses: TrainingPause[];
 }

@@ -1,4 +1,3 @@
-import { findSeason } from '@/domain/planning/seasonWeeks';
 import type { ProgressInput } from '@/domain/progress/buildProgress';
 import type { CalendarDate } from '@/types/records';
 import { memoizeLastCall } from '@/utils/memoizeLastCall';
@@ -13,26 +12,23 @@ const listDates = memoizeLastCall((matches: { date: CalendarDate }[]) =>
 /** Returns a new object of stable fields, or null until the older months are loaded. */
 export function selectProgressInput(
   store: PlayerStore,
-  today: CalendarDate,
-  age: number,
+  context: Pick<ProgressInput, 'today' | 'age' | 'pauses'>,
 ): ProgressInput | null {
   const sessions = selectAllRecords(store, 'sessions');
   const sets = selectAllRecords(store, 'sets');
   const checkIns = selectAllRecords(store, 'checkIns');
   const weekSummaries = selectAllRecords(store, 'weekSummaries');
-  const season = findSeason(selectRecords(store, 'seasons'), today);
-  if (!sessions || !sets || !checkIns || !weekSummaries || !season) return null;
+  if (!sessions || !sets || !checkIns || !weekSummaries) return null;
 
   return {
+    ...context,
     sessions,
     sets,
     checkIns,
     weekSummaries,
-    season,
+    seasons: selectRecords(store, 'seasons'),
     oneRms: selectRecords(store, 'oneRms'),
     oneRmMode: selectRecords(store, 'profile')[0]?.oneRmMode ?? 'estimated',
     matchDates: listDates(selectMatches(store)),
-    today,
-    age,
   };
 }
