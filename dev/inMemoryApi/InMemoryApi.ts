@@ -23,6 +23,7 @@ const PAGE_SIZE = 1000;
 /** The account, sync and fixture routes of the backend, for one player. */
 export class InMemoryApi extends InMemoryRouter {
   readonly teams = new Map<string, TeamState>();
+  restoredAt = 0;
 
   private readonly records = new Map<
     string,
@@ -86,6 +87,7 @@ export class InMemoryApi extends InMemoryRouter {
   private getVersions(): Versions {
     return {
       account: this.accountVersion,
+      restoredAt: this.restoredAt,
       collections: Object.fromEntries(
         [...this.records.values()].map((row) => [row.name, row.version]),
       ),

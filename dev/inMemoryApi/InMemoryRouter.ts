@@ -30,26 +30,26 @@ export class InMemoryRouter {
 
   private routes: { pattern: RegExp; handler: Handler }[] = [];
 
-  /** Adds a route such as `GET /teams/:teamId/fixtures`. It takes precedence over earlier ones. */
+  /**
+   * Adds a route such as `GET /teams/:teamId/fixtures`, which takes precedence over earlier ones.
+   * Returns the function that removes it.
+   */
   addRoute<Body = unknown>(
     route: string,
     handler: (request: InMemoryRequest<Body>) => unknown,
-  ): void {
-    this.routes.unshift({
-      pattern: new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`),
-      handler,
-    });
+  ): () => void {
+    const pattern = new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
+    this.routes.unshift({ pattern, handler });
+    return () => {
+      this.routes = this.routes.filter((candidate) => candidate.pattern !== pattern);
+    };
   }
 
   /** Makes `route` answer with an error. Returns the function that ends the refusal. */
   refuseRoute(route: string, ...refusal: ConstructorParameters<typeof ApiRefusal>): () => void {
-    this.addRoute(route, () => {
+    return this.addRoute(route, () => {
       throw new ApiRefusal(...refusal);
     });
-    const [refusingRoute] = this.routes;
-    return () => {
-      this.routes = this.routes.filter((candidate) => candidate !== refusingRoute);
-    };
   }
 
   readonly adapter = async (config: InternalAxiosRequestConfig): Promise<AxiosResponse> => {

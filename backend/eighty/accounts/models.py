@@ -38,4 +38,6 @@ class User(Base):
     has_used_trial: Mapped[bool] = mapped_column(default=False)
     # Incremented whenever the response of GET /account changes.
     account_version: Mapped[int] = mapped_column(BigInteger, default=1)
+    # The last restore from a backup, in milliseconds since the Unix epoch; 0 if there was none.
+    restored_at: Mapped[int] = mapped_column(BigInteger, server_default="0")
     created_at: Mapped[datetime]

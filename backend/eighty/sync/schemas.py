@@ -55,3 +55,6 @@ class Versions(ResponseModel):
     account: int
     collections: dict[str, int]
     teams: dict[UUID, int]
+    restored_at: int = Field(
+        description="Rises when the server is restored from a backup, which voids every cursor."
+    )

@@ -39,6 +39,7 @@ def get_versions(user: User) -> Versions:
             collection.name: stored_versions.get(collection.name, 0) for collection in COLLECTIONS
         },
         teams=get_team_versions(user.id),
+        restored_at=user.restored_at,
     )
 
 

@@ -9,6 +9,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { useRejectedRecords } from '@/hooks/useRejectedRecords';
+import { isDiscardable } from '@/services/sync/rejectedRecords';
 import type { QueuedRecord } from '@/store/player/recordSelectors';
 import { formatRelativeTime } from '@/utils/format';
 
@@ -48,13 +49,15 @@ export function RejectedRecordList(): ReactElement | null {
               label={t('common:actions.retry')}
               onPress={() => retryRecord(item)}
             />
-            <Button
-              size="small"
-              variant="secondary"
-              className="flex-1"
-              label={t('rejected.discard')}
-              onPress={() => setItemToDiscard(item)}
-            />
+            {isDiscardable(item.name) && (
+              <Button
+                size="small"
+                variant="secondary"
+                className="flex-1"
+                label={t('rejected.discard')}
+                onPress={() => setItemToDiscard(item)}
+              />
+            )}
           </View>
         </Card>
       ))}

@@ -26,13 +26,16 @@ export async function pullCollection(
   api: SyncApi,
   name: CollectionName,
 ): Promise<void> {
+  const getCursor = () => store.syncMarks.getRow(name) ?? 0;
   let hasMore = true;
   while (hasMore) {
-    const page = await api.getRecords(name, store.syncMarks.getRow(name) ?? 0);
+    const since = getCursor();
+    const page = await api.getRecords(name, since);
     await store.records.applyChanges(name, page.records.map(createMergeChange));
     // A cursor stored before its records would skip them after a crash.
     await store.storage.flush();
-    store.syncMarks.setRow(name, page.cursor);
+    // `discardRecord` may have reset the cursor during the request.
+    if (getCursor() === since) store.syncMarks.setRow(name, page.cursor);
     hasMore = page.hasMore;
   }
 }

@@ -6,10 +6,13 @@ export async function pullTeam(store: PlayerStore, api: SyncApi, teamId: string)
   let hasMore = true;
   while (hasMore) {
     const row = store.teams.getRow(teamId);
-    const page = await api.getFixtures(teamId, row?.cursor ?? 0);
+    const since = row?.cursor ?? 0;
+    const page = await api.getFixtures(teamId, since);
     // The server sends the team's details to its members only.
     if (page.team === null) return store.teams.removeRow(teamId);
-    const fixturesById = new Map(row?.fixtures.map((fixture) => [fixture.id, fixture]));
+    // A pull from cursor 0 replaces the list: a restored server has no tombstone for what it lost.
+    const knownFixtures = since === 0 ? [] : row?.fixtures;
+    const fixturesById = new Map(knownFixtures?.map((fixture) => [fixture.id, fixture]));
     for (const { id, data } of page.records) {
       if (data === null) fixturesById.delete(id);
       else fixturesById.set(id, data);

@@ -9,10 +9,13 @@ import {
   createSlot,
   createTeam,
 } from '@test/factories/records';
+import { createCaseEvents } from '@test/factories/safety';
 import { createPhone, type Phone } from '@test/support/createPhone';
 
 import { InMemoryApi } from '@dev/inMemoryApi/InMemoryApi';
+import { createMemoryStorage } from '@dev/keyValueStorage.fake';
 import { discardRecord } from './rejectedRecords';
+import { LAST_SYNC_MARK } from './runSync';
 
 let api: InMemoryApi;
 
@@ -125,6 +128,57 @@ test("restores the server's version when a rejected record is discarded", async 
   expect(await phone.listRecords('profile')).toMatchObject([{ sessionMinutes: 60 }]);
 });
 
+test("restores the server's version when the discard happens during a pull", async () => {
+  const phone = await createPhone();
+  const set = createSetLog({ kg: 100 });
+  api.saveRecord('sets', set);
+  await phone.sync();
+  await phone.store.records.saveRecord('sets', { ...set, kg: 105 });
+  rejectFirstRecord('sets');
+  api.saveRecord('sets', createSetLog({ kg: 60 }));
+  const removeRoute = api.addRoute('GET /records/sets', async () => {
+    removeRoute();
+    await discardRecord(phone.store, listQueued(phone, 'rejected')[0]);
+    return { records: [], cursor: 1, hasMore: false };
+  });
+  await phone.sync();
+
+  await phone.sync();
+
+  expect((await phone.listRecords('sets')).map(({ kg }) => kg)).toEqual([100, 60]);
+});
+
+test("sends a young player's queued sets once a parent approves", async () => {
+  const phone = await createPhone();
+  await phone.store.records.saveRecord('sets', createSetLog());
+  const removeRefusal = api.refuseRoute('PUT /records/sets', 403, 'approval_required');
+  await phone.sync();
+
+  removeRefusal();
+  await phone.sync();
+
+  expect(api.listRecords('sets')).toHaveLength(1);
+});
+
+test('does not count a first sync as complete after a 403 from a proxy', async () => {
+  api.saveRecord('headInjuryEvents', createCaseEvents(1)[0]);
+  api.refuseRoute('GET /records/headInjuryEvents', 403, 'unknown');
+  const phone = await createPhone();
+
+  await phone.sync().catch(() => undefined);
+
+  expect(phone.store.syncMarks.getRow(LAST_SYNC_MARK)).toBeUndefined();
+});
+
+test('gives each request a timeout of 15 seconds', async () => {
+  const adapter = jest.fn(api.adapter);
+  apiClient.defaults.adapter = adapter;
+
+  await (await createPhone()).sync();
+
+  expect(new Set(adapter.mock.calls.map(([{ timeout }]) => timeout))).toEqual(new Set([15_000]));
+});
+
 test.each([401, 429, 500, 503])('keeps sets queued after status %i', async (status) => {
   const phone = await createPhone();
   await phone.store.records.saveRecord('sets', createSetLog());
@@ -135,10 +189,13 @@ test.each([401, 429, 500, 503])('keeps sets queued after status %i', async (stat
   expect(listQueued(phone, 'unsent')).toHaveLength(1);
 });
 
-test.each([403, 500])('pulls other collections when one answers %i', async (status) => {
+test.each([
+  [403, 'approval_required'],
+  [500, 'internal_server_error'],
+])('pulls other collections when one answers %i', async (status, code) => {
   const phone = await createPhone();
   await phone.store.records.saveRecord('sets', createSetLog());
-  api.refuseRoute('PUT /records/sets', status, 'refused');
+  api.refuseRoute('PUT /records/sets', status, code);
   api.saveRecord('profile', createProfile());
 
   await phone.sync().catch(() => undefined);
@@ -202,4 +259,88 @@ test('purges the fixtures of a team that the player left', async () => {
   await phone.restart();
 
   expect(phone.store.teams.state.getState()).toEqual({});
+});
+
+test.each([1, 2, 3, 4])(
+  'pulls a head-injury case again after an erase that was killed at row %i',
+  async (removedRowCount) => {
+    api.saveRecord('headInjuryEvents', createCaseEvents(1)[0]);
+    const { storage, store, sync } = await createPhone();
+    await sync();
+    await store.storage.flush();
+    const remainingRowCount = storage.rows.size - removedRowCount;
+    storage.multiRemove = async (keys) => {
+      for (const key of [...keys].sort()) {
+        if (storage.rows.size === remainingRowCount) throw new Error('The process was killed.');
+        storage.rows.delete(key);
+      }
+    };
+    await store.storage.erase().catch(() => undefined);
+
+    const phone = await createPhone({ storage: createMemoryStorage(storage.rows) });
+    await phone.sync();
+
+    expect(await phone.listRecords('headInjuryEvents')).toHaveLength(1);
+  },
+);
+
+describe('after the server is restored from a backup', () => {
+  /** Replaces the server with one that holds no record or team. */
+  function restoreEmptyBackup() {
+    api = new InMemoryApi(createAccount());
+    api.restoredAt = Date.parse('2026-10-12T07:00:00Z');
+    apiClient.defaults.adapter = api.adapter;
+  }
+
+  test('resends an acknowledged record from a month that is not loaded', async () => {
+    const phone = await createPhone();
+    await phone.store.records.saveRecord('sets', createSetLog({ date: '2026-01-12', kg: 90 }));
+    await phone.sync();
+    await phone.restart();
+    restoreEmptyBackup();
+
+    await phone.sync();
+
+    expect(api.listRecords('sets')).toMatchObject([{ kg: 90 }]);
+  });
+
+  test('pulls a record whose version is below the earlier cursor', async () => {
+    for (const kg of [60, 70, 80]) api.saveRecord('sets', createSetLog({ kg }));
+    const phone = await createPhone();
+    await phone.sync();
+    restoreEmptyBackup();
+    api.saveRecord('sets', createSetLog({ kg: 90 }));
+
+    await phone.sync();
+
+    expect((await phone.listRecords('sets')).map(({ kg }) => kg)).toEqual([60, 70, 80, 90]);
+  });
+
+  test('drops a team fixture that the backup lacks, so that re-entering it does not double it', async () => {
+    const team = createTeam();
+    api.saveTeam(team, [createFixture({ opponent: 'Holt' })]);
+    const phone = await createPhone();
+    await phone.sync();
+    restoreEmptyBackup();
+    api.saveTeam(team);
+    api.saveTeam(team, [createFixture({ opponent: 'Holt' })]);
+
+    await phone.sync();
+
+    expect(phone.store.teams.getRow(team.id).fixtures).toHaveLength(1);
+  });
+
+  test('resends only once', async () => {
+    const phone = await createPhone();
+    await phone.store.records.saveRecord('sets', createSetLog());
+    await phone.sync();
+    restoreEmptyBackup();
+    await phone.sync();
+    await phone.restart();
+    api.requestLog.length = 0;
+
+    await phone.sync();
+
+    expect(api.requestLog).toEqual(['GET /versions']);
+  });
 });

@@ -8,9 +8,11 @@ import type { Account } from '@/types/records';
 import { pullCollection } from './pullCollection';
 import { pullTeam } from './pullTeam';
 import { pushCollection } from './pushCollection';
+import { recoverFromRestore } from './recoverFromRestore';
 
 export const LAST_SYNC_MARK = 'lastSyncedAt';
 const ACCOUNT_MARK = 'account';
+const RESTORE_MARK = 'restoredAt';
 
 export interface SyncContext {
   store: PlayerStore;
@@ -31,9 +33,9 @@ async function runSteps(steps: SyncStep[]): Promise<unknown[]> {
     try {
       await step();
     } catch (error) {
-      const { status } = toApiError(error);
-      // 403 is an unapproved minor's plan data, which stays queued until approval.
-      if (status === 403) continue;
+      const { status, code } = toApiError(error);
+      // An unapproved minor's plan data stays queued until approval.
+      if (code === 'approval_required') continue;
       if (status !== 500) throw error;
       serverErrors.push(error);
     }
@@ -71,6 +73,13 @@ export async function runSync(context: SyncContext): Promise<void> {
   );
 
   const versions = await api.getVersions();
+  if (versions.restoredAt > (store.syncMarks.getRow(RESTORE_MARK) ?? 0)) {
+    store.syncMarks.removeRow(ACCOUNT_MARK);
+    await recoverFromRestore(store);
+    store.syncMarks.setRow(RESTORE_MARK, versions.restoredAt);
+    return runSync(context);
+  }
+
   for (const teamId of Object.keys(store.teams.state.getState())) {
     if (!(teamId in versions.teams)) store.teams.removeRow(teamId);
   }

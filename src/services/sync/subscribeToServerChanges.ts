@@ -17,9 +17,5 @@ export function subscribeToServerChanges(
   });
   socket.on('connect', listener);
   socket.on('changed', listener);
-  // The server disconnects a revoked token; the sync that follows gets the 401.
-  socket.on('disconnect', (reason) => {
-    if (reason === 'io server disconnect') listener();
-  });
   return () => socket.disconnect();
 }

@@ -8,6 +8,9 @@ export interface KeyValueStorage {
   multiRemove(keys: string[]): Promise<void>;
 }
 
+/** The key prefix of the pull cursors and the other marks of sync. */
+export const SYNC_MARK_PREFIX = 'sync/';
+
 /** One player's JSON rows. Writes are applied in order, and a failed one is kept for the next attempt. */
 export class PlayerStorage {
   readonly state = createStore(() => ({ hasWriteFailed: false }));
@@ -15,7 +18,7 @@ export class PlayerStorage {
   private readonly prefix: string;
   private readonly unwrittenRows = new Map<string, unknown>();
   private previousFlush = Promise.resolve();
-  private isErased = false;
+  private isClosed = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -47,6 +50,7 @@ export class PlayerStorage {
 
   /** Queues `row` for writing; `undefined` removes it. */
   writeRow(key: string, row: unknown): void {
+    if (this.isClosed) return;
     this.unwrittenRows.set(key, row);
     this.startFlush();
   }
@@ -63,25 +67,35 @@ export class PlayerStorage {
     return this.previousFlush;
   }
 
-  /** Removes every row of the player, and ignores later writes. */
+  /** Stores the queued rows and ignores later ones, which could overwrite the next sign-in's. */
+  close(): Promise<void> {
+    this.isClosed = true;
+    return this.flush();
+  }
+
+  /** Closes the storage, and removes every row of the player. */
   async erase(): Promise<void> {
-    this.isErased = true;
-    await this.flush();
+    this.unwrittenRows.clear();
+    await this.close();
     const keys = await this.listKeys();
+    // Removal is not atomic on iOS, and a cursor that outlived its records would skip them for good.
+    await this.removeRows(keys.filter((key) => key.startsWith(SYNC_MARK_PREFIX)));
+    await this.removeRows(keys);
+  }
+
+  private async removeRows(keys: string[]): Promise<void> {
     if (keys.length > 0) await this.storage.multiRemove(keys.map((key) => this.prefix + key));
   }
 
   private async writeQueuedRows(): Promise<void> {
-    if (this.isErased || this.unwrittenRows.size === 0) return;
+    if (this.unwrittenRows.size === 0) return;
     const rows = [...this.unwrittenRows];
-    const removedKeys = rows
-      .filter(([, row]) => row === undefined)
-      .map(([key]) => this.prefix + key);
+    const removedKeys = rows.filter(([, row]) => row === undefined).map(([key]) => key);
     const entries = rows
       .filter(([, row]) => row !== undefined)
       .map(([key, row]): [string, string] => [this.prefix + key, JSON.stringify(row)]);
     try {
-      if (removedKeys.length > 0) await this.storage.multiRemove(removedKeys);
+      await this.removeRows(removedKeys);
       if (entries.length > 0) await this.storage.multiSet(entries);
     } catch (error) {
       this.state.setState({ hasWriteFailed: true });

@@ -3,11 +3,15 @@ import type { Collections } from '@/types/records';
 
 export type CollectionName = keyof Collections;
 
-/** In sync order. Safety comes first, so that a lock travels even over a connection that soon drops. */
-export const COLLECTION_NAMES: CollectionName[] = [
+export const SAFETY_COLLECTION_NAMES: CollectionName[] = [
   'headInjuryEvents',
   'painReports',
   'illnessReports',
+];
+
+/** In sync order. Safety comes first, so that a lock travels even over a connection that soon drops. */
+export const COLLECTION_NAMES: CollectionName[] = [
+  ...SAFETY_COLLECTION_NAMES,
   'profile',
   'seasons',
   'extraFixtures',

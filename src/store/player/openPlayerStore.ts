@@ -3,7 +3,7 @@ import type { Clock } from '@/services/clock';
 import type { Fixture, Team } from '@/types/records';
 
 import { OlderResultsStore } from './OlderResultsStore';
-import { type KeyValueStorage, PlayerStorage } from './PlayerStorage';
+import { type KeyValueStorage, PlayerStorage, SYNC_MARK_PREFIX } from './PlayerStorage';
 import { MINIMUM_RECENT_CHECK_INS, selectLoadedRecords } from './recordSelectors';
 import { RecordStore } from './RecordStore';
 import { RowGroupStore } from './RowGroupStore';
@@ -27,7 +27,7 @@ export interface PlayerStore {
   records: RecordStore;
   olderResults: OlderResultsStore;
   teams: RowGroupStore<TeamRow>;
-  /** The pull cursor of each collection, and the time of the last complete sync. */
+  /** The pull cursors, and the times of the last complete sync and of the server's last restore. */
   syncMarks: RowGroupStore<number>;
   /** State that stays on this phone, such as the rest timer's deadline. */
   values: RowGroupStore<unknown>;
@@ -70,7 +70,7 @@ export async function openPlayerStore(options: PlayerStoreOptions): Promise<Play
   const records = new RecordStore(storage, storedKeys, options.clock, options.deviceId);
   const olderResults = new OlderResultsStore(storage, records, firstRecentMonth);
   const teams = new RowGroupStore<TeamRow>(storage, 'teams/');
-  const syncMarks = new RowGroupStore<number>(storage, 'sync/');
+  const syncMarks = new RowGroupStore<number>(storage, SYNC_MARK_PREFIX);
   const values = new RowGroupStore<unknown>(storage, 'values/');
 
   await Promise.all([
