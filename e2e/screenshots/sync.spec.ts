@@ -20,3 +20,19 @@ test('first sync with no connection', async ({ page }) => {
   await expect(page.getByText("We can't load your season")).toBeVisible();
   await captureScreen(page, 'sync-first-failed');
 });
+
+test('storage that cannot be read', async ({ page }) => {
+  const player = await createPlayer();
+  await launchApp(page, { player, path: '/settings/sync' });
+  await page.evaluate(
+    (key) => localStorage.setItem(key, '{'),
+    `player/${player.account.id}/records/profile/all`,
+  );
+  await page.goto('/');
+  await expect(page.getByText("Eighty can't open its data")).toBeVisible();
+  await captureScreen(page, 'sync-unreadable');
+
+  await page.getByRole('button', { name: 'Start again from my backup' }).click();
+  await expect(page.getByText('Start again from your backup?')).toBeVisible();
+  await captureScreen(page, 'sync-unreadable-reset');
+});

@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { RootNavigator } from '@/components/root/RootNavigator';
-import { UnreadableStorageScreen } from '@/components/root/UnreadableStorageScreen';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useStartup } from '@/hooks/useStartup';
@@ -19,15 +18,15 @@ export { CrashScreen as ErrorBoundary } from '@/components/errors/CrashScreen';
 void preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement | null {
-  const { status, retry } = useStartup();
+  const { isLoading } = useStartup();
   const theme = usePreferencesStore((state) => state.theme);
-  if (status === 'loading') return null;
+  if (isLoading) return null;
 
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
         <ThemeProvider preference={theme}>
-          {status === 'ready' ? <RootNavigator /> : <UnreadableStorageScreen onRetry={retry} />}
+          <RootNavigator />
           <ToastHost />
         </ThemeProvider>
       </QueryClientProvider>

@@ -6,7 +6,7 @@ import type { PlayerStore } from '@/store/player/openPlayerStore';
 import { selectLoadedRecords } from '@/store/player/recordSelectors';
 import type { Account } from '@/types/records';
 
-export type AppStage = 'signedOut' | 'firstSync' | 'onboarding' | 'ready';
+export type AppStage = 'unreadable' | 'signedOut' | 'firstSync' | 'onboarding' | 'ready';
 
 function getAppStage(account: Account | null, store: PlayerStore | undefined): AppStage {
   if (account === null || store === undefined) return 'signedOut';
@@ -22,6 +22,7 @@ function getAppStage(account: Account | null, store: PlayerStore | undefined): A
 
 /** Returns which route group the player belongs in. */
 export function useAppStage(): AppStage {
+  const isUnreadable = useAuthStore((state) => state.status === 'unreadable');
   const account = useAuthStore((state) => state.account);
   const store = useAuthStore((state) => state.player?.store);
   const subscribe = useCallback(
@@ -35,5 +36,6 @@ export function useAppStage(): AppStage {
     },
     [store],
   );
-  return useSyncExternalStore(subscribe, () => getAppStage(account, store));
+  const stage = useSyncExternalStore(subscribe, () => getAppStage(account, store));
+  return isUnreadable ? 'unreadable' : stage;
 }

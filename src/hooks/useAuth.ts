@@ -1,6 +1,13 @@
 import { useMemo } from 'react';
 
-import { forgetAccount, signIn, signOut, updateAccount } from '@/services/authentication';
+import {
+  eraseUnreadableData,
+  forgetAccount,
+  restoreSignIn,
+  signIn,
+  signOut,
+  updateAccount,
+} from '@/services/authentication';
 import { useServices } from '@/services/ServicesContext';
 import type { Account } from '@/types/records';
 
@@ -11,6 +18,8 @@ interface AuthActions {
   updateAccount(account: Account): Promise<void>;
   /** Erases the player from the phone, after the server has deleted the account. */
   forgetAccount(): Promise<void>;
+  restoreSignIn(): Promise<void>;
+  eraseUnreadableData(): Promise<void>;
 }
 
 export function useAuth(): AuthActions {
@@ -21,6 +30,8 @@ export function useAuth(): AuthActions {
       signOut: () => signOut(services),
       updateAccount,
       forgetAccount: () => forgetAccount(services),
+      restoreSignIn: () => restoreSignIn(services),
+      eraseUnreadableData: () => eraseUnreadableData(services),
     }),
     [services],
   );

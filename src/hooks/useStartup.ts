@@ -7,13 +7,8 @@ import { restoreSignIn, watchForRefusedToken } from '@/services/authentication';
 import { useServices } from '@/services/ServicesContext';
 import { useAuthStore } from '@/store/authStore';
 
-interface Startup {
-  status: 'loading' | 'unreadable' | 'ready';
-  retry(): void;
-}
-
 /** Loads the fonts and the last sign-in behind the splash screen. It makes no network call. */
-export function useStartup(): Startup {
+export function useStartup(): { isLoading: boolean } {
   const services = useServices();
   const [areFontsLoaded, fontError] = useFonts(fonts);
   const authStatus = useAuthStore((state) => state.status);
@@ -28,9 +23,5 @@ export function useStartup(): Startup {
     if (!isLoading) hideSplashScreen();
   }, [isLoading]);
 
-  const loadedStatus = authStatus === 'unreadable' ? 'unreadable' : 'ready';
-  return {
-    status: isLoading ? 'loading' : loadedStatus,
-    retry: () => void restoreSignIn(services),
-  };
+  return { isLoading };
 }

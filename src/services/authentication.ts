@@ -9,6 +9,8 @@ import {
   writeStoredAccount,
 } from '@/store/deviceStorage';
 import { openPlayerStore } from '@/store/player/openPlayerStore';
+import { PlayerStorage } from '@/store/player/PlayerStorage';
+import { hideToast } from '@/store/toastStore';
 import type { Account } from '@/types/records';
 
 import { apiClient, formatBearerHeader, setApiToken } from './api/client';
@@ -40,6 +42,10 @@ async function openPlayer({ clock }: Services, token: string, account: Account):
   });
 }
 
+async function removeSignIn({ tokenStorage, notifications }: Services): Promise<void> {
+  await Promise.all([removeStoredAccount(), tokenStorage.deleteToken(), notifications.cancelAll()]);
+}
+
 /** Leaves the signed-in state. The player's stored data stays unless `shouldErase` is set. */
 async function closePlayer(services: Services, shouldErase: boolean): Promise<void> {
   const { player } = useAuthStore.getState();
@@ -48,12 +54,14 @@ async function closePlayer(services: Services, shouldErase: boolean): Promise<vo
   setApiToken(null);
   useAuthStore.setState({ status: 'signedOut', account: null, player: null });
   queryClient.clear();
-  await Promise.all([
-    removeStoredAccount(),
-    services.tokenStorage.deleteToken(),
-    services.notifications.cancelAll(),
-    shouldErase ? player.store.storage.erase() : player.store.storage.flush(),
-  ]);
+  hideToast();
+  const { storage } = player.store;
+  try {
+    await (shouldErase ? storage.erase() : storage.close());
+  } finally {
+    // The token goes last: after a kill, its 401 is what makes the next launch finish an erase.
+    await removeSignIn(services);
+  }
 }
 
 /** Reopens the last sign-in from the phone's storage, with no network call. */
@@ -69,6 +77,14 @@ export async function restoreSignIn(services: Services): Promise<void> {
   } catch {
     useAuthStore.setState({ status: 'unreadable' });
   }
+}
+
+/** Erases the rows that start-up could not open, and signs out. The next sign-in pulls the server's copy. */
+export async function eraseUnreadableData(services: Services): Promise<void> {
+  const account = await readStoredAccount().catch(() => null);
+  if (account !== null) await new PlayerStorage(AsyncStorage, account.id).erase();
+  await removeSignIn(services);
+  useAuthStore.setState({ status: 'signedOut' });
 }
 
 export async function signIn(services: Services, token: string, account: Account): Promise<void> {

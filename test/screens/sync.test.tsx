@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import { signIn, signOut } from '@/services/authentication';
 import { useAuthStore } from '@/store/authStore';
-import { createSetLog } from '@test/factories/records';
+import { createFixture, createSetLog } from '@test/factories/records';
+import { createCaseEvents } from '@test/factories/safety';
 import { advanceTime, renderApp, syncApp } from '@test/support/renderApp';
 
 async function queueSets(setCount: number) {
@@ -55,6 +58,96 @@ test('removes a rejected record once the discard is confirmed', async () => {
   await fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
 
   expect(await screen.findByText('All backed up')).toBeOnTheScreen();
+});
+
+test('offers no way to discard a rejected head-injury entry', async () => {
+  const { api } = await renderApp({ url: '/settings/sync' });
+  api.refuseRoute('PUT /records/headInjuryEvents', 422, 'validation_failed');
+  const { store } = useAuthStore.getState().player;
+  await act(() => store.records.saveRecord('headInjuryEvents', createCaseEvents(1)[0]));
+
+  await syncApp();
+
+  expect(screen.getByText('A head-injury entry')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+});
+
+test('syncs shortly after a write', async () => {
+  const records = { extraFixtures: [createFixture({ id: 'game' })] };
+  const { api } = await renderApp({ url: '/fixtures', records });
+
+  await fireEvent.press(screen.getByRole('button', { name: /Mark as missing/ }));
+  await advanceTime(500);
+
+  expect(api.listRecords('availability')).toMatchObject([{ id: 'game', status: 'missing' }]);
+});
+
+test('syncs on returning to the foreground', async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
+  const { api } = await renderApp({ url: '/settings/sync' });
+  api.requestLog.length = 0;
+
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+    await act(() => listener('active'));
+  await advanceTime(0);
+
+  expect(api.requestLog).toContain('GET /versions');
+});
+
+test('syncs on reconnection, without waiting for the retry', async () => {
+  const { api } = await renderApp({ url: '/settings/sync' });
+  api.isOffline = true;
+  await queueSets(1);
+  await syncApp();
+  api.isOffline = false;
+
+  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  await act(() => listener({ isConnected: true }));
+  await advanceTime(0);
+
+  expect(api.listRecords('sets')).toHaveLength(1);
+});
+
+describe('a stored row that cannot be read', () => {
+  async function launchWithCorruptRow() {
+    const app = await renderApp({ url: '/settings/sync' });
+    await advanceTime(1000);
+    const key = `player/${app.api.account.id}/records/profile/all`;
+    const intactRow = await AsyncStorage.getItem(key);
+    await AsyncStorage.setItem(key, '[{"id":');
+    await app.restart();
+    return { ...app, repairRow: () => AsyncStorage.setItem(key, intactRow) };
+  }
+
+  test('opens the app on a retry once it can', async () => {
+    const app = await launchWithCorruptRow();
+    await app.repairRow();
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await advanceTime(0);
+
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test('leaves the safety guidance in reach', async () => {
+    const app = await launchWithCorruptRow();
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Hurt? Get safety advice now' }));
+
+    expect(app.getPathname()).toBe('/guidance');
+  });
+
+  test('can be replaced from the backup', async () => {
+    const app = await launchWithCorruptRow();
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Start again from my backup' }));
+    await fireEvent.press(screen.getByRole('button', { name: 'Clear and sign out' }));
+    await advanceTime(0);
+    await act(() => signIn(app.services, 'new-token', app.api.account));
+    await syncApp();
+
+    expect(app.getPathname()).toBe('/');
+  });
 });
 
 test('shows a failed write to storage', async () => {

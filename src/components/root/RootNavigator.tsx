@@ -10,6 +10,7 @@ const ROUTE_BY_STAGE: Record<AppStage, string> = {
   signedOut: '(auth)',
   firstSync: 'first-sync',
   onboarding: '(onboarding)',
+  unreadable: 'unreadable-storage',
 };
 
 /** Opens the one route group that fits the player's stage. Routes outside the groups are public. */

@@ -1,18 +1,50 @@
-import type { ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { MessageScreen } from '@/components/ui/MessageScreen';
+import { TextButton } from '@/components/ui/TextButton';
+import { useAuth } from '@/hooks/useAuth';
 
-export function UnreadableStorageScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+export function UnreadableStorageScreen(): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
+  const { restoreSignIn, eraseUnreadableData } = useAuth();
+  const erasure = useMutation({ mutationFn: eraseUnreadableData });
+  const [isAsking, setIsAsking] = useState(false);
+
   return (
     <MessageScreen
       isKickWide
       label={t('common:appName')}
       title={t('storage.unreadableTitle')}
       message={t('storage.unreadableMessage')}
-      footer={<Button label={t('common:actions.retry')} onPress={onRetry} />}
-    />
+      footer={
+        <>
+          <Button label={t('common:actions.retry')} onPress={() => void restoreSignIn()} />
+          <TextButton tone="muted" label={t('storage.reset')} onPress={() => setIsAsking(true)} />
+          <TextButton
+            tone="muted"
+            icon="medkit"
+            label={t('firstSync.safety')}
+            onPress={() => router.push('/guidance')}
+          />
+        </>
+      }
+    >
+      <ConfirmSheet
+        visible={isAsking}
+        isDestructive
+        title={t('storage.resetTitle')}
+        message={t('storage.resetMessage')}
+        confirmLabel={t('storage.resetConfirm')}
+        isLoading={erasure.isPending}
+        error={erasure.isError ? t('storage.resetFailed') : undefined}
+        onConfirm={() => erasure.mutate()}
+        onCancel={() => setIsAsking(false)}
+      />
+    </MessageScreen>
   );
 }
