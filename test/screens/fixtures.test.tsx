@@ -180,6 +180,15 @@ describe('the form', () => {
     expect(screen.getByText("Enter who you're playing.")).toBeOnTheScreen();
   });
 
+  test('refuses a pasted tab in an extra game, which the server would reject', async () => {
+    await renderApp({ url: '/fixtures/new' });
+    await fireEvent.changeText(screen.getByLabelText('Opponent'), 'Holt\t15:00');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Remove line breaks and hidden characters.')).toBeOnTheScreen();
+  });
+
   test('adds the next game a week later at the other venue', async () => {
     const app = await renderFixtures(ORGANISED_TEAM, [], '/fixtures/new');
 
