@@ -26,7 +26,7 @@ class Schedule:
             with suppress(RowError):
                 self._parsed_dates[date_text] = self._parse_date(date_text)
         self._check_date_order(entries)
-        self._midseason = self._find_midseason()
+        self._midseason = self._find_midseason(entries)
 
     def read_start(self, entry: Entry) -> tuple[date, time | None]:
         """Return the date and kick-off of `entry` in the team's time zone, after any shift."""
@@ -72,13 +72,15 @@ class Schedule:
             f"dates_{found}_first",
         )
 
-    def _find_midseason(self) -> date:
+    def _find_midseason(self, entries: list[Entry]) -> date:
         """Return the middle of the season to which the dates without a year belong."""
         all_parts = [parts for parts, _ in self._parsed_dates.values()]
+        # A line such as "Updated 3 May 2026" is no guide to the season.
+        game_date_texts = {entry.date_text for entry in entries if entry.title.looks_like_game}
         stated_seasons = Counter(
             _get_midseason(parts.year, parts.month)
-            for parts in all_parts
-            if parts.year and parts.year in YEARS and parts.month
+            for text, (parts, _) in self._parsed_dates.items()
+            if text in game_date_texts and parts.year and parts.year in YEARS and parts.month
         )
         if stated_seasons:
             return stated_seasons.most_common(1)[0][0]

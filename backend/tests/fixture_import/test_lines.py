@@ -20,6 +20,10 @@ HOLT_AWAY = "2026-09-12 15:00 Holt (A)"
         "Sat\t12/09/26\tHolt\tv\t1st XV\t15.00",
         "12 Sept Holt - 1st XV 3pm",
         "12 Sept 1st XV v Holt (A) 3pm",
+        "12 Sept A Holt 3pm",
+        "12 Sept [League] Holt 5 v 10 1st XV 3pm",
+        "12 Sept Holt (A) 10am EST",
+        "Updated 3 May 2026\n12 Sept Holt (A) 3pm",
         "Sat 12 Sep Holt (A)\nKO 3pm\nBar opens at 5pm",
         "Fixtures 2026/27\nSEPTEMBER\n12th Holt (A) 3pm",
         "Sat 12 Sep\n15:00\nHolt\nA\nLeague",
@@ -31,6 +35,12 @@ HOLT_AWAY = "2026-09-12 15:00 Holt (A)"
 )
 def test_reads_a_game_as_people_type_it(text: str) -> None:
     assert list_ticked_games(text.encode()) == [HOLT_AWAY]
+
+
+def test_reads_a_result_with_a_score_after_each_name() -> None:
+    games = list_ticked_games(b"12 Sept Holt 17 Riverside 24", team_names=("Riverside",))
+
+    assert games == ["2026-09-12 TBC Holt (A)"]
 
 
 def test_dates_without_a_year_run_through_the_current_season() -> None:

@@ -37,6 +37,7 @@ HOME_AND_AWAY = join_lines(
         f"Riverside RFC\nPrinted 03/08/2026\n\n{HEADER}\n12/09/2026,Holt,A,15:00",
         "| Date | Opponent | Venue | KO |\n|---|---|---|---|\n| 12/09/2026 | Holt | A | 3pm |",
         "Day,Date,Opponent,Home?,Meet time,Time\nSat,12/09/2026,Holt,No,13:30,15:00",
+        "Date,Opponent,Playing,Start\n12/09/2026,Holt,Away,15:00",
         "Date,Home,Away,Time\n12/09/2026,,Holt,15:00",
         "Subject,Start\nHolt (A),2026-09-12T14:00:00.000Z",
         "Date,Opponent,Venue,Time\nSeptember 2026\n12th,Holt,Bridge Road (A),15:00",

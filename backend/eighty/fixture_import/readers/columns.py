@@ -20,9 +20,10 @@ ROLE_PATTERNS: dict[Role, str] = {
     "zone": r"time ?zone|tz",
     "status": r"(.* )?(status|result|score|points|pts)s?|cancell?ed|postponed",
     "ignored": r"(.* )?(meet|end|finish|arriv|bus\b|depart|duration|ref\b|referee|contact).*"
-    r"|(.* )?(id|no|number|round|rd|week|wk|season|competition|comp|league|division|kit|url|date)|",
+    r"|(.* )?(id|no|number|round|rd|week|wk|season|competition|comp|league"
+    r"|division|kit|pitch|url|date)|",
     "time": r"(.* )?(time|ko|k o|kick ?off|starts?)|(start|kickoff|ko)time",
-    "venue": r"(.* )?(venue|h ?a|h or a|home ?(or )?away|location|ground|place|pitch|where|address)"
+    "venue": r"(.* )?(venue|h ?a|h or a|home ?(or )?away|location|ground|place|where|address)"
     r"|v|(match |game |event |fixture )?type|home game|is home",
     "home": r"home ?(team|side|club)?|hosts?|team (1|a)",
     "away": r"away ?(team|side|club)?|visitors?|team (2|b)",

@@ -78,6 +78,9 @@ def _read_title(
     if column is None:
         return _read_home_and_away(home_cell, away_cell)
 
+    if column.team is None:
+        # These two words give the venue under any heading.
+        venue_cells = venue_cells + [cell for cell in row.cells if cell.lower() in ("home", "away")]
     home = next((venue for venue in map(parse_venue, venue_cells) if venue is not None), None)
     if home is None:
         home = _read_venue_marks(home_cell, away_cell)

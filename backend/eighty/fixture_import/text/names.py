@@ -30,7 +30,8 @@ NOT_A_GAME = re.compile(
     r"\b(bye|break|reserved?|training|fitness|christmas|xmas|new year|easter|holidays?"
     r"|no (game|match|fixture|rugby)s?|(free|rest|spare|blank|off) (week|weekend|date|day)"
     r"|week(end)? off|social|dinner|lunch|party|awards|presentation|agm|meeting|quiz"
-    r"|six nations|6 nations|internationals?)\b|^(free|rest|off|spare|blank|none|n/a|x)$",
+    r"|updated|printed|as (of|at)|six nations|6 nations|internationals?)\b"
+    r"|^(free|rest|off|spare|blank|none|n/a|x)$",
     re.IGNORECASE,
 )
 # A competition or a round, which stands where the opponent is not yet known.

@@ -14,10 +14,23 @@ from eighty.teams.schemas import get_time_zone_names
 # No club kicks off at 2.30 in the morning, so hours up to this one mean the afternoon.
 LAST_AFTERNOON_HOUR = 8
 
+# People use the winter and summer abbreviations all year round, so each stands for the region.
+ZONE_ABBREVIATIONS = {
+    "Europe/London": "GMT BST",
+    "Europe/Paris": "CET CEST",
+    "America/New_York": "ET EST EDT",
+    "America/Chicago": "CT CST CDT",
+    "America/Denver": "MT MST MDT",
+    "America/Los_Angeles": "PT PST PDT",
+}
+
 KICKOFF_WORD = r"\b(?:k[./]?o\b\.?|kick[- ]?off)"
 MEET_WORD = r"\b(?:meet(?:ing)?(?: up| time)?|arrive|bus|coach|lunch|depart)\b"
 CLOCK = r"\d\d?[:.h]\d\d(?::\d\d(?:\.\d+)?)?(?: ?[ap]\.?m\b\.?)?|\d{1,4} ?[ap]\.?m\b\.?"
-ZONE = r"z\b|(?:(?<=:\d\d:\d\d) ?[+-]|(?<=\.\d{3})[+-]| ?\+)\d\d:?\d\d| (?:utc|gmt|bst)\b"
+ZONE = (
+    r"z\b|(?:(?<=:\d\d:\d\d) ?[+-]|(?<=\.\d{3})[+-]| ?\+)\d\d:?\d\d"
+    r"| (?:utc|gmt|bst|ces?t|[ecmp][sd]?t)\b"
+)
 TIME = re.compile(
     rf"(?:(?P<meet>{MEET_WORD})|(?P<kickoff>{KICKOFF_WORD}))?(?:[ :]*(?:\bat\b|@))?[ :]*"
     r"(?:\bT|(?<![\w.:]))"
@@ -88,8 +101,8 @@ def parse_zone(text: str) -> tzinfo | None:
 @cache
 def _get_zone_names() -> dict[str, str]:
     names = {name: name for name in get_time_zone_names()} | WINDOWS_TO_OLSON
-    # People write GMT for British time all year round.
-    names |= {"GMT": "Europe/London", "BST": "Europe/London"}
+    for zone_name, abbreviations in ZONE_ABBREVIATIONS.items():
+        names |= dict.fromkeys(abbreviations.split(), zone_name)
     return {name.casefold(): zone_name for name, zone_name in names.items()}
 
 

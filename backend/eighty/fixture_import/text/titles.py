@@ -14,7 +14,8 @@ BREAK = " | "
 STATUS_PATTERNS: dict[FixtureStatus, re.Pattern[str]] = {
     "postponed": re.compile(r"\b(postponed(?! from)|ppd?|p ?[-–v] ?p)\b|\(p\)|^p$", re.IGNORECASE),
     "cancelled": re.compile(
-        r"\b(cancell?ed|canx|called off|(home |away )?walkover|[ha]wo|conceded)\b|^off$", re.I
+        r"\b(cancell?ed|canx|called off|(home |away )?walkover|[ha]wo|conceded|void)\b|^off$",
+        re.IGNORECASE,
     ),
 }
 VENUE_CELL = re.compile(
@@ -22,19 +23,24 @@ VENUE_CELL = re.compile(
 )
 VENUE_IN_TEXT = re.compile(
     r"[(\[] ?(h|a|home|away) ?\*?[)\]]"
-    r"|\b(?:at )?(home|away)\b(?! (?:park|farm|guard))(?: (?:match|game|fixture))?(?: to| at)?\b"
+    r"|\b(?:at )?(home|away)\b(?! (?:park|farm|guard|office))(?: (?:match|game|fixture))?(?: to| at)?\b"
     r"|(?:^|(?<=[|,;])|(?<=\s[-–—])) ?([ha])\*? ?(?=$|[|,;]|[-–—]\s)",
     re.IGNORECASE,
 )
 # Tried last, since "Huddersfield A" is a team's name where the venue is given elsewhere.
-TRAILING_VENUE = re.compile(r" ([ha])\*? *(?=\||$)", re.IGNORECASE)
+BARE_VENUE = re.compile(r" ([ha])\*? *(?=\||$)|^[ |]*([ha]) (?=\w)", re.IGNORECASE)
 LEADING_AT = re.compile(r"^[\s|:,–-]*(?:@|at )", re.IGNORECASE)
 SCORE = re.compile(
     r"(?:\b(?:[wld]|won|lost|drew|drawn?) )?(?<!\w)\d{1,3} ?[-–] ?\d{1,3}(?!\w)(?: [wld]\b)?", re.I
 )
+# "Holt 5 v 10 Ely" and "Holt 5 Ely 10". The groups are the two names.
+SCORED_PAIRINGS = [
+    re.compile(r"(\S) \d{1,3} vs? \d{1,3} (\S)", re.IGNORECASE),
+    re.compile(r"^[ |:–-]*([^\d|(]+) \d{1,3},? (?!vs?\b)([a-z][^\d|(]+) \d{1,3}[ |]*$", re.I),
+]
 # A bracketed competition, a neutral venue, or a note that the kick-off is not known.
 REMARK = re.compile(
-    rf"\((?:n|neutral|[^()]*(?:{PLACEHOLDER.pattern})[^()]*)\)"
+    rf"[(\[](?:n|neutral|[^()\[\]]*(?:{PLACEHOLDER.pattern})[^()\[\]]*)[)\]]"
     rf"|(?:{KICKOFF_WORD}|\btime)[ :]*tb[acd]\b|(?<=\w) tb[acd]\b(?<! v tb.)(?<! vs tb.)",
     re.IGNORECASE,
 )
@@ -88,6 +94,8 @@ def parse_title(text: str, *, is_name_cell: bool = False, has_venue_cell: bool =
         venues.add(False)
         text = LEADING_AT.sub(BREAK, text)
     if not is_name_cell:
+        for pattern in SCORED_PAIRINGS:
+            text = pattern.sub(r"\1 v \2", text)
         text = PUNCTUATION_BREAK.sub(BREAK, text)
 
     sides = VERSUS.split(text, maxsplit=1)
@@ -96,10 +104,10 @@ def parse_title(text: str, *, is_name_cell: bool = False, has_venue_cell: bool =
         sides = AT_SIGN.split(text, maxsplit=1)[::-1]
     before = _split_names(sides[0]) if len(sides) == 2 else []
     opponent_text = AT_SIGN.sub(BREAK, sides[-1])
-    trailing_venue = TRAILING_VENUE.search(opponent_text)
-    if trailing_venue and not (venues or before or has_venue_cell):
-        venues.add(_is_home(trailing_venue))
-        opponent_text = TRAILING_VENUE.sub(BREAK, opponent_text)
+    bare_venue = BARE_VENUE.search(opponent_text)
+    if bare_venue and not (venues or before or has_venue_cell):
+        venues.add(_is_home(bare_venue))
+        opponent_text = BARE_VENUE.sub(BREAK, opponent_text)
     after = _split_names(opponent_text)
 
     names, squad = _select_names(before, after)
