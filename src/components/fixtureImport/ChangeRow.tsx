@@ -50,6 +50,7 @@ export function ChangeRow({ change, isTicked, onToggle }: ChangeRowProps): React
   const isInList = kind === 'added' ? isTicked : !isRemoving;
   const note = describeChange(t, change, isTicked);
   const noteTone = doubt === null && (isTicked || kind === 'added') ? 'warning' : 'muted';
+  const tickTone = kind === 'removed' ? 'danger' : 'accent';
   // A bye has no venue or kick-off worth showing until it is ticked.
   const details =
     doubt === null || isTicked
@@ -94,7 +95,7 @@ export function ChangeRow({ change, isTicked, onToggle }: ChangeRowProps): React
         <Icon
           name={isTicked ? 'checkbox' : 'square-outline'}
           size={24}
-          tone={isRemoving ? 'danger' : isTicked ? 'accent' : 'muted'}
+          tone={isTicked ? tickTone : 'muted'}
         />
       )}
     </View>

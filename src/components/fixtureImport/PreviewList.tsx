@@ -71,6 +71,7 @@ export function PreviewList({ preview, ticks, header, onToggle }: PreviewListPro
     <FlatList
       data={listPreviewItems(preview, showsAllRowErrors)}
       renderItem={({ item }) => renderItem(item)}
+      contentContainerClassName="pb-4"
       initialNumToRender={14}
       windowSize={7}
       showsVerticalScrollIndicator={false}

@@ -87,7 +87,11 @@ export function PreviewStep({
         <EmptyState
           icon="search"
           title={t('preview.emptyTitle')}
-          message={t('preview.emptyMessage')}
+          message={t(
+            preview.outsideSeasonCount > 0
+              ? 'preview.outsideSeasonMessage'
+              : 'preview.emptyMessage',
+          )}
         />
       )}
       {isUpToDate && <Notice tone="success" message={t('preview.upToDate')} />}
