@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
+import { FigureTiles } from '@/components/ui/FigureTiles';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { isGymLift } from '@/domain/programme/catalogue';
 import type { Exercise } from '@/domain/programme/types';
@@ -20,15 +18,6 @@ import { ExerciseResultRow } from './ExerciseResultRow';
 const INITIAL_RESULT_COUNT = 3;
 const PAGE_SIZE = 10;
 
-function Figure({ value, label }: { value: string; label: string }): ReactElement {
-  return (
-    <Card accessible padding="compact" className="grow basis-32">
-      <Text variant="figureLarge">{value}</Text>
-      <Text variant="label">{label}</Text>
-    </Card>
-  );
-}
-
 function HistoryContent({ exercise }: { exercise: Exercise }): ReactElement {
   const { t } = useTranslation('exerciseDetail', { keyPrefix: 'history' });
   const { context, isLoading } = useOneRmContext();
@@ -40,16 +29,15 @@ function HistoryContent({ exercise }: { exercise: Exercise }): ReactElement {
   return (
     <>
       {oneRm && (
-        <View className="flex-row flex-wrap gap-2.5">
-          <Figure
-            value={formatKg(Math.round(oneRm.kg))}
-            label={t(oneRm.source === 'tested' ? 'testedOneRm' : 'oneRm')}
-          />
-          <Figure
-            value={String(results.length)}
-            label={t('sessionCount', { count: results.length })}
-          />
-        </View>
+        <FigureTiles
+          tiles={[
+            {
+              figure: formatKg(Math.round(oneRm.kg)),
+              label: t(oneRm.source === 'tested' ? 'testedOneRm' : 'oneRm'),
+            },
+            { figure: String(results.length), label: t('sessionCount', { count: results.length }) },
+          ]}
+        />
       )}
       {results.length === 0 ? (
         <Notice icon="time-outline" message={t('empty')} />

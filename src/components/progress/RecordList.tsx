@@ -21,11 +21,7 @@ export function RecordList({ records }: { records: PersonalRecord[] }): ReactEle
       tone="accent"
       title={getExerciseName(exerciseId)}
       subtitle={formatDate(set.date, 'fullDate')}
-      trailing={
-        <Text variant="figure" className="max-w-[50%] text-right">
-          {formatSetResult(set)}
-        </Text>
-      }
+      trailing={<Text variant="figure">{formatSetResult(set)}</Text>}
       onPress={() => router.push({ pathname: '/summary/[id]', params: { id: set.sessionId } })}
     />
   ));

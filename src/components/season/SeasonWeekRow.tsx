@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { TrailingRow } from '@/components/ui/TrailingRow';
 import type { WeekOverview } from '@/domain/planning/planSeason';
 import type { CalendarDate } from '@/types/records';
 import { formatMinutes } from '@/utils/format';
@@ -43,6 +44,23 @@ export function SeasonWeekRow({
       : t('done', { doneCount, sessionCount });
   }
 
+  const volume = minutes > 0 && (
+    <View className="items-end gap-1">
+      <Text variant="figureSmall" tone="muted">
+        {formatMinutes(minutes)}
+      </Text>
+      <View className="h-1.5 w-16 rounded-full bg-surface-raised">
+        <View
+          className={joinClassNames(
+            'h-1.5 rounded-full',
+            getVolumeClassName(week, currentWeekStart),
+          )}
+          style={{ width: `${(100 * minutes) / peakMinutes}%` }}
+        />
+      </View>
+    </View>
+  );
+
   return (
     <Pressable
       role="button"
@@ -63,7 +81,7 @@ export function SeasonWeekRow({
           {formatDate(shownDate, 'dayOfMonth')}
         </Text>
       </View>
-      <View className="flex-1">
+      <TrailingRow trailing={volume} className="flex-1">
         <View className="flex-row items-center gap-1">
           <Text
             variant="bodyStrong"
@@ -79,23 +97,7 @@ export function SeasonWeekRow({
         <Text variant="caption" tone={isCurrent ? 'accent' : 'muted'}>
           {isCurrent ? `${t('chart.thisWeek')} · ${describeSessions()}` : describeSessions()}
         </Text>
-      </View>
-      {minutes > 0 && (
-        <View className="items-end gap-1">
-          <Text variant="figureSmall" tone="muted">
-            {formatMinutes(minutes)}
-          </Text>
-          <View className="h-1.5 w-16 rounded-full bg-surface-raised">
-            <View
-              className={joinClassNames(
-                'h-1.5 rounded-full',
-                getVolumeClassName(week, currentWeekStart),
-              )}
-              style={{ width: `${(100 * minutes) / peakMinutes}%` }}
-            />
-          </View>
-        </View>
-      )}
+      </TrailingRow>
     </Pressable>
   );
 }

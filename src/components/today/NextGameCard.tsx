@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
+import { TrailingRow } from '@/components/ui/TrailingRow';
 import type { Match } from '@/domain/planning/types';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 import { useToday } from '@/hooks/useToday';
@@ -30,20 +31,21 @@ export function NextGameCard({ match }: { match: Match }): ReactElement {
           <Chip label={t('week:match.big')} tone="accent" icon="star" />
         )}
       </View>
-      <View className="flex-row items-end gap-3">
-        <View className="flex-1">
-          <Text variant="heading">{match.opponent}</Text>
-          <Text variant="caption" tone="muted">
-            {`${match.teamName ?? t('nextGame.extra')} · ${venue}`}
-          </Text>
-        </View>
-        <View className="items-end gap-1">
-          <Text variant="figureMedium">{match.kickoffTime ?? t('nextGame.kickoffUnknown')}</Text>
-          <Text variant="caption" tone="muted">
-            {formatDate(match.date, 'shortDate')}
-          </Text>
-        </View>
-      </View>
+      <TrailingRow
+        trailing={
+          <View className="items-end gap-1">
+            <Text variant="figureMedium">{match.kickoffTime ?? t('nextGame.kickoffUnknown')}</Text>
+            <Text variant="caption" tone="muted">
+              {formatDate(match.date, 'shortDate')}
+            </Text>
+          </View>
+        }
+      >
+        <Text variant="heading">{match.opponent}</Text>
+        <Text variant="caption" tone="muted">
+          {`${match.teamName ?? t('nextGame.extra')} · ${venue}`}
+        </Text>
+      </TrailingRow>
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import type { SoftTone } from './softTones';
 import { Text } from './Text';
+import { TrailingRow } from './TrailingRow';
 
 const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 py-2.5';
 
@@ -35,7 +36,7 @@ export function ListRow({
     <>
       {leading}
       {icon && <IconBadge icon={icon} tone={tone} />}
-      <View className="flex-1">
+      <TrailingRow trailing={trailing} className="flex-1">
         <Text variant="bodyStrong" tone={tone === 'danger' ? 'danger' : 'default'}>
           {title}
         </Text>
@@ -44,8 +45,8 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-      </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} tone="muted" />)}
+      </TrailingRow>
+      {trailing === undefined && onPress && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );
   if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;

@@ -1,16 +1,16 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
 import { useReasonText } from '@/hooks/useReasonText';
 import type { Reason } from '@/types/records';
-import { joinClassNames } from '@/utils/joinClassNames';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { TrailingRow } from './TrailingRow';
 
 interface ReasonLineProps {
   reason: Reason;
@@ -51,17 +51,15 @@ export function ReasonLine({
   }
 
   return (
-    <View
-      className={joinClassNames(
-        'flex-row items-center gap-3',
-        variant === 'filled' ? 'rounded-sm bg-surface-raised px-3' : 'px-1',
-      )}
+    <TrailingRow
+      trailing={shownAction && <TextButton {...shownAction} size="small" />}
+      className={variant === 'filled' ? 'rounded-sm bg-surface-raised px-3' : 'px-1'}
     >
       <Pressable
         role="link"
         accessibilityHint={t('reason.hint')}
         onPress={openRule}
-        className="min-h-11 flex-1 flex-row items-center gap-2 py-1.5 active:opacity-60"
+        className="min-h-11 flex-row items-center gap-2 py-1.5 active:opacity-60"
       >
         {icon && <Icon name={icon} size={16} tone={iconTone} />}
         <Text
@@ -73,7 +71,6 @@ export function ReasonLine({
         </Text>
         {!shownAction && <Icon name="chevron-forward" size={14} tone="muted" />}
       </Pressable>
-      {shownAction && <TextButton {...shownAction} size="small" />}
-    </View>
+    </TrailingRow>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { TrailingRow } from '@/components/ui/TrailingRow';
 import type { Match } from '@/domain/planning/types';
 import { getWarmUpStartTime } from '@/domain/planning/matches';
 
@@ -24,23 +25,29 @@ export function MatchSummary({ match, isNotCleared }: MatchSummaryProps): ReactE
   return (
     <View className="flex-row items-center gap-3">
       <Icon name="american-football" size={22} tone="inverse" />
-      <View className="flex-1 items-start">
+      <TrailingRow
+        className="flex-1"
+        trailing={
+          match.kickoffTime && (
+            <Text variant="figure" tone="inverse">
+              {match.kickoffTime}
+            </Text>
+          )
+        }
+      >
         <Text variant="subheading" tone="inverse">
           {t(match.home ? 'match.home' : 'match.away', { opponent: match.opponent })}
         </Text>
         {isNotCleared ? (
-          <Chip label={t('notCleared')} tone="danger" icon="close-circle" />
+          <View className="max-w-full self-start">
+            <Chip label={t('notCleared')} tone="danger" icon="close-circle" />
+          </View>
         ) : (
           <Text variant="caption" tone="inverse">
             {match.importance === 'big' ? `${t('match.big')} · ${timing}` : timing}
           </Text>
         )}
-      </View>
-      {match.kickoffTime && (
-        <Text variant="figure" tone="inverse">
-          {match.kickoffTime}
-        </Text>
-      )}
+      </TrailingRow>
     </View>
   );
 }

@@ -28,7 +28,12 @@ export function RestTimer({ timer }: { timer: SessionTimer }): ReactElement {
     <Card padding="compact" className="flex-row items-center gap-2">
       <ProgressRing progress={remainingSeconds / timer.totalSeconds} label={t('restProgress')} />
       <View role="timer" className="flex-1 pl-1">
-        <Text variant="figureLarge" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="figureLarge"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.15}
+        >
           {formatDuration(remainingSeconds)}
         </Text>
         <Text variant="label" maxFontSizeMultiplier={1.3}>
