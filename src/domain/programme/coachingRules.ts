@@ -1,6 +1,5 @@
+import * as sources from '@/domain/coaching/sources';
 import type { CoachingRule } from '@/domain/coaching/types';
-
-import * as sources from './sources';
 
 export const programmeRules: CoachingRule[] = [
   { id: 'programme.strengthMaintenance', sources: [sources.SPIERING_2021, sources.RONNESTAD_2011] },

@@ -1,4 +1,6 @@
-import type { Source } from '@/domain/coaching/types';
+import type { Source } from './types';
+
+// The research behind the training rules. The medical sources are in `safety/sources.ts`.
 
 export const SPIERING_2021: Source = {
   authors: 'Spiering BA, Mujika I, Sharp MA, Foulis SA',
@@ -198,5 +200,116 @@ export const SILVA_2018: Source = {
   title:
     'Effects of Warm-Up, Post-Warm-Up, and Re-Warm-Up Strategies on Explosive Efforts in Team Sports: A Systematic Review',
   doi: '10.1007/s40279-018-0958-5',
+  isSecondary: false,
+};
+
+export const WEST_2014: Source = {
+  authors: 'West DJ, Finn CV, Cunningham DJ, et al.',
+  year: 2014,
+  title: 'Neuromuscular Function, Hormonal, and Mood Responses to a Professional Rugby Union Match',
+  doi: '10.1519/JSC.0b013e318291b726',
+  isSecondary: false,
+};
+
+export const MCLEAN_2010: Source = {
+  authors: 'McLean BD, Coutts AJ, Kelly V, McGuigan MR, Cormack SJ',
+  year: 2010,
+  title:
+    'Neuromuscular, endocrine, and perceptual fatigue responses during different length between-match microcycles in professional rugby league players',
+  doi: null,
+  isSecondary: false,
+};
+
+export const BOSQUET_2007: Source = {
+  authors: 'Bosquet L, Montpetit J, Arvisais D, Mujika I',
+  year: 2007,
+  title: 'Effects of Tapering on Performance: A Meta-Analysis',
+  doi: '10.1249/mss.0b013e31806010e0',
+  isSecondary: false,
+};
+
+export const FERNANDES_2019: Source = {
+  authors: 'Fernandes JFT, Lamb KL, Twist C',
+  year: 2019,
+  title:
+    'Exercise-Induced Muscle Damage and Recovery in Young and Middle-Aged Males with Different Resistance Training Experience',
+  doi: '10.3390/sports7060132',
+  isSecondary: false,
+};
+
+export const CATERISANO_2019: Source = {
+  authors: 'Caterisano A, Decker D, Snyder B, et al.',
+  year: 2019,
+  title:
+    'CSCCa and NSCA Joint Consensus Guidelines for Transition Periods: Safe Return to Training Following Inactivity',
+  doi: '10.1519/SSC.0000000000000477',
+  isSecondary: false,
+};
+
+export const ZOURDOS: Source = {
+  authors: 'Zourdos MC, Klemp A, Dolan C, et al.',
+  year: null,
+  title:
+    'Novel Resistance Training-specific Rating of Perceived Exertion Scale Measuring Repetitions in Reserve',
+  doi: null,
+  isSecondary: false,
+};
+
+export const HELMS_2016: Source = {
+  authors: 'Helms ER, Cronin J, Storey A, Zourdos MC',
+  year: 2016,
+  title:
+    'Application of the Repetitions in Reserve-Based Rating of Perceived Exertion Scale for Resistance Training',
+  doi: '10.1519/SSC.0000000000000218',
+  isSecondary: false,
+};
+
+export const ACSM_2009: Source = {
+  authors: 'American College of Sports Medicine',
+  year: 2009,
+  title: 'Progression Models in Resistance Training for Healthy Adults',
+  doi: null,
+  isSecondary: false,
+};
+
+export const EPLEY_1985: Source = {
+  authors: 'Epley B',
+  year: 1985,
+  title: 'Poundage chart',
+  doi: null,
+  isSecondary: true,
+};
+
+export const REYNOLDS_2006: Source = {
+  authors: 'Reynolds JM, Gordon TJ, Robergs RA',
+  year: 2006,
+  title:
+    'Prediction of one repetition maximum strength from multiple repetition maximum testing and anthropometry',
+  doi: null,
+  isSecondary: false,
+};
+
+export const SAW_2016: Source = {
+  authors: 'Saw AE, Main LC, Gastin PB',
+  year: 2016,
+  title:
+    'Monitoring the athlete training response: subjective self-reported measures trump commonly used objective measures: a systematic review',
+  doi: '10.1136/bjsports-2015-094758',
+  isSecondary: false,
+};
+
+export const CLAUDINO_2017: Source = {
+  authors: 'Claudino JG, Cronin J, Mezêncio B, et al.',
+  year: 2017,
+  title: 'The countermovement jump to monitor neuromuscular status: A meta-analysis',
+  doi: '10.1016/j.jsams.2016.08.011',
+  isSecondary: false,
+};
+
+export const LINTHORNE_2001: Source = {
+  authors: 'Linthorne NP',
+  year: 2001,
+  title: 'Analysis of standing vertical jumps using a force platform',
+  doi: '10.1119/1.1397460',
   isSecondary: false,
 };
