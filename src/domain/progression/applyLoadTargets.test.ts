@@ -371,6 +371,22 @@ describe('a backpack', () => {
     expect(planSlot(createLoadContext([training], { age }), squat)).toMatchObject(expected);
   });
 
+  test.each([
+    ['is still being found after a first session that ended light', 4, 'progression.keepFinding'],
+    ['goes up by the kilogram once it is half full', 10, 'progression.easy'],
+  ])('%s', (_title, kg, expectedCode) => {
+    const slot = planSlot(createLoadContext(), squat);
+    const training = createTraining({ slot, sets: repeatSet(3, { kg, rpe: 5 }) });
+
+    expect(planSlot(createLoadContext([training]), squat).reasons[0]?.code).toBe(expectedCode);
+  });
+
+  test('that was empty selects the sentence that says so', () => {
+    const training = createTraining({ slot: { ...squat, targetKg: 0 } });
+
+    expect(planSlot(createLoadContext([training]), squat).reasons[0]?.values.context).toBe('empty');
+  });
+
   test('loses its extra reps before any load', () => {
     const training = createTraining({
       slot: { ...squat, targetKg: 20, targetReps: 16 },

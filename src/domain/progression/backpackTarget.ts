@@ -3,6 +3,7 @@ import { ADULT_AGE } from '@/domain/programme/ageLimits';
 import { findTopLoad } from './assessResult';
 import { progressDose } from './doseTarget';
 import { applyEffortRule, findLayoffTarget } from './effortRule';
+import { continueSearch } from './firstLoad';
 import { findLatestClassResult, getSessionClass } from './liftHistory';
 import { createProgressionReason, getLoadOverrideKey } from './reasons';
 import type { Lift, LoadContext, Target } from './types';
@@ -38,6 +39,8 @@ export function findBackpackTarget({ slot, exercise, scale }: Lift, context: Loa
   }
 
   const target = applyEffortRule(exercise, result, scale);
+  // A search adds load with every set, so from half full it could pass the limit.
+  if (lastKg < limitKg / 2) return continueSearch(target, result);
   if (target.targetKg <= limitKg) return target;
   return {
     targetKg: limitKg,

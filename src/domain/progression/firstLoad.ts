@@ -1,8 +1,10 @@
 import { getExercise, isGymLift } from '@/domain/programme/catalogue';
 import type { ExerciseSlot, SetLog } from '@/types/records';
 
+import { findTopLoad } from './assessResult';
 import { roundToStep, type LoadScale } from './loadSteps';
-import type { LiftResult } from './types';
+import { createProgressionReason } from './reasons';
+import type { LiftResult, LoadTarget } from './types';
 
 /** A player with no one-rep max adds weight set by set until one reaches this effort. */
 const WORKING_RPE = 7;
@@ -18,9 +20,13 @@ function isBelowWorkingEffort({ rpe }: Pick<SetLog, 'rpe'>): boolean {
   return rpe !== null && rpe < WORKING_RPE;
 }
 
-/** Returns true when a search for a first load ended before any set reached RPE 7. */
-export function isSearchUnfinished({ slot, sets }: LiftResult): boolean {
-  return isFindingLoad(slot) && sets.every(isBelowWorkingEffort);
+/** Returns `target` as a search that carries on, where that of `result` ended before any set reached RPE 7. */
+export function continueSearch(target: LoadTarget, { slot, sets }: LiftResult): LoadTarget {
+  const lastKg = findTopLoad(sets);
+  const isUnfinished = isFindingLoad(slot) && sets.every(isBelowWorkingEffort);
+  if (!isUnfinished || target.targetKg <= lastKg) return target;
+  const reason = createProgressionReason('progression.keepFinding', slot.exerciseId, { lastKg });
+  return { ...target, reason };
 }
 
 /** Returns the load to try after `kg` at `rpe`: 15% more after a light set, 5% after RPE 6, else the same. */

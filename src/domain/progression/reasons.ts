@@ -44,7 +44,8 @@ export function createProgressionReason(
   exerciseId: string,
   values: Reason['values'] = {},
 ): Reason {
-  const reason = createReason(code, values);
+  // i18next reads `context` to select the sentence for an empty backpack.
+  const reason = createReason(code, values.lastKg === 0 ? { ...values, context: 'empty' } : values);
   return reason.overrideKey ? { ...reason, overrideKey: getLoadOverrideKey(exerciseId) } : reason;
 }
 

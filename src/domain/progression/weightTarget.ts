@@ -1,6 +1,6 @@
 import { findTopLoad } from './assessResult';
 import { applyEffortRule, findLayoffTarget, findTopSuccessfulLoad, isStale } from './effortRule';
-import { isSearchUnfinished } from './firstLoad';
+import { continueSearch } from './firstLoad';
 import { findLatestClassResult, findLatestResult, getSessionClass } from './liftHistory';
 import { roundLoad } from './loadSteps';
 import { findCurrentOneRm, getOneRmFraction } from './oneRm';
@@ -77,11 +77,7 @@ function continueScheme(lift: Lift, result: LiftResult, context: LoadContext): L
     const reason = createProgressionReason('progression.keptLight', exercise.id, { lastKg });
     return { targetKg: lastKg, reason };
   }
-  if (isSearchUnfinished(result)) {
-    const reason = createProgressionReason('progression.keepFinding', exercise.id, { lastKg });
-    return { ...target, reason };
-  }
-  return target;
+  return continueSearch(target, result);
 }
 
 /**
