@@ -1,18 +1,15 @@
 import { useState } from 'react';
 
+import type { KickoffOverrides } from '@/domain/planning/matches';
 import type { Match } from '@/domain/planning/types';
 import { findWarmUpMatchIndex } from '@/domain/programme/matchWarmUp';
 import { useServices } from '@/services/ServicesContext';
-import type { CalendarDate, TimeOfDay } from '@/types/records';
+import { KICKOFF_OVERRIDES_NAME } from '@/store/player/playerSelectors';
+import type { TimeOfDay } from '@/types/records';
 
 import { useLocalValue } from './useLocalValue';
 import { useMatches } from './useMatches';
 import { useToday } from './useToday';
-
-interface KickoffOverrides {
-  date: CalendarDate;
-  timesByMatchId: Record<string, TimeOfDay>;
-}
 
 interface WarmUpMatch {
   /** Today's match, with the kickoff time that the player set on this phone, if any. */
@@ -25,14 +22,12 @@ export function useWarmUpMatch(): WarmUpMatch {
   const { clock } = useServices();
   const today = useToday();
   const matches = useMatches();
-  const [overrides, setOverrides] = useLocalValue<KickoffOverrides>('kickoffOverrides');
+  const [overrides, setOverrides] = useLocalValue<KickoffOverrides>(KICKOFF_OVERRIDES_NAME);
   // Chosen as of opening, so that the screen does not jump to a later game at kickoff.
   const [openedAt] = useState(() => clock.now());
 
   const timesByMatchId = overrides?.date === today ? overrides.timesByMatchId : {};
-  const todaysMatches = matches
-    .filter((match) => match.date === today)
-    .map((match) => ({ ...match, kickoffTime: timesByMatchId[match.id] ?? match.kickoffTime }));
+  const todaysMatches = matches.filter((match) => match.date === today);
 
   return {
     match: todaysMatches[findWarmUpMatchIndex(todaysMatches, openedAt)],

@@ -120,6 +120,15 @@ test('keeps a delayed kickoff after a restart', async () => {
   expect(await screen.findByText('Kick-off 15:30')).toBeOnTheScreen();
 });
 
+test('passes a delayed kickoff on to Today', async () => {
+  const app = await openWarmUp('14:41:30');
+  await chooseKickoff(/^Running late/, '15:30');
+
+  await app.restart('/');
+
+  expect(await screen.findByText(/15:30/)).toBeOnTheScreen();
+});
+
 test('is over after kickoff', async () => {
   await openWarmUp('15:10:00');
 

@@ -20,6 +20,24 @@ export function listMatches(entries: FixtureEntry[]): Match[] {
     }));
 }
 
+/** The kick-off times that the player has set for the games of one day. */
+export interface KickoffOverrides {
+  date: CalendarDate;
+  timesByMatchId: Record<string, TimeOfDay>;
+}
+
+/** A match that has since moved to another day keeps its own time. */
+export function applyKickoffOverrides(
+  matches: Match[],
+  overrides: KickoffOverrides | null,
+): Match[] {
+  return matches.map((match) => {
+    const kickoffTime =
+      overrides?.date === match.date ? overrides.timesByMatchId[match.id] : undefined;
+    return kickoffTime ? { ...match, kickoffTime } : match;
+  });
+}
+
 /** Returns the first of the sorted `matches` that is later than `date`. */
 export function findNextMatch(matches: Match[], date: CalendarDate): Match | null {
   return matches.find((match) => match.date > date) ?? null;

@@ -1,6 +1,10 @@
 import { listFixtureEntries } from '@/domain/fixtures/fixtureList';
 import type { TrainingHistory } from '@/domain/history/selectLatestResults';
-import { listMatches } from '@/domain/planning/matches';
+import {
+  applyKickoffOverrides,
+  listMatches,
+  type KickoffOverrides,
+} from '@/domain/planning/matches';
 import type { Match } from '@/domain/planning/types';
 import type { Availability, Collections, Fixture, Session, SetLog, Team } from '@/types/records';
 import { memoizeLastCall } from '@/utils/memoizeLastCall';
@@ -11,6 +15,9 @@ import { selectLoadedRecords, selectRecentRecords } from './recordSelectors';
 
 // Each selector returns the same value until the data behind it changes, as `usePlayerSelector` requires.
 
+/** The name of the local value that holds the `KickoffOverrides`. */
+export const KICKOFF_OVERRIDES_NAME = 'kickoffOverrides';
+
 export interface TeamWithFixtures {
   team: Team;
   fixtures: Fixture[];
@@ -18,8 +25,8 @@ export interface TeamWithFixtures {
 
 /** Calls `listener` after each change that a selector can see. Returns the function that unsubscribes. */
 export function subscribeToPlayerStore(store: PlayerStore, listener: () => void): () => void {
-  const unsubscribers = [store.records, store.olderResults, store.teams].map(({ state }) =>
-    state.subscribe(listener),
+  const unsubscribers = [store.records, store.olderResults, store.teams, store.values].map(
+    ({ state }) => state.subscribe(listener),
   );
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }
@@ -56,8 +63,16 @@ export function selectTeams(store: PlayerStore): TeamWithFixtures[] {
 }
 
 const listPlayerMatches = memoizeLastCall(
-  (teams: TeamWithFixtures[], extraFixtures: Fixture[], availability: Availability[]) =>
-    listMatches(listFixtureEntries({ teams, extraFixtures, availability })),
+  (
+    teams: TeamWithFixtures[],
+    extraFixtures: Fixture[],
+    availability: Availability[],
+    kickoffOverrides: KickoffOverrides | null,
+  ) =>
+    applyKickoffOverrides(
+      listMatches(listFixtureEntries({ teams, extraFixtures, availability })),
+      kickoffOverrides,
+    ),
 );
 
 export function selectMatches(store: PlayerStore): Match[] {
@@ -65,6 +80,7 @@ export function selectMatches(store: PlayerStore): Match[] {
     selectTeams(store),
     selectRecords(store, 'extraFixtures'),
     selectRecords(store, 'availability'),
+    (store.values.state.getState()[KICKOFF_OVERRIDES_NAME] ?? null) as KickoffOverrides | null,
   );
 }
 
