@@ -132,3 +132,22 @@ describe('one-rep maxes', () => {
     expect(screen.queryByRole('radio', { name: 'Tested' })).toBeNull();
   });
 });
+
+describe('a session with an exercise from a newer app version', () => {
+  const { session, sets } = createTraining({ date: TODAY, slot: { exerciseId: 'newLift' } });
+
+  test('asks for an update in place of the session player', async () => {
+    await renderApp({
+      url: `/session/${session.id}`,
+      records: { sessions: [{ ...session, finishedAt: null }], sets },
+    });
+
+    expect(await screen.findByText(/Update Eighty to carry on/)).toBeOnTheScreen();
+  });
+
+  test('lists its sets without offering a correction', async () => {
+    await renderApp({ url: `/summary/${session.id}`, records: { sessions: [session], sets } });
+
+    expect((await screen.findAllByRole('button', { name: /100 kg/ }))[0]).toBeDisabled();
+  });
+});

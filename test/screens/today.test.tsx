@@ -9,7 +9,11 @@ import {
   createSession,
   createTeam,
 } from '@test/factories/records';
-import { createHeadInjuryEvent, createIllnessReport } from '@test/factories/safety';
+import {
+  createHeadInjuryEvent,
+  createIllnessReport,
+  createPainReport,
+} from '@test/factories/safety';
 import { advanceTime, renderApp, syncApp } from '@test/support/renderApp';
 
 type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
@@ -59,6 +63,20 @@ describe('each kind of day', () => {
     await pressButton('Match warm-up');
 
     expect(app.getPathname()).toBe('/match-warm-up');
+  });
+
+  test('after kick-off, match day leads to Safety', async () => {
+    const app = await openToday({ now: '2026-10-17T17:00:00' });
+
+    await pressButton('Took a knock?');
+
+    expect(app.getPathname()).toBe('/safety');
+  });
+
+  test('a club night links to the next session', async () => {
+    await openToday({ now: '2026-10-13T08:00:00', records: { sessions: [createSession()] } });
+
+    expect(screen.getByText('Next: Power primer on Thursday')).toBeOnTheScreen();
   });
 
   test('a finished session shows as done', async () => {
@@ -233,4 +251,15 @@ describe('the summary of the week', () => {
 
     expect(app.api.listRecords('weekSummaries')).toContainEqual(otherSummary);
   });
+});
+
+test('a session that pain has left with no exercise says to rest and cannot be started', async () => {
+  const painReports = (['trunk', 'upperBack', 'knee'] as const).map((area) =>
+    createPainReport({ id: area, area, score: 8 }),
+  );
+
+  await openToday({ records: { painReports } });
+
+  expect(screen.getByText('Pain rules out every exercise, so rest instead.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Start session' })).toBeNull();
 });

@@ -1,12 +1,15 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AwaitingApproval } from '@/components/account/AwaitingApproval';
 import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
 import { PlayerScreen } from '@/components/session/player/PlayerScreen';
 import { SessionNotFound } from '@/components/session/SessionNotFound';
 import { StoppedSessionScreen } from '@/components/session/StoppedSessionScreen';
+import { Notice } from '@/components/ui/Notice';
 import { ReasonLine } from '@/components/ui/ReasonLine';
+import { findExercise } from '@/domain/programme/catalogue';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import { useRecord } from '@/hooks/useRecords';
 import { useResumeConflict } from '@/hooks/useResumeConflict';
@@ -14,6 +17,7 @@ import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 
 /** A started session can be finished without a subscription, so there is no paywall here. */
 export default function SessionRoute(): ReactElement {
+  const { t } = useTranslation('session');
   const { id } = useLocalSearchParams<{ id: string }>();
   const session = useRecord('sessions', id);
   const { lock } = useSafetyStatus();
@@ -26,6 +30,13 @@ export default function SessionRoute(): ReactElement {
     return (
       <StoppedSessionScreen session={session}>
         {lock ? <TrainingLockCard lock={lock} /> : conflict && <ReasonLine reason={conflict} />}
+      </StoppedSessionScreen>
+    );
+  }
+  if (session.slots.some(({ exerciseId }) => !findExercise(exerciseId))) {
+    return (
+      <StoppedSessionScreen session={session}>
+        <Notice message={t('stopped.needsUpdate')} />
       </StoppedSessionScreen>
     );
   }

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { findExercise } from '@/domain/programme/catalogue';
 import type { SessionWithSets } from '@/domain/session/sessionHistory';
 import { listSlotPositions, type SetPosition } from '@/domain/session/setOrder';
 import { getExerciseName } from '@/utils/exerciseText';
@@ -34,6 +35,7 @@ export function LoggedSetList({ session, sets }: SessionWithSets): ReactElement 
                 key={position.log?.id ?? position.setNumber}
                 role="button"
                 accessibilityHint={t('set.editHint')}
+                disabled={!findExercise(slot.exerciseId)}
                 onPress={() => setEditedPosition(position)}
                 className="active:opacity-60"
               >
