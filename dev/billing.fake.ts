@@ -28,7 +28,9 @@ export function createFakeBilling(): FakeBilling {
   let latestPurchase: Purchase | null = null;
 
   function recordPurchase(product: SubscriptionProduct, status: Entitlement['status']): string {
-    latestPurchase = { id: `fake-${Math.random().toString(36).slice(2)}`, product, status };
+    // One subscription per account, as in the seed, so that a new status replaces the last.
+    const id = useAuthStore.getState().account?.id ?? 'signed-out';
+    latestPurchase = { id, product, status };
     return JSON.stringify(latestPurchase);
   }
 

@@ -11,7 +11,7 @@ from eighty.accounts.locking import commit_account_change, lock_user
 from eighty.accounts.models import User
 from eighty.database import db
 from eighty.entitlements.models import EntitlementGrant
-from eighty.entitlements.receipts import Product, VerifiedReceipt
+from eighty.entitlements.receipts import Product
 from eighty.entitlements.schemas import Entitlement, EntitlementStatus
 from eighty.errors import ApiError, FieldError
 from eighty.services import get_now, get_services
@@ -45,8 +45,15 @@ def redeem_receipt(user: User, receipt: str) -> None:
         raise FieldError("receipt", "We couldn't confirm that purchase.", "invalid_receipt")
 
     lock_user(user)
+    grant = db.session.get(EntitlementGrant, (user.id, "store"))
+    is_same_subscription = grant is not None and grant.subscription_id == verified.subscription_id
     if verified.is_trial and user.has_used_trial:
-        require_original_trial(user, verified)
+        if is_same_subscription:
+            # A restore of the trial, which must not extend it.
+            return
+        raise ApiError(409, "trial_already_used", "You've already had your free trial.")
+    if grant is not None and not is_same_subscription and verified.expires_at < grant.expires_at:
+        # An older purchase, restored on a second phone, must not end the current one.
         return
 
     user.has_used_trial = user.has_used_trial or verified.is_trial
@@ -65,13 +72,6 @@ def redeem_receipt(user: User, receipt: str) -> None:
     except IntegrityError:
         message = "That purchase belongs to another Eighty account."
         raise ApiError(409, "receipt_in_use", message) from None
-
-
-def require_original_trial(user: User, verified: VerifiedReceipt) -> None:
-    """Accept a restore of the trial that `user` already had, and refuse a second trial."""
-    grant = db.session.get(EntitlementGrant, (user.id, "store"))
-    if grant is None or grant.subscription_id != verified.subscription_id:
-        raise ApiError(409, "trial_already_used", "You've already had your free trial.")
 
 
 def can_receive_club_month(user: User) -> bool:

@@ -91,6 +91,25 @@ def test_a_trial_converts_to_a_paid_subscription(unpaid_player: Player) -> None:
     assert get_status(unpaid_player) == "active"
 
 
+@pytest.mark.parametrize("status", ["expired", "active", "trial"])
+def test_a_receipt_of_another_subscription_does_not_shorten_a_paid_year(
+    unpaid_player: Player, status: str
+) -> None:
+    submit_receipt(unpaid_player, status="active")
+
+    response = submit_receipt(unpaid_player, id="purchase-2", product="monthly", status=status)
+
+    assert read_json(response)["entitlement"]["expiresAt"] == "2027-10-12T08:00:00Z"
+
+
+def test_a_refunded_subscription_ends(unpaid_player: Player) -> None:
+    submit_receipt(unpaid_player, status="active")
+
+    submit_receipt(unpaid_player, status="expired")
+
+    assert get_status(unpaid_player) == "expired"
+
+
 def test_one_purchase_cannot_unlock_two_accounts(
     unpaid_player: Player, make_player: PlayerFactory
 ) -> None:
