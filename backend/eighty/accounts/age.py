@@ -33,4 +33,5 @@ def needs_parent(user: User) -> bool:
 
 
 def is_awaiting_approval(user: User) -> bool:
-    return needs_parent(user) and user.approval != "approved"
+    """An account with no date of birth may be a child's, so it waits too."""
+    return user.date_of_birth is None or (needs_parent(user) and user.approval != "approved")

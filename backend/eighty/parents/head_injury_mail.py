@@ -6,7 +6,9 @@ from typing import Any
 from eighty.accounts.age import needs_parent
 from eighty.accounts.models import User
 from eighty.mail.service import queue_mail
+from eighty.sync.collections import HEAD_INJURY_EVENTS
 from eighty.sync.records.safety import HeadInjuryEvent
+from eighty.sync.store import stream_live_data
 
 # The signs that the app's own emergency check lists.
 EMERGENCY_SIGNS = (
@@ -41,6 +43,16 @@ def mail_head_injury_events(user: User, new_events: list[dict[str, Any]]) -> Non
             mail_case_opened(user, user.parent_email, event)
         else:
             mail_case_closed(user, user.parent_email, event)
+
+
+def mail_open_case(user: User) -> None:
+    """Mail about the latest case that is still open, to a parent who has only now approved."""
+    batches = stream_live_data(user.id, HEAD_INJURY_EVENTS.name)
+    events = [event for batch in batches for event in batch]
+    closed_case_ids = {event["caseId"] for event in events if event["kind"] in CLOSING_STATEMENTS}
+    mail_head_injury_events(
+        user, [event for event in events if event["caseId"] not in closed_case_ids]
+    )
 
 
 def mail_case_opened(user: User, parent_email: str, event: HeadInjuryEvent) -> None:

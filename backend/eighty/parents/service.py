@@ -13,6 +13,7 @@ from eighty.database import db
 from eighty.errors import ApiError, FieldError
 from eighty.hashing import hash_text
 from eighty.mail.service import queue_mail
+from eighty.parents.head_injury_mail import mail_open_case
 from eighty.parents.models import LinkStatus, ParentDecision, ParentLink
 from eighty.services import get_now, get_settings
 
@@ -106,3 +107,4 @@ def record_decision(token: str, decision: ParentDecision) -> None:
             first_name=user.first_name,
             url=build_link_url(token),
         )
+        mail_open_case(user)

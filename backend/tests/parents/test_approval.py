@@ -7,6 +7,7 @@ from flask.testing import FlaskClient
 from werkzeug.test import TestResponse
 
 from dev.outbox import Outbox
+from tests.records import make_head_injury_event, make_record, make_set, push
 from tests.support import (
     BORN_14_YEARS_AGO,
     ManualClock,
@@ -181,3 +182,32 @@ def test_a_name_containing_html_stays_text(
     documents = [outbox.messages[0].html, client.get(get_latest_link(outbox)).text]
 
     assert all("&lt;b&gt;Al&lt;/b&gt;" in html and "<b>" not in html for html in documents)
+
+
+def test_plan_data_is_forbidden_before_a_date_of_birth_is_given(make_player: PlayerFactory) -> None:
+    player = make_player(date_of_birth=None)
+
+    response = player.client.put("/records/sets", json={"records": [make_record(make_set())]})
+
+    assert (response.status_code, read_json(response)["code"]) == (403, "approval_required")
+
+
+def test_approval_tells_the_parent_of_a_case_that_is_already_open(
+    client: FlaskClient, minor: Player, link: str, outbox: Outbox
+) -> None:
+    push(minor, "headInjuryEvents", make_record(make_head_injury_event()))
+
+    decide(client, link, "approved")
+
+    assert outbox.messages[0].subject == "Alex has reported a possible head injury"
+
+
+def test_approval_does_not_mention_a_case_that_has_closed(
+    client: FlaskClient, minor: Player, link: str, outbox: Outbox
+) -> None:
+    events = [make_head_injury_event(), make_head_injury_event(id="event-2", kind="ruledOut")]
+    push(minor, "headInjuryEvents", *map(make_record, events))
+
+    decide(client, link, "approved")
+
+    assert outbox.messages[0].subject == "You approved Alex to use Eighty"
