@@ -10,6 +10,7 @@ const TEAM_ERROR_CODES = [
   'not_found',
   'organiser_required',
   'team_has_organiser',
+  'too_many_fixtures',
   'too_many_teams',
 ] as const;
 

@@ -22,7 +22,12 @@ from eighty.fixture_import.schemas import (
 )
 from eighty.services import get_now
 from eighty.teams.changes import commit_team_change
-from eighty.teams.fixtures import list_fixtures, write_fixture, write_tombstone
+from eighty.teams.fixtures import (
+    list_fixtures,
+    require_fixture_capacity,
+    write_fixture,
+    write_tombstone,
+)
 from eighty.teams.models import Team, TeamFixture
 from eighty.teams.schemas import FixtureInput
 from eighty.teams.serializers import build_fixture
@@ -71,6 +76,7 @@ def confirm_import(team: Team, confirmation: ImportConfirmation) -> None:
         write_fixture(team, stored.get(item.id) or TeamFixture(team_id=team.id, id=item.id), item)
     for row in removals:
         write_tombstone(team, row)
+    require_fixture_capacity(team)
     commit_team_change(team)
 
 

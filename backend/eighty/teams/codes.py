@@ -25,6 +25,6 @@ def generate_unused_code(
             return code
 
 
-def normalise_code(text: str) -> str:
+def normalize_code(text: str) -> str:
     """Return the letters and digits of `text` in upper case."""
     return re.sub(r"[^A-Z0-9]", "", text.upper())

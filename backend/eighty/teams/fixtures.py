@@ -13,6 +13,9 @@ from eighty.teams.changes import commit_team_change, increment_version
 from eighty.teams.models import Team, TeamFixture
 from eighty.teams.schemas import FixtureInput
 
+# A phone stores a team's fixtures in one row, and Android cannot read a row of more than 2 MB.
+MAX_FIXTURES_PER_TEAM = 2000
+
 
 @dataclass(frozen=True)
 class FixtureChanges:
@@ -66,6 +69,14 @@ def write_tombstone(team: Team, fixture: TeamFixture) -> None:
     fixture.version = increment_version(team)
 
 
+def require_fixture_capacity(team: Team) -> None:
+    """Refuse the uncommitted writes to `team` if they take it past `MAX_FIXTURES_PER_TEAM`."""
+    query = select(func.count()).where(TeamFixture.team_id == team.id, ~TeamFixture.is_deleted)
+    if db.session.execute(query).scalar_one() > MAX_FIXTURES_PER_TEAM:
+        message = f"A team can have up to {MAX_FIXTURES_PER_TEAM:,} games."
+        raise ApiError(409, "too_many_fixtures", message)
+
+
 def save_fixture(team: Team, fixture_id: UUID, values: FixtureInput) -> TeamFixture:
     """Create or replace a fixture. The client chooses `fixture_id`, so a retry adds no copy."""
     fixture = db.session.get(TeamFixture, (team.id, fixture_id))
@@ -76,6 +87,7 @@ def save_fixture(team: Team, fixture_id: UUID, values: FixtureInput) -> TeamFixt
     if _is_duplicate(team, fixture_id, values):
         raise FieldError("opponent", "This game is already in the list.")
     write_fixture(team, fixture, values)
+    require_fixture_capacity(team)
     commit_team_change(team)
     return fixture
 

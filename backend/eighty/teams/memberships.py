@@ -12,7 +12,7 @@ from eighty.realtime import notify_users
 from eighty.services import get_now
 from eighty.teams.access import find_and_lock_team, find_membership, lock_team
 from eighty.teams.changes import commit_team_change, get_team_versions
-from eighty.teams.codes import ORGANISER_CODE_LENGTH, normalise_code
+from eighty.teams.codes import ORGANISER_CODE_LENGTH, normalize_code
 from eighty.teams.models import Membership, Team
 from eighty.teams.partners import apply_partner_code
 
@@ -45,7 +45,7 @@ def join_team(team_id: UUID, partner_code: str | None, user: User) -> Team:
 def join_team_by_code(code_text: str, user: User) -> Team:
     """Join the team with this invite code, or become an organiser with its one-time code."""
     lock_user(user)
-    code = normalise_code(code_text)
+    code = normalize_code(code_text)
     if len(code) == ORGANISER_CODE_LENGTH:
         return _redeem_organiser_code(code, user)
     team = find_and_lock_team(Team.invite_code == code)

@@ -6,12 +6,12 @@ from eighty.accounts.models import User
 from eighty.database import db
 from eighty.entitlements.service import grant_club_month
 from eighty.services import get_settings
-from eighty.teams.codes import PARTNER_CODE_LENGTH, generate_unused_code, normalise_code
+from eighty.teams.codes import PARTNER_CODE_LENGTH, generate_unused_code, normalize_code
 from eighty.teams.models import Club
 
 
 def find_partner_club(code_text: str) -> Club | None:
-    return db.session.scalar(select(Club).where(Club.partner_code == normalise_code(code_text)))
+    return db.session.scalar(select(Club).where(Club.partner_code == normalize_code(code_text)))
 
 
 def apply_partner_code(club: Club, code_text: str | None, user: User) -> None:
@@ -19,7 +19,7 @@ def apply_partner_code(club: Club, code_text: str | None, user: User) -> None:
 
     The caller has locked `user`, and commits the grant with the membership.
     """
-    if code_text is not None and normalise_code(code_text) == club.partner_code:
+    if code_text is not None and normalize_code(code_text) == club.partner_code:
         grant_club_month(user)
 
 

@@ -1,10 +1,13 @@
 """What players without the organiser role can change and see."""
 
+import re
 from uuid import uuid4
 
 import pytest
+from flask import Flask
 from flask.testing import FlaskClient
 
+from tests.records import make_head_injury_event, make_pain_report, make_record, push
 from tests.support import Player, read_json
 from tests.teams.support import HOLT_AWAY, Json, post_team, pull_fixtures, put_fixture
 
@@ -114,3 +117,35 @@ def test_members_view_holds_no_teammate_or_organiser_code(
         "hasOrganiser": True,
         "memberCount": 2,
     }
+
+
+def read_every_route(app: Flask, player: Player, team: Json) -> str:
+    """Return the text of every GET route, with the ids of `team` in its path."""
+    paths = [rule.rule for rule in app.url_map.iter_rules() if "GET" in (rule.methods or ())]
+    paths = [path.replace("<uuid:club_id>", team["clubId"]) for path in paths]
+    return "".join(player.client.get(re.sub("<.+?>", team["id"], path)).text for path in paths)
+
+
+@pytest.mark.parametrize(("role", "expected_visible"), [("member", True), ("organiser", False)])
+def test_only_its_owner_can_read_a_safety_record(
+    request: pytest.FixtureRequest,
+    app: Flask,
+    member: Player,
+    team: Json,
+    role: str,
+    expected_visible: bool,
+) -> None:
+    push(member, "headInjuryEvents", make_record(make_head_injury_event(id="private-event")))
+    push(member, "painReports", make_record(make_pain_report(id="private-report")))
+
+    text = read_every_route(app, request.getfixturevalue(role), team)
+
+    assert ("private-" in text) is expected_visible
+
+
+def test_no_route_shows_an_organiser_who_a_teammate_is(
+    app: Flask, organiser: Player, member: Player, team: Json
+) -> None:
+    text = read_every_route(app, organiser, team)
+
+    assert [value for value in (str(member.id), member.email) if value in text] == []

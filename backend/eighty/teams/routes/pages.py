@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 from flask import render_template
 
 from eighty.errors import NotFoundError
-from eighty.teams.codes import INVITE_CODE_LENGTH, ORGANISER_CODE_LENGTH, normalise_code
+from eighty.teams.codes import INVITE_CODE_LENGTH, ORGANISER_CODE_LENGTH, normalize_code
 from eighty.teams.partners import find_partner_club
 from eighty.teams.routes.limits import code_limit_per_address
 
@@ -14,7 +14,7 @@ blueprint = APIBlueprint("team_pages", __name__, enable_openapi=False)
 @blueprint.get("/join/<code_text>")
 def show_invite_page(code_text: str) -> str:
     # The code is not looked up: a public page must not tell a guesser which codes exist.
-    code = normalise_code(code_text)
+    code = normalize_code(code_text)
     if len(code) not in (INVITE_CODE_LENGTH, ORGANISER_CODE_LENGTH):
         raise NotFoundError
     return render_template("pages/teams/invite.html", code=code, app_url=f"eighty://join/{code}")
