@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { SessionWithSets } from '@/domain/session/sessionHistory';
-import { calculateSessionTotals } from '@/domain/session/sessionTotals';
+import { calculateSessionTotals, toWholeMinutes } from '@/domain/session/sessionTotals';
 import { formatMinutes } from '@/utils/format';
 import { formatDate } from '@/utils/formatDate';
 import { getSessionTitle } from '@/utils/sessionText';
@@ -17,7 +17,7 @@ export function SessionHistoryRow({ session, sets }: SessionWithSets): ReactElem
   const router = useRouter();
   const { durationSeconds, setCount, volumeKg } = calculateSessionTotals(session, sets);
   const details = [
-    session.finishedAt ? formatMinutes(durationSeconds / 60) : t('summary.unfinished'),
+    session.finishedAt ? formatMinutes(toWholeMinutes(durationSeconds)) : t('summary.unfinished'),
     t('history.setCount', { count: setCount }),
     volumeKg > 0 && t('history.volume', { volume: volumeKg }),
   ];

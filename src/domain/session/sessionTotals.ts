@@ -52,3 +52,8 @@ export function calculateSessionTotals(session: Session, sets: SetLog[]): Sessio
     volumeKg: Math.round(doneSets.reduce((total, set) => total + calculateSetVolume(set), 0)),
   };
 }
+
+/** Rounds to at least 1, for a session whose sets were all logged afterwards. */
+export function toWholeMinutes(durationSeconds: number): number {
+  return Math.max(1, Math.round(durationSeconds / 60));
+}

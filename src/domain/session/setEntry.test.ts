@@ -3,9 +3,12 @@ import { createSetLog, createSlot } from '@test/factories/records';
 
 import {
   listEntryFields,
+  NO_SET_VALUES,
   parseEntryValue,
+  parseSetEntry,
   stepEntryValue,
   suggestSetValues,
+  toSetEntry,
   type EntryField,
 } from './setEntry';
 
@@ -26,6 +29,20 @@ describe('listEntryFields', () => {
     const fields = listEntryFields(createSlot({ exerciseId }), 'strengthA');
 
     expect(fields.map(({ name }) => name)).toEqual(expectedNames);
+  });
+});
+
+describe('a set of 900 seconds', () => {
+  const walk = createSlot({ exerciseId: 'briskWalk', targetSeconds: 900 });
+  const fields = listEntryFields(walk, 'recovery');
+  const entry = toSetEntry({ ...NO_SET_VALUES, seconds: 900 });
+
+  test('opens at 15 in a minutes field', () => {
+    expect(fields.map(({ name }) => [name, entry[name]])).toEqual([['minutes', '15']]);
+  });
+
+  test('stores 12.5 minutes as 750 seconds', () => {
+    expect(parseSetEntry({ ...entry, minutes: '12.5' }, fields).seconds).toBe(750);
   });
 });
 

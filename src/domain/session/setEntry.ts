@@ -5,10 +5,10 @@ import { getLoadScale, type LoadScale } from '@/domain/progression/loadSteps';
 import type { ExerciseSlot, SessionTemplate, SetLog } from '@/types/records';
 import { parseDecimal } from '@/utils/parseDecimal';
 
-type EntryFieldName = 'kg' | Measure;
+type EntryFieldName = 'kg' | 'minutes' | Measure;
 
 /** The figures of one set; null where the exercise has no such figure. */
-export type SetValues = Pick<SetLog, EntryFieldName>;
+export type SetValues = Pick<SetLog, 'kg' | Measure>;
 
 /** The text of each field, as typed. */
 export type SetEntry = Record<EntryFieldName, string>;
@@ -27,6 +27,10 @@ const MEASURE_FIELDS: Record<Measure, EntryField> = {
   metres: { name: 'metres', step: 5, max: 5000, isInteger: true },
 };
 
+const MINUTES_FIELD: EntryField = { name: 'minutes', step: 1, max: 60, isInteger: false };
+/** A target of at least this many seconds is entered in minutes. */
+const MINUTES_FIELD_MIN_SECONDS = 120;
+
 export const NO_SET_VALUES: SetValues = { kg: null, reps: null, seconds: null, metres: null };
 
 function getEntryScale(slot: ExerciseSlot, template: SessionTemplate): LoadScale | null {
@@ -34,7 +38,10 @@ function getEntryScale(slot: ExerciseSlot, template: SessionTemplate): LoadScale
 }
 
 export function listEntryFields(slot: ExerciseSlot, template: SessionTemplate): EntryField[] {
-  const measureField = MEASURE_FIELDS[getExercise(slot.exerciseId).measure];
+  const measureField =
+    (slot.targetSeconds ?? 0) >= MINUTES_FIELD_MIN_SECONDS
+      ? MINUTES_FIELD
+      : MEASURE_FIELDS[getExercise(slot.exerciseId).measure];
   const scale = getEntryScale(slot, template);
   if (!scale) return [measureField];
   return [{ name: 'kg', step: scale.stepKg, max: scale.maxKg, isInteger: false }, measureField];
@@ -49,7 +56,11 @@ export function parseEntryValue(text: string, field: EntryField): number | null 
 
 export function parseSetEntry(entry: SetEntry, fields: EntryField[]): SetValues {
   const values = { ...NO_SET_VALUES };
-  for (const field of fields) values[field.name] = parseEntryValue(entry[field.name], field);
+  for (const field of fields) {
+    const value = parseEntryValue(entry[field.name], field);
+    if (field.name === 'minutes') values.seconds = value === null ? null : Math.round(value * 60);
+    else values[field.name] = value;
+  }
   return values;
 }
 
@@ -58,6 +69,7 @@ export function toSetEntry({ kg, reps, seconds, metres }: SetValues): SetEntry {
     kg: String(kg ?? ''),
     reps: String(reps ?? ''),
     seconds: String(seconds ?? ''),
+    minutes: seconds === null ? '' : String(Number((seconds / 60).toFixed(1))),
     metres: String(metres ?? ''),
   };
 }

@@ -10,7 +10,6 @@ import { findLastTimeSet, findPreviousSet } from '@/domain/session/lastResult';
 import type { StartedSession } from '@/domain/session/sessionEdits';
 import {
   listEntryFields,
-  parseEntryValue,
   parseSetEntry,
   suggestSetValues,
   toSetEntry,
@@ -54,8 +53,14 @@ export function CurrentSetCard({
     values: toSetEntry(suggestedValues),
     mode: 'onTouched',
   });
-  const secondsText = useWatch({ control, name: 'seconds' });
-  const secondsField = fields.find(({ name }) => name === 'seconds');
+  const typedEntry = useWatch({ control });
+  const { seconds } = parseSetEntry({ ...toSetEntry(suggestedValues), ...typedEntry }, fields);
+
+  function enterHeldTime(heldSeconds: number): void {
+    const entry = toSetEntry({ ...suggestedValues, seconds: heldSeconds });
+    setValue('seconds', entry.seconds);
+    setValue('minutes', entry.minutes);
+  }
 
   function logSet(rpe: number): void {
     void handleSubmit(
@@ -83,12 +88,12 @@ export function CurrentSetCard({
         )}
       </View>
       <SetFields control={control} fields={fields} exercise={exercise} />
-      {secondsField && (
+      {exercise.measure === 'seconds' && (
         <HoldTimer
           sessionId={session.id}
           slot={slot}
-          seconds={parseEntryValue(secondsText, secondsField)}
-          onStopEarly={(heldSeconds) => setValue('seconds', String(heldSeconds))}
+          seconds={seconds}
+          onStopEarly={enterHeldTime}
         />
       )}
       <EffortButtons exercise={exercise} onPress={logSet} />

@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { FigureTiles } from '@/components/ui/FigureTiles';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { toWholeMinutes } from '@/domain/session/sessionTotals';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { SessionSummary } from '@/hooks/useSessionSummary';
 import { useToday } from '@/hooks/useToday';
@@ -23,7 +24,7 @@ export function SummaryScreen({ summary }: { summary: SessionSummary }): ReactEl
   const goBack = useGoBack();
   const { session, sets, totals, records, nextTargets } = summary;
   const isToday = session.date === useToday();
-  const minuteCount = Math.round(totals.durationSeconds / 60);
+  const minuteCount = toWholeMinutes(totals.durationSeconds);
   const tiles = [
     { figure: String(minuteCount), label: t('summary.minutes', { count: minuteCount }) },
     { figure: String(totals.setCount), label: t('summary.sets', { count: totals.setCount }) },
