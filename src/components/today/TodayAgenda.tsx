@@ -34,6 +34,7 @@ export function TodayAgenda({ plan }: { plan: TodayPlan }): ReactElement {
           night={day.clubNight}
           isCompact={!isFree || !canTrain || missedSession !== null}
           lock={lock}
+          nextSession={plan.nextSession}
         />
       )}
       {isFree && canTrain && !day.clubNight && <RestDayCard plan={plan} />}

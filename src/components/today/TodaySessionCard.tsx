@@ -19,14 +19,14 @@ import { StartSessionButton } from './StartSessionButton';
 
 /** The preview lists the rest, so that the start button stays in reach. */
 const SHOWN_REASON_COUNT = 3;
-/** Below this height the list of exercises would push the start button under the tab bar. */
-const EXERCISE_LIST_MIN_HEIGHT = 720;
+/** Below this height the exercises follow the start button, which they would push under the tab bar. */
+const OUTLINE_FIRST_MIN_HEIGHT = 720;
 
 export function TodaySessionCard({ session }: { session: PlannedSession }): ReactElement {
   const { t } = useTranslation(['today', 'week', 'common']);
   const router = useRouter();
   const getReasonText = useReasonText();
-  const isShort = useIsShort(EXERCISE_LIST_MIN_HEIGHT);
+  const isShort = useIsShort(OUTLINE_FIRST_MIN_HEIGHT);
   const placement = getReasonText(session.placement);
   const painSwaps = session.slots
     .flatMap((slot) => slot.reasons)
@@ -65,6 +65,7 @@ export function TodaySessionCard({ session }: { session: PlannedSession }): Reac
         reasons={[...session.reasons, ...painSwaps].slice(0, SHOWN_REASON_COUNT)}
       />
       <StartSessionButton session={session} />
+      {isShort && <SessionOutline slots={session.slots} />}
     </Card>
   );
 }
