@@ -8,6 +8,7 @@ import {
   createEmailAddress,
   enterEmailedPasscode,
   fillAboutStep,
+  findParentLink,
   pressButton,
   registerPasskey,
   requestPasscode,
@@ -82,10 +83,18 @@ test("parent's approval", async ({ page }) => {
     path: '/week',
   });
   await captureAtHeading(page, 'Ask a parent', 'approval-form');
-  await askParent(page, createEmailAddress());
+  const parentEmail = createEmailAddress();
+  await askParent(page, parentEmail);
   await captureScreen(page, 'approval-pending');
   await openTab(page, 'Today');
   await captureScreen(page, 'today-awaiting-approval');
+
+  await page.goto(await findParentLink(parentEmail));
+  await captureScreen(page, 'approval-parent-page');
+  await pressButton(page, 'Decline');
+  await captureScreen(page, 'approval-parent-page-declined');
+  await page.goto('/week');
+  await captureAtHeading(page, 'Not approved', 'approval-declined');
 });
 
 test('paywall', async ({ page }) => {
