@@ -192,6 +192,7 @@ test.each([401, 429, 500, 503])('keeps sets queued after status %i', async (stat
 test.each([
   [403, 'approval_required'],
   [500, 'internal_server_error'],
+  [503, 'unavailable'],
 ])('pulls other collections when one answers %i', async (status, code) => {
   const phone = await createPhone();
   await phone.store.records.saveRecord('sets', createSetLog());

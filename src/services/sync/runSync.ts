@@ -36,7 +36,8 @@ async function runSteps(steps: SyncStep[]): Promise<unknown[]> {
       const { status, code } = toApiError(error);
       // An unapproved minor's plan data stays queued until approval.
       if (code === 'approval_required') continue;
-      if (status !== 500) throw error;
+      // A 503 can be one collection's too: a head-injury push fails while its mail cannot be queued.
+      if (status !== 500 && status !== 503) throw error;
       serverErrors.push(error);
     }
   }
