@@ -1,7 +1,14 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  BackHandler,
+  DeviceEventEmitter,
+  Platform,
+} from 'react-native';
 
+import { showToast } from '@/store/toastStore';
 import { addTeamRoutes } from '@dev/inMemoryApi/addTeamRoutes';
 import { createFakeNotifications } from '@dev/notifications.fake';
 import { pressButton, pressRadio } from '@test/support/pressControls';
@@ -36,7 +43,10 @@ function spyOnBackButton() {
   return () => act(() => void [...listeners].reverse().some((listener) => listener()));
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(async () => {
+  await act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  jest.restoreAllMocks();
+});
 
 describe('links and notifications', () => {
   test('a notification that launches the app opens its screen', async () => {
@@ -159,6 +169,15 @@ test('a screen reader speaks a field’s error when it appears', async () => {
   await advanceTime(0);
 
   expect(announce).toHaveBeenLastCalledWith("Enter who you're playing.");
+});
+
+test('a toast shows above an open keyboard', async () => {
+  await renderApp();
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+  await act(() => showToast({ message: 'Saved' }));
+
+  expect(screen.getByTestId('toast')).toHaveStyle({ bottom: 396 });
 });
 
 if (Platform.OS === 'android') {

@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import { screen } from 'expo-router/testing-library';
 
 import { addTeamRoutes } from '@dev/inMemoryApi/addTeamRoutes';
+import { plainTokenStorage } from '@dev/tokenStorage.fake';
 import { createFixture, createSaturdayFixtures, createTeam, TODAY } from '@test/factories/records';
 import { createCaseEvents, createIllnessReport, createPainReport } from '@test/factories/safety';
 import { createStartedSession, createTraining, toRecords } from '@test/factories/training';
@@ -51,6 +52,15 @@ const OPTIONS_BY_ROUTE: Record<string, AppOptions> = {
   'first-sync': { prepareApi: (api) => void (api.isOffline = true) },
   'join/[code]': { url: '/join/K7M2PX', isSignedIn: false },
   'rules/[id]': { url: '/rules/readiness.baseline' },
+  'unreadable-storage': {
+    isSignedIn: false,
+    services: {
+      tokenStorage: {
+        ...plainTokenStorage,
+        readToken: () => Promise.reject(new Error('unreadable')),
+      },
+    },
+  },
 };
 
 /** Layouts render around their routes, and `passkey` only redirects. */

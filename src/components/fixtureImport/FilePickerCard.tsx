@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { isFileTooLarge, MAX_FILE_MEGABYTES, pickFixtureFile } from '@/services/fixtureFiles';
 
@@ -22,6 +23,8 @@ export function FilePickerCard({ loadingName, onOpen, onPick }: FilePickerCardPr
   const colors = useThemeColors();
   const [problem, setProblem] = useState<'tooLarge' | 'pickerFailed' | null>(null);
   const limit = { megabytes: MAX_FILE_MEGABYTES };
+  const readingText = loadingName === null ? undefined : t('source.reading', { name: loadingName });
+  useAnnouncement(readingText);
 
   async function pickFile(): Promise<void> {
     setProblem(null);
@@ -49,10 +52,8 @@ export function FilePickerCard({ loadingName, onOpen, onPick }: FilePickerCardPr
         <IconBadge icon="document-text" tone="accent" size="large" />
         <View className="flex-1 gap-0.5">
           <Text variant="subheading">{t('source.fileTitle')}</Text>
-          <Text variant="caption" tone="muted" aria-live="polite">
-            {loadingName === null
-              ? t('source.fileHint', limit)
-              : t('source.reading', { name: loadingName })}
+          <Text variant="caption" tone="muted">
+            {readingText ?? t('source.fileHint', limit)}
           </Text>
         </View>
         {loadingName !== null && <ActivityIndicator color={colors.accentText} />}

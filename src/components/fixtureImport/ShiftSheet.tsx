@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { shiftKickoff } from '@/domain/fixtureImport/shiftKickoff';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useShiftText } from '@/hooks/useShiftText';
 import type { Fixture } from '@/types/records';
 
@@ -31,6 +32,7 @@ export function ShiftSheet({
   const { t } = useTranslation('fixtureImport');
   const getShiftText = useShiftText();
   const [minutes, setMinutes] = useState(appliedMinutes);
+  useAnnouncement(minutes === appliedMinutes ? undefined : getShiftText(minutes));
 
   return (
     <Sheet
@@ -63,7 +65,7 @@ export function ShiftSheet({
             onPress={() => setMinutes(minutes + STEP_MINUTES)}
           />
         </View>
-        <Text variant="captionStrong" tone={minutes === 0 ? 'muted' : 'accent'} aria-live="polite">
+        <Text variant="captionStrong" tone={minutes === 0 ? 'muted' : 'accent'}>
           {getShiftText(minutes)}
         </Text>
       </Card>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { hideToast, useToastStore } from '@/store/toastStore';
 
 import { IconButton } from './IconButton';
@@ -19,6 +20,7 @@ const BOTTOM_OFFSET = 96;
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation(['common', 'ui']);
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
@@ -36,7 +38,11 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <View className="absolute inset-x-4" style={{ bottom: insets.bottom + BOTTOM_OFFSET }}>
+    <View
+      testID="toast"
+      className="absolute inset-x-4"
+      style={{ bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET }}
+    >
       <SlideIn key={toast.message}>
         <View
           role="status"
