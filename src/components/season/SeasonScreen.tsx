@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { sortSeasons } from '@/domain/planning/seasonWeeks';
+import { sortSeasons } from '@/domain/seasons/seasonList';
 import { useCurrentSeason } from '@/hooks/useCurrentSeason';
 import { useRecords } from '@/hooks/useRecords';
 
@@ -15,7 +15,7 @@ import { SeasonWeeks } from './SeasonWeeks';
 export function SeasonScreen(): ReactElement | null {
   const { t } = useTranslation('season');
   const router = useRouter();
-  const seasons = sortSeasons(useRecords('seasons'));
+  const seasons = sortSeasons(useRecords('seasons')).reverse();
   const currentSeasonId = useCurrentSeason()?.id;
   const [seasonId, setSeasonId] = useState<string>();
   const index = seasons.findIndex(({ id }) => id === (seasonId ?? currentSeasonId));

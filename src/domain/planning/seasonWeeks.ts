@@ -1,5 +1,6 @@
 import { addDays, countDaysBetween, getWeekStart, isInRange } from '@/domain/calendar';
 import type { Phase } from '@/domain/programme/types';
+import { hasSeasonBegun, sortSeasons } from '@/domain/seasons/seasonList';
 import type { CalendarDate, Season } from '@/types/records';
 
 import type { SeasonWeek } from './types';
@@ -7,12 +8,6 @@ import type { SeasonWeek } from './types';
 const FULL_PRESEASON_WEEKS = 6;
 const FINAL_PRESEASON_WEEKS = 2;
 const MINIMUM_EARLY_PRESEASON_WEEKS = 2;
-
-export function sortSeasons(seasons: Season[]): Season[] {
-  return [...seasons].sort((first, second) =>
-    first.preseasonStart < second.preseasonStart ? -1 : 1,
-  );
-}
 
 /**
  * Returns the season that governs the days `start` to `end`: the latest to have begun that is not
@@ -23,15 +18,14 @@ export function findSeason(
   start: CalendarDate,
   end: CalendarDate = start,
 ): Season | null {
-  const sorted = sortSeasons(seasons);
-  const unfinished = sorted.filter((season) => season.seasonEnd >= start);
-  const begun = unfinished.filter((season) => season.preseasonStart <= end);
-  return begun.at(-1) ?? unfinished[0] ?? sorted.at(-1) ?? null;
+  const latestFirst = sortSeasons(seasons);
+  const unfinished = latestFirst.filter((season) => season.seasonEnd >= start);
+  return findLastBegunSeason(unfinished, end) ?? unfinished.at(-1) ?? latestFirst[0] ?? null;
 }
 
 /** Returns the latest season whose pre-season has begun by `date`. */
 export function findLastBegunSeason(seasons: Season[], date: CalendarDate): Season | null {
-  return sortSeasons(seasons).findLast((season) => season.preseasonStart <= date) ?? null;
+  return sortSeasons(seasons).find((season) => hasSeasonBegun(season, date)) ?? null;
 }
 
 export function hasShortPreseason(season: Season): boolean {

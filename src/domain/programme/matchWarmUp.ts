@@ -1,13 +1,12 @@
+import { isForward } from '@/domain/account/profile';
 import { toLocalInstant } from '@/domain/calendar';
-import type { Fixture, PositionGroup, Profile } from '@/types/records';
+import type { Fixture, Profile } from '@/types/records';
 
 import { MATCH_WARM_UP } from './content/warmUps';
 import type { TimedStep, WarmUpStepId } from './types';
 import { sumStepSeconds } from './warmUp';
 
 export const MATCH_WARM_UP_LEAD_MINUTES = sumStepSeconds(MATCH_WARM_UP) / 60;
-
-const FORWARD_GROUPS: PositionGroup[] = ['frontRow', 'secondRow', 'backRow'];
 
 export interface MatchWarmUpStep extends TimedStep {
   /** Seconds from the start of this step to kickoff. */
@@ -19,7 +18,7 @@ type WarmUpProfile = Pick<Profile, 'over35' | 'positionGroup'>;
 function selectStepId(stepId: WarmUpStepId, profile: WarmUpProfile): WarmUpStepId {
   // Strides are the last resort for the weekly speed work of a 35+ player, so every match has them.
   if (stepId === 'buildUps' && profile.over35) return 'strides';
-  if (stepId === 'unitSkills' && FORWARD_GROUPS.includes(profile.positionGroup)) return 'setPiece';
+  if (stepId === 'unitSkills' && isForward(profile.positionGroup)) return 'setPiece';
   return stepId;
 }
 
