@@ -2,7 +2,7 @@ import { buildSession } from '@/domain/programme/buildSession';
 import { getExercise } from '@/domain/programme/catalogue';
 import type { Session } from '@/types/records';
 import { createSessionRequest } from '@test/factories/programme';
-import { createSession } from '@test/factories/records';
+import { createSession, createSlot } from '@test/factories/records';
 import { createPainRestriction } from '@test/factories/safety';
 import {
   createLoadContext,
@@ -112,6 +112,13 @@ test('overriding an increase returns to the last load', () => {
 });
 
 describe('restrictSession', () => {
+  test('leaves a session with an exercise from a newer app version as it is', () => {
+    const session = createSession({ slots: [createSlot({ exerciseId: 'newLift' })] });
+    const started = { session, sets: [], loadContext: createLoadContext() };
+
+    expect(restrictSession(started, [KNEE_REMOVAL]).session).toBe(session);
+  });
+
   test('removes an exercise that loads the painful area, with a reason', () => {
     const { session, reasons } = restrictSession(startSession(0), [KNEE_REMOVAL]);
 

@@ -1,4 +1,5 @@
 import { replaceSlotExercise } from '@/domain/programme/alternatives';
+import { findExercise } from '@/domain/programme/catalogue';
 import { adaptSlot } from '@/domain/programme/createSlot';
 import { estimateSessionMinutes } from '@/domain/programme/sessionDuration';
 import { trimSlots } from '@/domain/programme/trimSlots';
@@ -20,6 +21,11 @@ export interface StartedSession {
   sets: SetLog[];
   /** Its history leaves `session` out, so that targets follow from earlier sessions alone. */
   loadContext: LoadContext;
+}
+
+/** Returns true for a session from a newer app version, which this one can show but not run. */
+export function hasUnknownExercise(session: Session): boolean {
+  return session.slots.some(({ exerciseId }) => !findExercise(exerciseId));
 }
 
 function replaceSlots(session: Session, slots: ExerciseSlot[]): Session {
@@ -115,7 +121,9 @@ export function restrictSession(
   started: StartedSession,
   restrictions: PainRestriction[],
 ): { session: Session; reasons: Reason[] } {
-  if (restrictions.length === 0) return { session: started.session, reasons: [] };
+  if (restrictions.length === 0 || hasUnknownExercise(started.session)) {
+    return { session: started.session, reasons: [] };
+  }
 
   const { age, overrides } = started.loadContext;
   const context = { equipment: started.session.equipment, age, overrides };

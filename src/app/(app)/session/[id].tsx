@@ -9,7 +9,7 @@ import { SessionNotFound } from '@/components/session/SessionNotFound';
 import { StoppedSessionScreen } from '@/components/session/StoppedSessionScreen';
 import { Notice } from '@/components/ui/Notice';
 import { ReasonLine } from '@/components/ui/ReasonLine';
-import { findExercise } from '@/domain/programme/catalogue';
+import { hasUnknownExercise } from '@/domain/session/sessionEdits';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import { useRecord } from '@/hooks/useRecords';
 import { useResumeConflict } from '@/hooks/useResumeConflict';
@@ -33,7 +33,7 @@ export default function SessionRoute(): ReactElement {
       </StoppedSessionScreen>
     );
   }
-  if (session.slots.some(({ exerciseId }) => !findExercise(exerciseId))) {
+  if (hasUnknownExercise(session)) {
     return (
       <StoppedSessionScreen session={session}>
         <Notice message={t('stopped.needsUpdate')} />
