@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
+import { AfterFirstFrame } from '@/components/root/AfterFirstFrame';
 import { SignedInOnly } from '@/components/root/SignedInOnly';
 import { SessionTimerNotifier } from '@/components/session/SessionTimerNotifier';
 import { StorageFailureBanner } from '@/components/sync/StorageFailureBanner';
@@ -19,8 +20,10 @@ export default function AppLayout(): ReactElement {
       <PlanProvider>
         {/* From iOS 26 a swipe anywhere goes back, which would take the drag of a slider. */}
         <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
-        <ReminderScheduler />
-        <SessionTimerNotifier />
+        <AfterFirstFrame>
+          <ReminderScheduler />
+          <SessionTimerNotifier />
+        </AfterFirstFrame>
       </PlanProvider>
     </SignedInOnly>
   );

@@ -5,6 +5,8 @@ import { type AppStage, useAppStage } from '@/hooks/useAppStage';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 
+import { AfterFirstFrame } from './AfterFirstFrame';
+
 const ROUTE_BY_STAGE: Record<AppStage, string> = {
   ready: '(app)',
   signedOut: '(auth)',
@@ -13,19 +15,28 @@ const ROUTE_BY_STAGE: Record<AppStage, string> = {
   unreadable: 'unreadable-storage',
 };
 
+function SyncTriggers(): null {
+  useSyncTriggers();
+  return null;
+}
+
 /** Opens the one route group that fits the player's stage. Routes outside the groups are public. */
 export function RootNavigator(): ReactElement {
   const stageRoute = ROUTE_BY_STAGE[useAppStage()];
-  useSyncTriggers();
   useNotificationTaps();
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      {Object.values(ROUTE_BY_STAGE).map((route) => (
-        <Stack.Protected key={route} guard={route === stageRoute} redirectTo={stageRoute}>
-          <Stack.Screen name={route} options={{ animation: 'fade' }} />
-        </Stack.Protected>
-      ))}
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        {Object.values(ROUTE_BY_STAGE).map((route) => (
+          <Stack.Protected key={route} guard={route === stageRoute} redirectTo={stageRoute}>
+            <Stack.Screen name={route} options={{ animation: 'fade' }} />
+          </Stack.Protected>
+        ))}
+      </Stack>
+      <AfterFirstFrame>
+        <SyncTriggers />
+      </AfterFirstFrame>
+    </>
   );
 }

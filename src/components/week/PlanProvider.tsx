@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { AfterFirstFrame } from '@/components/root/AfterFirstFrame';
 import { useAccount } from '@/hooks/useAccount';
 import { PlannerContext } from '@/hooks/usePlanner';
 import { usePlayerSelector } from '@/hooks/usePlayerSelector';
@@ -24,7 +25,9 @@ export function PlanProvider({ children }: { children: ReactNode }): ReactElemen
   );
   return (
     <PlannerContext value={planner}>
-      <WeekSummaryWriter />
+      <AfterFirstFrame>
+        <WeekSummaryWriter />
+      </AfterFirstFrame>
       {children}
     </PlannerContext>
   );
