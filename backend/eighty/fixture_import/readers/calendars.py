@@ -16,7 +16,8 @@ CALENDAR_START = re.compile(r"\s*BEGIN:VCALENDAR", re.IGNORECASE)
 LINE_FOLD = re.compile(r"(?:\r\n?|\n)[ \t]")
 # icalendar's time goes on decoding properties, so it is given only those that an import reads.
 USED_PROPERTY = re.compile(
-    r"(BEGIN|END|DTSTART|SUMMARY|LOCATION|DESCRIPTION|STATUS|RRULE|RDATE|TZ[A-Z]+)[:;]",
+    r"(BEGIN|END|DTSTART|SUMMARY|LOCATION|STATUS|RRULE|RDATE|TZ[A-Z]+)[:;]"
+    r"|DESCRIPTION[:;].*(k[./]?o\b|kick)",
     re.IGNORECASE,
 )
 

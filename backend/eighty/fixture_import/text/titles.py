@@ -23,7 +23,8 @@ VENUE_CELL = re.compile(
 )
 VENUE_IN_TEXT = re.compile(
     r"[(\[] ?(h|a|home|away) ?\*?[)\]]"
-    r"|\b(?:at )?(home|away)\b(?! (?:park|farm|guard|office))(?: (?:match|game|fixture))?(?: to| at)?\b"
+    r"|\b(?:at )?(home|away)\b(?! (?:park|farm|guard|office))"
+    r"(?: (?:match|game|fixture))?(?: to| at)?\b"
     r"|(?:^|(?<=[|,;])|(?<=\s[-–—])) ?([ha])\*? ?(?=$|[|,;]|[-–—]\s)",
     re.IGNORECASE,
 )
