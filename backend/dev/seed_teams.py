@@ -5,12 +5,13 @@ from datetime import date, timedelta
 from uuid import uuid4
 
 from eighty.accounts.models import User
+from eighty.sync.records.fixtures import FixtureInput
 from eighty.teams.changes import commit_team_change
 from eighty.teams.clubs import get_or_create_club, insert_new_clubs, list_club_teams
 from eighty.teams.fixtures import write_fixture
 from eighty.teams.memberships import add_member
 from eighty.teams.models import Club, Team, TeamFixture
-from eighty.teams.schemas import FixtureInput, NewClub, TeamUpdate
+from eighty.teams.schemas import NewClub, TeamUpdate
 from eighty.teams.teams import add_team
 
 FIRST_TEAM_INVITE_CODE = "K7M4PX"

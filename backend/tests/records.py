@@ -84,14 +84,14 @@ def make_tombstone(record_id: str, updated_at: int) -> Json:
     return make_record({"id": record_id}, updated_at) | {"data": None}
 
 
-def push(player: Player, collection: str, *records: object) -> list[Json]:
+def push_records(player: Player, collection: str, *records: object) -> list[Json]:
     response = player.client.put(f"/records/{collection}", json={"records": records})
     assert response.status_code == 200
     results: list[Json] = read_json(response)["results"]
     return results
 
 
-def pull(player: Player, collection: str, since: int = 0) -> Json:
+def pull_records(player: Player, collection: str, since: int = 0) -> Json:
     response = player.client.get(f"/records/{collection}", query_string={"since": since})
     assert response.status_code == 200
     page: Json = read_json(response)

@@ -11,8 +11,7 @@ from eighty.fixture_import.service import confirm_import, preview_import
 from eighty.limiter import get_user_key, limiter
 from eighty.teams.access import lock_team_as_organiser
 from eighty.teams.routes.limits import edit_limit
-
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
+from eighty.uploads import allow_upload
 
 blueprint = APIBlueprint(
     "fixture_import", __name__, url_prefix="/teams/<uuid:team_id>/fixture-import"
@@ -21,7 +20,7 @@ blueprint = APIBlueprint(
 
 @blueprint.before_request
 def raise_body_limit() -> None:
-    request.max_content_length = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
+    allow_upload(MAX_FILE_BYTES)
     request.max_form_memory_size = request.max_content_length
 
 

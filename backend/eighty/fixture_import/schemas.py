@@ -6,8 +6,7 @@ from pydantic import Field, model_validator
 from eighty.fixture_import.errors import MAX_ROW_COUNT, RowErrorCause
 from eighty.fixture_import.games import Doubt
 from eighty.schemas import CalendarDate, QueryModel, RequestModel, ResponseModel, Uuid, Version
-from eighty.sync.records.fixtures import Fixture
-from eighty.teams.schemas import FixtureInput
+from eighty.sync.records.fixtures import Fixture, FixtureInput
 
 MAX_SHIFT_MINUTES = 12 * 60
 

@@ -21,6 +21,7 @@ from eighty.fixture_import.schemas import (
     ImportTeam,
 )
 from eighty.services import get_now
+from eighty.sync.records.fixtures import FixtureInput
 from eighty.teams.changes import commit_team_change
 from eighty.teams.fixtures import (
     list_fixtures,
@@ -29,7 +30,6 @@ from eighty.teams.fixtures import (
     write_tombstone,
 )
 from eighty.teams.models import Team, TeamFixture
-from eighty.teams.schemas import FixtureInput
 from eighty.teams.serializers import build_fixture
 
 MAX_LISTED_TEAM_COUNT = 200

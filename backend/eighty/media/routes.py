@@ -1,13 +1,13 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint, FileSchema
-from flask import Response, request, send_from_directory
+from flask import Response, send_from_directory
 
 from eighty.auth.guard import operator_auth, token_auth
 from eighty.media.schemas import Clip, ClipList, ClipUpload
 from eighty.media.service import MAX_CLIP_BYTES, get_clip_path, list_clips, store_clip
+from eighty.uploads import allow_upload
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 CACHE_SECONDS = 365 * 24 * 60 * 60
 
 blueprint = APIBlueprint("media", __name__)
@@ -15,7 +15,7 @@ blueprint = APIBlueprint("media", __name__)
 
 @blueprint.before_request
 def raise_body_limit() -> None:
-    request.max_content_length = MAX_CLIP_BYTES + MULTIPART_OVERHEAD_BYTES
+    allow_upload(MAX_CLIP_BYTES)
 
 
 @blueprint.post("/media")

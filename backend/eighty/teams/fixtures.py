@@ -8,10 +8,10 @@ from sqlalchemy import exists, func, select
 
 from eighty.database import db
 from eighty.errors import ApiError, FieldError
+from eighty.sync.records.fixtures import FixtureInput
 from eighty.sync.schemas import MAX_PAGE_SIZE
 from eighty.teams.changes import commit_team_change, increment_version
 from eighty.teams.models import Team, TeamFixture
-from eighty.teams.schemas import FixtureInput
 
 # A phone stores a team's fixtures in one row, and Android cannot read a row of more than 2 MB.
 MAX_FIXTURES_PER_TEAM = 2000

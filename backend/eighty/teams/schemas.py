@@ -8,15 +8,13 @@ from pydantic import AfterValidator, Field
 
 from eighty.accounts.models import Country
 from eighty.schemas import (
-    CalendarDate,
     Name,
     QueryModel,
     RequestModel,
     ResponseModel,
-    TimeOfDay,
     Uuid,
 )
-from eighty.sync.records.fixtures import Fixture, FixtureImportance, FixtureStatus
+from eighty.sync.records.fixtures import Fixture
 
 # `available_timezones` scans the file system on every call.
 get_time_zone_names = cache(available_timezones)
@@ -110,15 +108,6 @@ class NewMembership(RequestModel):
 class OrganiserCode(ResponseModel):
     code: str
     expires_at: datetime
-
-
-class FixtureInput(RequestModel):
-    date: CalendarDate
-    kickoff_time: TimeOfDay | None
-    opponent: Name
-    home: bool
-    importance: FixtureImportance
-    status: FixtureStatus
 
 
 class TeamFixtureRecord(ResponseModel):

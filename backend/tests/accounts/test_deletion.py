@@ -5,7 +5,7 @@ from sqlalchemy import select
 from eighty.database import Base, db
 from tests.passkeys.authenticator import Authenticator
 from tests.passkeys.flows import register_passkey
-from tests.records import make_record, make_set, pull, push
+from tests.records import make_record, make_set, pull_records, push_records
 from tests.support import BORN_14_YEARS_AGO, Player, PlayerFactory, read_json
 from tests.teams.support import post_team, pull_fixtures, put_fixture
 
@@ -27,7 +27,9 @@ def player_with_data(make_player: PlayerFactory) -> Player:
     player = make_player(date_of_birth=BORN_14_YEARS_AGO)
     player.client.post("/parent/request", json={"parentEmail": "parent@example.com"})
     player.client.post("/auth/code", json={"email": player.email})
-    push(player, "exerciseSwaps", make_record({"id": "backSquat", "replacementId": "frontSquat"}))
+    push_records(
+        player, "exerciseSwaps", make_record({"id": "backSquat", "replacementId": "frontSquat"})
+    )
     register_passkey(player, Authenticator())
     player.client.post("/passkeys/tickets")
     post_team(player)
@@ -57,16 +59,16 @@ def test_deletion_leaves_no_row_of_the_player(app: Flask, player_with_data: Play
 
 def test_deletion_leaves_other_players_records(make_player: PlayerFactory) -> None:
     leaver, other = make_player(), make_player()
-    push(other, "sets", make_record(make_set()))
+    push_records(other, "sets", make_record(make_set()))
 
     leaver.client.delete("/account")
 
-    assert len(pull(other, "sets")["records"]) == 1
+    assert len(pull_records(other, "sets")["records"]) == 1
 
 
 def test_signing_up_again_starts_an_empty_account(make_player: PlayerFactory) -> None:
     leaver = make_player()
-    push(leaver, "sets", make_record(make_set()))
+    push_records(leaver, "sets", make_record(make_set()))
     leaver.client.delete("/account")
 
     returner = make_player(email=leaver.email)

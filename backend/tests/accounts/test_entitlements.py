@@ -11,7 +11,7 @@ from eighty.database import db
 from eighty.entitlements.receipts import UnavailableReceiptVerifier
 from eighty.entitlements.service import grant_club_month
 from eighty.services import EXTENSION_NAME
-from tests.records import Json, make_record, make_set, push
+from tests.records import Json, make_record, make_set, push_records
 from tests.support import ManualClock, Player, PlayerFactory, read_json
 
 
@@ -186,6 +186,6 @@ def test_the_operator_command_names_an_unknown_address(app: Flask) -> None:
 
 
 def test_sync_stays_open_after_expiry(make_player: PlayerFactory) -> None:
-    results = push(make_player(entitlement="expired"), "sets", make_record(make_set()))
+    results = push_records(make_player(entitlement="expired"), "sets", make_record(make_set()))
 
     assert results[0]["status"] == "stored"

@@ -6,7 +6,7 @@ import json
 import pytest
 
 from eighty.sync.collections import COLLECTIONS
-from tests.records import make_check_in, make_record, make_set, make_tombstone, push
+from tests.records import make_check_in, make_record, make_set, make_tombstone, push_records
 from tests.support import BORN_14_YEARS_AGO, Player, PlayerFactory, read_json
 
 
@@ -15,7 +15,7 @@ def download_rows(player: Player, path: str) -> list[dict[str, str]]:
 
 
 def test_the_export_holds_the_account_and_every_collection(player: Player) -> None:
-    push(player, "sets", make_record(make_set()))
+    push_records(player, "sets", make_record(make_set()))
 
     export = read_json(player.client.get("/export"))
 
@@ -28,7 +28,7 @@ def test_the_export_holds_the_account_and_every_collection(player: Player) -> No
 def test_a_compressed_export_of_several_batches_is_valid_json(player: Player) -> None:
     for batch_index in range(3):
         sets = [make_set(id=f"{batch_index}-{index}") for index in range(400)]
-        push(player, "sets", *map(make_record, sets))
+        push_records(player, "sets", *map(make_record, sets))
 
     response = player.client.get("/export", headers={"Accept-Encoding": "gzip"})
 
@@ -36,7 +36,7 @@ def test_a_compressed_export_of_several_batches_is_valid_json(player: Player) ->
 
 
 def test_the_export_leaves_out_deleted_records(player: Player) -> None:
-    push(player, "sets", make_record(make_set()), make_tombstone("set-1", updated_at=2000))
+    push_records(player, "sets", make_record(make_set()), make_tombstone("set-1", updated_at=2000))
 
     assert read_json(player.client.get("/export"))["records"]["sets"] == []
 
@@ -52,7 +52,7 @@ def test_an_unapproved_minor_can_export(make_player: PlayerFactory) -> None:
 
 def test_sets_are_exported_in_the_order_logged(player: Player) -> None:
     later = make_set(id="later", kg=102.5, loggedAt="2026-10-12T07:35:00.000Z")
-    push(player, "sets", make_record(later), make_record(make_set()))
+    push_records(player, "sets", make_record(later), make_record(make_set()))
 
     rows = download_rows(player, "/export/sets.csv")
 
@@ -63,7 +63,7 @@ def test_sets_are_exported_in_the_order_logged(player: Player) -> None:
 
 
 def test_a_check_ins_negative_score_stays_a_number(player: Player) -> None:
-    push(player, "checkIns", make_record(make_check_in()))
+    push_records(player, "checkIns", make_record(make_check_in()))
 
     [row] = download_rows(player, "/export/check-ins.csv")
 
@@ -72,6 +72,6 @@ def test_a_check_ins_negative_score_stays_a_number(player: Player) -> None:
 
 @pytest.mark.parametrize("text", ["=1+1", "+1", "-1", "@SUM(A1)", ' =HYPERLINK("x","y")'])
 def test_text_that_looks_like_a_formula_stays_text(player: Player, text: str) -> None:
-    push(player, "sets", make_record(make_set(slotId=text)))
+    push_records(player, "sets", make_record(make_set(slotId=text)))
 
     assert download_rows(player, "/export/sets.csv")[0]["slotId"] == f"'{text}"

@@ -135,6 +135,11 @@ def test_a_sixth_code_for_one_address_is_refused_with_the_limit(client: FlaskCli
 
     assert [response.status_code for response in responses] == [204] * 5 + [429]
     assert read_json(responses[5])["message"] == "Too many tries. The limit is 5 every 15 minutes."
+
+
+def test_a_rate_limited_response_says_when_to_retry(client: FlaskClient) -> None:
+    responses = [client.post("/auth/code", json={"email": EMAIL}) for _ in range(6)]
+
     assert "Retry-After" in responses[5].headers
 
 

@@ -10,7 +10,14 @@ from flask.testing import FlaskClient
 from eighty.database import db
 from eighty.sync.collections import COLLECTIONS
 from eighty.sync.store import RecordJson, write_records
-from tests.records import make_check_in, make_record, make_set, make_tombstone, pull, push
+from tests.records import (
+    make_check_in,
+    make_record,
+    make_set,
+    make_tombstone,
+    pull_records,
+    push_records,
+)
 from tests.support import Player, PlayerFactory, read_json
 
 PUBLIC_ROUTES = {
@@ -64,7 +71,7 @@ def other_player(app: Flask, make_player: PlayerFactory) -> Player:
 def test_a_pull_returns_none_of_another_players_records(
     other_player: Player, collection_name: str
 ) -> None:
-    assert pull(other_player, collection_name)["records"] == []
+    assert pull_records(other_player, collection_name)["records"] == []
 
 
 def test_versions_show_none_of_another_players_changes(other_player: Player) -> None:
@@ -85,9 +92,9 @@ def test_an_export_holds_none_of_another_players_records(
 
 
 def test_a_stale_write_does_not_reveal_another_players_record(make_player: PlayerFactory) -> None:
-    push(make_player(), "checkIns", make_record(make_check_in(mood=1), updated_at=2000))
+    push_records(make_player(), "checkIns", make_record(make_check_in(mood=1), updated_at=2000))
 
-    results = push(make_player(), "checkIns", make_record(make_check_in(), updated_at=1000))
+    results = push_records(make_player(), "checkIns", make_record(make_check_in(), updated_at=1000))
 
     assert (results[0]["status"], results[0]["record"]) == ("stored", None)
 
@@ -95,8 +102,8 @@ def test_a_stale_write_does_not_reveal_another_players_record(make_player: Playe
 def test_a_tombstone_does_not_delete_another_players_record(
     player: Player, make_player: PlayerFactory
 ) -> None:
-    push(player, "sets", make_record(make_set()))
+    push_records(player, "sets", make_record(make_set()))
 
-    push(make_player(), "sets", make_tombstone("set-1", updated_at=2000))
+    push_records(make_player(), "sets", make_tombstone("set-1", updated_at=2000))
 
-    assert pull(player, "sets")["records"][0]["data"] == make_set()
+    assert pull_records(player, "sets")["records"][0]["data"] == make_set()

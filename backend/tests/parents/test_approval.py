@@ -7,7 +7,7 @@ from flask.testing import FlaskClient
 from werkzeug.test import TestResponse
 
 from dev.outbox import Outbox
-from tests.records import make_head_injury_event, make_record, make_set, push
+from tests.records import make_head_injury_event, make_record, make_set, push_records
 from tests.support import (
     BORN_14_YEARS_AGO,
     ManualClock,
@@ -29,7 +29,7 @@ def get_latest_link(outbox: Outbox) -> str:
     return str(re.findall(r"https://eighty\.example\.com(/parent/\S+)", outbox.messages[0].text)[0])
 
 
-def decide(client: FlaskClient, link: str, decision: str) -> TestResponse:
+def submit_decision(client: FlaskClient, link: str, decision: str) -> TestResponse:
     return client.post(link, data={"decision": decision}, follow_redirects=True)
 
 
@@ -93,22 +93,22 @@ def test_opening_the_link_decides_nothing(client: FlaskClient, minor: Player, li
 
 
 def test_approval_opens_plan_data(client: FlaskClient, minor: Player, link: str) -> None:
-    decide(client, link, "approved")
+    submit_decision(client, link, "approved")
 
     assert minor.client.get("/records/sets").status_code == 200
 
 
 def test_declining_shows_its_page(client: FlaskClient, minor: Player, link: str) -> None:
-    response = decide(client, link, "declined")
+    response = submit_decision(client, link, "declined")
 
     assert "You’ve declined" in response.text
     assert get_approval(minor) == "declined"
 
 
 def test_a_declined_link_cannot_approve(client: FlaskClient, minor: Player, link: str) -> None:
-    decide(client, link, "declined")
+    submit_decision(client, link, "declined")
 
-    decide(client, link, "approved")
+    submit_decision(client, link, "approved")
 
     assert get_approval(minor) == "declined"
 
@@ -127,10 +127,10 @@ def test_a_double_tap_sends_one_confirmation(
 def test_a_parent_can_withdraw_months_later(
     client: FlaskClient, minor: Player, link: str, clock: ManualClock
 ) -> None:
-    decide(client, link, "approved")
+    submit_decision(client, link, "approved")
     clock.advance(days=80)
 
-    response = decide(client, link, "withdrawn")
+    response = submit_decision(client, link, "withdrawn")
 
     assert "Approval withdrawn" in response.text
     assert minor.client.get("/records/sets").status_code == 403
@@ -141,7 +141,7 @@ def test_a_link_expires_after_seven_days(
 ) -> None:
     clock.advance(days=7)
 
-    response = decide(client, link, "approved")
+    response = submit_decision(client, link, "approved")
 
     assert (response.status_code, get_approval(minor)) == (410, "pending")
     assert "This link has expired" in response.text
@@ -161,7 +161,7 @@ def test_both_links_of_a_resent_request_show_the_decision(
     ask_parent(minor)
     resent_link = get_latest_link(outbox)
 
-    decide(client, link, "approved")
+    submit_decision(client, link, "approved")
 
     assert "You’ve approved Alex" in client.get(resent_link).text
 
@@ -169,7 +169,7 @@ def test_both_links_of_a_resent_request_show_the_decision(
 def test_an_approved_child_cannot_replace_the_parent(
     client: FlaskClient, minor: Player, link: str
 ) -> None:
-    decide(client, link, "approved")
+    submit_decision(client, link, "approved")
 
     assert read_json(ask_parent(minor, "friend@example.com"))["code"] == "already_approved"
 
@@ -195,9 +195,9 @@ def test_plan_data_is_forbidden_before_a_date_of_birth_is_given(make_player: Pla
 def test_approval_tells_the_parent_of_a_case_that_is_already_open(
     client: FlaskClient, minor: Player, link: str, outbox: Outbox
 ) -> None:
-    push(minor, "headInjuryEvents", make_record(make_head_injury_event()))
+    push_records(minor, "headInjuryEvents", make_record(make_head_injury_event()))
 
-    decide(client, link, "approved")
+    submit_decision(client, link, "approved")
 
     assert outbox.messages[0].subject == "Alex has reported a possible head injury"
 
@@ -206,8 +206,8 @@ def test_approval_does_not_mention_a_case_that_has_closed(
     client: FlaskClient, minor: Player, link: str, outbox: Outbox
 ) -> None:
     events = [make_head_injury_event(), make_head_injury_event(id="event-2", kind="ruledOut")]
-    push(minor, "headInjuryEvents", *map(make_record, events))
+    push_records(minor, "headInjuryEvents", *map(make_record, events))
 
-    decide(client, link, "approved")
+    submit_decision(client, link, "approved")
 
     assert outbox.messages[0].subject == "You approved Alex to use Eighty"

@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from dev.outbox import Outbox
-from tests.records import make_head_injury_event, make_record, push
+from tests.records import make_head_injury_event, make_record, push_records
 from tests.support import BORN_14_YEARS_AGO, Player, PlayerFactory
 
 
@@ -13,7 +13,7 @@ def approved_minor(make_player: PlayerFactory) -> Player:
 
 
 def push_event(player: Player, **overrides: str) -> None:
-    push(player, "headInjuryEvents", make_record(make_head_injury_event(**overrides)))
+    push_records(player, "headInjuryEvents", make_record(make_head_injury_event(**overrides)))
 
 
 def test_the_parent_is_told_when_a_case_opens(approved_minor: Player, outbox: Outbox) -> None:
@@ -47,7 +47,7 @@ def test_a_repeated_push_sends_no_second_mail(approved_minor: Player, outbox: Ou
 def test_a_batch_of_many_openings_sends_one_mail(approved_minor: Player, outbox: Outbox) -> None:
     events = [make_record(make_head_injury_event(id=f"event-{index}")) for index in range(50)]
 
-    push(approved_minor, "headInjuryEvents", *events)
+    push_records(approved_minor, "headInjuryEvents", *events)
 
     assert len(outbox.messages) == 1
 

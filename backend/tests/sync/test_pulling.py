@@ -1,20 +1,20 @@
 import gzip
 import json
 
-from tests.records import make_check_in, make_record, make_set, pull, push
+from tests.records import make_check_in, make_record, make_set, pull_records, push_records
 from tests.support import Player, read_json
 
 
 def push_sets(player: Player, count: int) -> None:
     records = [make_record(make_set(id=f"set-{index}")) for index in range(count)]
     for start in range(0, count, 500):
-        push(player, "sets", *records[start : start + 500])
+        push_records(player, "sets", *records[start : start + 500])
 
 
 def test_a_page_holds_at_most_1000_records(player: Player) -> None:
     push_sets(player, 1001)
 
-    page = pull(player, "sets")
+    page = pull_records(player, "sets")
 
     assert (len(page["records"]), page["cursor"], page["hasMore"]) == (1000, 1000, True)
 
@@ -22,7 +22,7 @@ def test_a_page_holds_at_most_1000_records(player: Player) -> None:
 def test_a_cursor_returns_only_later_changes(player: Player) -> None:
     push_sets(player, 3)
 
-    page = pull(player, "sets", since=2)
+    page = pull_records(player, "sets", since=2)
 
     assert [record["id"] for record in page["records"]] == ["set-2"]
 
@@ -30,7 +30,7 @@ def test_a_cursor_returns_only_later_changes(player: Player) -> None:
 def test_an_empty_page_keeps_the_cursor(player: Player) -> None:
     push_sets(player, 3)
 
-    assert pull(player, "sets", since=3) == {"records": [], "cursor": 3, "hasMore": False}
+    assert pull_records(player, "sets", since=3) == {"records": [], "cursor": 3, "hasMore": False}
 
 
 def test_a_negative_cursor_is_refused(player: Player) -> None:
@@ -49,7 +49,7 @@ def test_a_page_is_compressed_on_request(player: Player) -> None:
 
 def test_versions_tell_which_collections_changed(player: Player) -> None:
     push_sets(player, 2)
-    push(player, "checkIns", make_record(make_check_in()))
+    push_records(player, "checkIns", make_record(make_check_in()))
 
     collections = read_json(player.client.get("/versions"))["collections"]
 

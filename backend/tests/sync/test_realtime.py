@@ -3,7 +3,7 @@ from flask import Flask
 from flask_socketio import SocketIOTestClient
 
 from eighty.realtime import notify_users, socketio
-from tests.records import make_record, make_set, push
+from tests.records import make_record, make_set, push_records
 from tests.support import Player, PlayerFactory
 
 
@@ -18,16 +18,16 @@ def list_events(socket: SocketIOTestClient) -> list[str]:
 def test_a_push_notifies_the_players_socket(app: Flask, player: Player) -> None:
     socket = connect_socket(app, player)
 
-    push(player, "sets", make_record(make_set()))
+    push_records(player, "sets", make_record(make_set()))
 
     assert list_events(socket) == ["changed"]
 
 
 def test_a_repeated_push_notifies_nobody(app: Flask, player: Player) -> None:
-    push(player, "sets", make_record(make_set()))
+    push_records(player, "sets", make_record(make_set()))
     socket = connect_socket(app, player)
 
-    push(player, "sets", make_record(make_set()))
+    push_records(player, "sets", make_record(make_set()))
 
     assert list_events(socket) == []
 
@@ -35,7 +35,7 @@ def test_a_repeated_push_notifies_nobody(app: Flask, player: Player) -> None:
 def test_another_players_socket_is_not_notified(app: Flask, make_player: PlayerFactory) -> None:
     socket = connect_socket(app, make_player())
 
-    push(make_player(), "sets", make_record(make_set()))
+    push_records(make_player(), "sets", make_record(make_set()))
 
     assert list_events(socket) == []
 

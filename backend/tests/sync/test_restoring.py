@@ -1,6 +1,6 @@
 from flask import Flask
 
-from tests.records import make_record, make_set, pull, push
+from tests.records import make_record, make_set, pull_records, push_records
 from tests.support import ManualClock, Player, read_json
 
 
@@ -26,9 +26,9 @@ def test_versions_report_the_latest_restore(app: Flask, player: Player, clock: M
 
 
 def test_a_resent_record_does_not_undo_a_later_edit(app: Flask, player: Player) -> None:
-    push(player, "sets", make_record(make_set(kg=105), updated_at=2000))
+    push_records(player, "sets", make_record(make_set(kg=105), updated_at=2000))
     mark_restored(app)
 
-    push(player, "sets", make_record(make_set(kg=100), updated_at=1000))
+    push_records(player, "sets", make_record(make_set(kg=100), updated_at=1000))
 
-    assert pull(player, "sets")["records"][0]["data"]["kg"] == 105
+    assert pull_records(player, "sets")["records"][0]["data"]["kg"] == 105

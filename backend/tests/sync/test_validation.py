@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from tests.records import Json, make_record, make_set, pull, push
+from tests.records import Json, make_record, make_set, pull_records, push_records
 from tests.support import Player, read_json
 
 
@@ -27,7 +27,7 @@ from tests.support import Player, read_json
 def test_an_invalid_record_is_rejected_at_its_field(
     player: Player, overrides: Json, expected_field: str
 ) -> None:
-    results = push(player, "sets", make_record(make_set(**overrides)))
+    results = push_records(player, "sets", make_record(make_set(**overrides)))
 
     assert (results[0]["status"], list(results[0]["fields"])) == ("rejected", [expected_field])
 
@@ -46,10 +46,10 @@ def test_an_invalid_record_is_rejected_at_its_field(
     ],
 )
 def test_an_invalid_record_does_not_block_its_batch(player: Player, invalid_record: object) -> None:
-    results = push(player, "sets", invalid_record, make_record(make_set(id="valid")))
+    results = push_records(player, "sets", invalid_record, make_record(make_set(id="valid")))
 
     assert [result["status"] for result in results] == ["rejected", "stored"]
-    assert [record["id"] for record in pull(player, "sets")["records"]] == ["valid"]
+    assert [record["id"] for record in pull_records(player, "sets")["records"]] == ["valid"]
 
 
 def test_a_batch_of_501_records_is_refused_with_the_limit(player: Player) -> None:

@@ -7,7 +7,7 @@ import pytest
 from flask import Flask
 from flask.testing import FlaskClient
 
-from tests.records import make_head_injury_event, make_pain_report, make_record, push
+from tests.records import make_head_injury_event, make_pain_report, make_record, push_records
 from tests.support import Player, read_json
 from tests.teams.support import HOLT_AWAY, Json, post_team, pull_fixtures, put_fixture
 
@@ -135,8 +135,10 @@ def test_only_its_owner_can_read_a_safety_record(
     role: str,
     expected_visible: bool,
 ) -> None:
-    push(member, "headInjuryEvents", make_record(make_head_injury_event(id="private-event")))
-    push(member, "painReports", make_record(make_pain_report(id="private-report")))
+    push_records(
+        member, "headInjuryEvents", make_record(make_head_injury_event(id="private-event"))
+    )
+    push_records(member, "painReports", make_record(make_pain_report(id="private-report")))
 
     text = read_every_route(app, request.getfixturevalue(role), team)
 

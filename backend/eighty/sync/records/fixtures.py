@@ -1,21 +1,23 @@
 from typing import Literal
 
-from eighty.schemas import CalendarDate, Name, TimeOfDay
+from eighty.schemas import CalendarDate, Name, RequestModel, TimeOfDay
 from eighty.sync.records.base import RecordData
 
 FixtureImportance = Literal["normal", "big"]
 FixtureStatus = Literal["scheduled", "postponed", "cancelled"]
 
 
-class Fixture(RecordData):
-    """A team's fixture, or a player's extra game."""
-
+class FixtureInput(RequestModel):
     date: CalendarDate
     kickoff_time: TimeOfDay | None
     opponent: Name
     home: bool
     importance: FixtureImportance
     status: FixtureStatus
+
+
+class Fixture(FixtureInput, RecordData):
+    """A team's fixture, or a player's extra game."""
 
 
 class Availability(RecordData):

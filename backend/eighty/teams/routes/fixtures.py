@@ -3,12 +3,12 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema
 
 from eighty.auth.guard import get_current_user, token_auth
-from eighty.sync.records.fixtures import Fixture
+from eighty.sync.records.fixtures import Fixture, FixtureInput
 from eighty.sync.schemas import PageQuery
 from eighty.teams.access import get_team, lock_team_as_organiser
 from eighty.teams.fixtures import delete_fixture, list_fixture_changes, save_fixture
 from eighty.teams.routes.limits import edit_limit
-from eighty.teams.schemas import FixtureInput, TeamFixturePage
+from eighty.teams.schemas import TeamFixturePage
 from eighty.teams.serializers import build_fixture, build_fixture_page
 
 blueprint = APIBlueprint("team_fixtures", __name__, url_prefix="/teams/<uuid:team_id>/fixtures")
