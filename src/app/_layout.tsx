@@ -1,5 +1,7 @@
 import '@/global.css';
 import '@/locales/i18n';
+// Modules load on first use, and this store must read its row before a link writes to it.
+import '@/store/pendingCodeStore';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { preventAutoHideAsync } from 'expo-splash-screen';

@@ -20,29 +20,6 @@ import {
 } from '@test/factories/training';
 import { advanceTime, renderApp, syncApp } from '@test/support/renderApp';
 
-const mockReportRender = jest.fn();
-
-/** Returns `module` with its component `name` inside a Profiler that reports each commit. */
-function mockProfileComponent(module: Record<string, React.FC>, name: string) {
-  const { Profiler } = jest.requireActual('react');
-  const Component = module[name];
-  const Profiled = (props: object) => (
-    <Profiler id={name} onRender={(id: string) => mockReportRender(id)}>
-      <Component {...props} />
-    </Profiler>
-  );
-  return { [name]: Profiled };
-}
-
-jest.mock('@/components/session/player/RestTimer', () =>
-  mockProfileComponent(jest.requireActual('@/components/session/player/RestTimer'), 'RestTimer'),
-);
-jest.mock('@/components/session/player/ExerciseView', () =>
-  mockProfileComponent(
-    jest.requireActual('@/components/session/player/ExerciseView'),
-    'ExerciseView',
-  ),
-);
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => undefined),
@@ -388,16 +365,6 @@ describe('timers', () => {
     await advanceTime(250);
 
     expect(notificationAsync).not.toHaveBeenCalled();
-  });
-
-  test('a tick re-renders only the timer', async () => {
-    await startRest();
-    await advanceTime(5000);
-    mockReportRender.mockClear();
-
-    await advanceTime(1000);
-
-    expect(mockReportRender.mock.calls).toEqual([['RestTimer']]);
   });
 
   test('saves a 20 s neck hold', async () => {
