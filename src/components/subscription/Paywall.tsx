@@ -13,6 +13,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useAccount } from '@/hooks/useAccount';
 import { useOffers, usePurchase } from '@/hooks/useBilling';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsShort } from '@/hooks/useIsShort';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import type { SubscriptionProduct } from '@/services/billing';
 import { playHaptic } from '@/services/haptics';
@@ -30,6 +31,8 @@ const BENEFITS = [
 
 /** Below this width the button and its terms would fill the screen, so they scroll with the rest. */
 const STICKY_FOOTER_WIDTH = 260;
+/** Below this height the week follows the offers, which it would push out of view. */
+const WEEK_FIRST_MIN_HEIGHT = 720;
 
 interface PaywallProps {
   navigation?: 'close';
@@ -41,6 +44,7 @@ export function Paywall({ navigation, onSubscribed }: PaywallProps): ReactElemen
   const { entitlement } = useAccount();
   const hasLapsed = usePlanAccess() === 'unpaid' && entitlement !== null;
   const isFooterSticky = !useIsNarrow(STICKY_FOOTER_WIDTH);
+  const isShort = useIsShort(WEEK_FIRST_MIN_HEIGHT);
   const offersQuery = useOffers();
   const [selectedProduct, setSelectedProduct] = useState<SubscriptionProduct>('yearly');
   const { purchase, restore, isPending, failure } = usePurchase(() => {
@@ -76,7 +80,7 @@ export function Paywall({ navigation, onSubscribed }: PaywallProps): ReactElemen
         label={t(hasLapsed ? 'paywall.expiredLabel' : 'paywall.label')}
         title={t('paywall.title')}
       />
-      <WeekOutline />
+      {!isShort && <WeekOutline />}
       {offersQuery.isPending && <Skeleton count={2} />}
       {offersQuery.isError && (
         <ErrorState title={t('paywall.offersError')} onRetry={() => void offersQuery.refetch()} />
@@ -90,6 +94,7 @@ export function Paywall({ navigation, onSubscribed }: PaywallProps): ReactElemen
         />
       )}
       {!isFooterSticky && footer}
+      {isShort && <WeekOutline />}
       <View className="gap-1.5 px-1">
         {BENEFITS.map(({ key, icon }) => (
           <View key={key} className="flex-row items-center gap-2.5">
