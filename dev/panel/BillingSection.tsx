@@ -43,7 +43,7 @@ export function BillingSection({ billing }: { billing: FakeBilling }): ReactElem
             key={outcome}
             size="small"
             variant="secondary"
-            label={outcome}
+            label={outcome === 'timedOut' ? 'timed out' : outcome}
             onPress={() => billing.setPurchaseOutcome(outcome)}
           />
         ))}

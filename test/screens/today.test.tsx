@@ -48,7 +48,7 @@ describe('each kind of day', () => {
   test('a session on a club night is for the morning', async () => {
     await openToday({ now: '2026-10-15T08:00:00', records: { sessions: [createSession()] } });
 
-    expect(screen.getByText('This morning · 2 days before the game')).toBeOnTheScreen();
+    expect(screen.getByText('Morning · 2 days before the game')).toBeOnTheScreen();
   });
 
   test('the day before a game is a rest day', async () => {

@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
 import { searchClubs } from '@/domain/clubs/clubSearch';
-import { useClubIndex } from '@/hooks/useClubs';
+import { useClubIndex, usePlayerCountry } from '@/hooks/useClubs';
 import type { ClubSummary } from '@/services/api/clubs';
 
 import { ClubList } from './ClubList';
@@ -21,8 +21,9 @@ interface ClubSearchProps {
 }
 
 export function ClubSearch({ onSelect, onAddClub }: ClubSearchProps): ReactElement {
-  const { t } = useTranslation('teams');
+  const { t } = useTranslation(['teams', 'common']);
   const { data: index, isError, refetch } = useClubIndex();
+  const country = usePlayerCountry();
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
   const clubs = useMemo(() => searchClubs(index ?? [], query), [index, query]);
@@ -51,7 +52,10 @@ export function ClubSearch({ onSelect, onAddClub }: ClubSearchProps): ReactEleme
       {!index && !isError && <Skeleton count={2} />}
       {clubs.length > 0 && <ClubList clubs={clubs} onSelect={selectClub} />}
       {index && query !== '' && clubs.length === 0 && (
-        <Notice icon="search" message={t('search.noMatch', { query })} />
+        <Notice
+          icon="search"
+          message={t('search.noMatch', { query, country: t(`common:countries.${country}`) })}
+        />
       )}
       {index && (
         <ListGroup>

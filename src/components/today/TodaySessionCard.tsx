@@ -41,7 +41,7 @@ export function TodaySessionCard({ session }: { session: PlannedSession }): Reac
       >
         <View>
           <Text variant="label" tone="accent">
-            {session.isMorning ? `${t('session.thisMorning')} · ${placement}` : placement}
+            {session.isMorning ? `${t('week:morning')} · ${placement}` : placement}
           </Text>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <Text variant="heading" className="shrink">

@@ -72,7 +72,11 @@ export function Sheet({
             >
               <View className="flex-row items-center gap-3 pl-5 pr-4">
                 <View className="flex-1">
-                  {label ? <Text variant="label">{label}</Text> : null}
+                  {label ? (
+                    <Text variant="label" numberOfLines={2}>
+                      {label}
+                    </Text>
+                  ) : null}
                   <Text variant="heading" role="heading">
                     {title}
                   </Text>
