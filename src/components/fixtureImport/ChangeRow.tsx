@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { DateBadge } from '@/components/ui/DateBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { playHaptic } from '@/services/haptics';
@@ -63,12 +64,11 @@ export function ChangeRow({ change, isTicked, onToggle }: ChangeRowProps): React
 
   const content = (
     <View className="min-h-16 flex-row items-center gap-3 py-2.5">
-      <View className="min-w-9 items-center">
-        <Text variant="label">{formatDate(fixture.date, 'shortMonth')}</Text>
-        <Text variant="figureMedium" tone={isInList ? 'default' : 'muted'}>
-          {formatDate(fixture.date, 'dayOfMonth')}
-        </Text>
-      </View>
+      <DateBadge
+        date={fixture.date}
+        labelStyle="shortMonth"
+        dayTone={isInList ? 'default' : 'muted'}
+      />
       <View className="flex-1">
         <Text
           variant="bodyStrong"

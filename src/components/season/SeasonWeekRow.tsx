@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { DateBadge } from '@/components/ui/DateBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TrailingRow } from '@/components/ui/TrailingRow';
 import type { WeekOverview } from '@/domain/planning/planSeason';
 import type { CalendarDate } from '@/types/records';
 import { formatMinutes } from '@/utils/format';
-import { formatDate } from '@/utils/formatDate';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 import { getVolumeClassName } from './volumeStyles';
@@ -73,14 +73,12 @@ export function SeasonWeekRow({
       onPress={() => router.dismissTo({ pathname: '/week', params: { start: weekStart } })}
       className="min-h-14 flex-row items-center gap-3 py-2 active:opacity-60"
     >
-      <View className="min-w-9 items-center">
-        <Text variant="label" tone={isCurrent ? 'accent' : 'muted'}>
-          {formatDate(shownDate, 'shortMonth')}
-        </Text>
-        <Text variant="figureMedium" tone={isCurrent ? 'accent' : 'default'}>
-          {formatDate(shownDate, 'dayOfMonth')}
-        </Text>
-      </View>
+      <DateBadge
+        date={shownDate}
+        labelStyle="shortMonth"
+        labelTone={isCurrent ? 'accent' : 'muted'}
+        dayTone={isCurrent ? 'accent' : 'default'}
+      />
       <TrailingRow trailing={volume} className="flex-1">
         <View className="flex-row items-center gap-1">
           <Text

@@ -1,14 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { DateBadge } from '@/components/ui/DateBadge';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import type { SessionWithSets } from '@/domain/session/sessionHistory';
 import { calculateSessionTotals, toWholeMinutes } from '@/domain/session/sessionTotals';
 import { formatMinutes } from '@/utils/format';
-import { formatDate } from '@/utils/formatDate';
 import { getSessionTitle } from '@/utils/sessionText';
 
 /** A past session, which opens its summary. `sets` are that session's own. */
@@ -26,12 +24,7 @@ export function SessionHistoryRow({ session, sets }: SessionWithSets): ReactElem
     <ListRow
       title={getSessionTitle(session.template)}
       subtitle={details.filter(Boolean).join(' · ')}
-      leading={
-        <View className="min-w-10 items-center">
-          <Text variant="label">{formatDate(session.date, 'shortWeekday')}</Text>
-          <Text variant="figureMedium">{formatDate(session.date, 'dayOfMonth')}</Text>
-        </View>
-      }
+      leading={<DateBadge date={session.date} labelStyle="shortWeekday" />}
       onPress={() => router.push({ pathname: '/summary/[id]', params: { id: session.id } })}
     />
   );

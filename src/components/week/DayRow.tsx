@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { DateBadge } from '@/components/ui/DateBadge';
 import { Text } from '@/components/ui/Text';
 import type { DayPlan } from '@/domain/planning/types';
 import { formatDate } from '@/utils/formatDate';
@@ -46,14 +47,12 @@ export function DayRow({
       onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
       className={joinClassNames('flex-row items-center gap-2.5 py-1', isRaised ? 'z-10' : 'z-0')}
     >
-      <View className="min-w-9 items-center">
-        <Text variant="label" tone={isToday ? 'accent' : 'muted'}>
-          {formatDate(day.date, 'shortWeekday')}
-        </Text>
-        <Text variant="figureMedium" tone={day.isPast ? 'muted' : 'default'}>
-          {formatDate(day.date, 'dayOfMonth')}
-        </Text>
-      </View>
+      <DateBadge
+        date={day.date}
+        labelStyle="shortWeekday"
+        labelTone={isToday ? 'accent' : 'muted'}
+        dayTone={day.isPast ? 'muted' : 'default'}
+      />
       <View className="min-h-12 flex-1 justify-center gap-1">
         {children}
         {day.matches.map((match) => (
