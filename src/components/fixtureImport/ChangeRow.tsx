@@ -10,6 +10,7 @@ import { playHaptic } from '@/services/haptics';
 import type { ImportChange } from '@/types/fixtureImport';
 import type { Fixture } from '@/types/records';
 import { formatDate } from '@/utils/formatDate';
+import { joinDetails } from '@/utils/joinDetails';
 
 type Translate = TFunction<['fixtureImport', 'fixtures']>;
 
@@ -23,15 +24,13 @@ function describeDifferences(t: Translate, previous: Fixture, fixture: Fixture):
   const kickoffNote = previous.kickoffTime
     ? t('row.kickoffChanged', { time: previous.kickoffTime })
     : t('row.kickoffAdded');
-  return [
+  return joinDetails([
     previous.date !== fixture.date && t('row.moved', { date: previous.date }),
     previous.home !== fixture.home && t(fixture.home ? 'row.nowHome' : 'row.nowAway'),
     previous.kickoffTime !== fixture.kickoffTime && kickoffNote,
     previous.opponent !== fixture.opponent && t('row.renamed', { opponent: previous.opponent }),
     previous.status !== fixture.status && t(`row.status.${fixture.status}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** Returns what the organiser should notice about `change`, if anything. */

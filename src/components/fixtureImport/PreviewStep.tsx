@@ -14,6 +14,7 @@ import type { ImportPreviewLoader, LoadedPreview } from '@/hooks/useImportPrevie
 import { playHaptic } from '@/services/haptics';
 import { showToast } from '@/store/toastStore';
 import type { Team } from '@/types/records';
+import { formatTeamName } from '@/utils/teamText';
 
 import { PreviewErrorNotice } from './PreviewErrorNotice';
 import { PreviewList } from './PreviewList';
@@ -36,7 +37,7 @@ export function PreviewStep({
   onChangeFileTeam,
   onClose,
 }: PreviewStepProps): ReactElement {
-  const { t } = useTranslation(['fixtureImport', 'teams', 'common']);
+  const { t } = useTranslation(['fixtureImport', 'common']);
   const { request, preview } = loaded;
   const confirmation = useImportConfirmation({
     teamId: team.id,
@@ -80,7 +81,7 @@ export function PreviewStep({
       <ScreenHeader
         navigation="back"
         onNavigate={loader.clearPreview}
-        label={t('teams:fullName', { club: team.clubName, team: team.name })}
+        label={formatTeamName(team)}
         title={t('preview.title')}
       />
       {isEmpty && (

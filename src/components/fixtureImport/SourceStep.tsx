@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SelectField } from '@/components/ui/SelectField';
 import type { ImportPreviewLoader } from '@/hooks/useImportPreview';
 import type { Team } from '@/types/records';
+import { formatTeamName } from '@/utils/teamText';
 
 import { FilePickerCard } from './FilePickerCard';
 import { PreviewErrorNotice } from './PreviewErrorNotice';
@@ -29,13 +30,9 @@ export function SourceStep({
   loader,
   onChangeTeam,
 }: SourceStepProps): ReactElement {
-  const { t } = useTranslation(['fixtureImport', 'teams']);
+  const { t } = useTranslation('fixtureImport');
   const source = loader.lastRequest?.source;
   const file = source && 'file' in source ? source.file : null;
-
-  function getFullName({ clubName, name }: Team): string {
-    return t('teams:fullName', { club: clubName, team: name });
-  }
 
   function changeTeam(teamId: string): void {
     loader.clearPreview();
@@ -63,14 +60,17 @@ export function SourceStep({
       <ScreenHeader
         navigation="close"
         fallbackHref="/fixtures"
-        label={getFullName(team)}
+        label={formatTeamName(team)}
         title={t('entry.title')}
         description={t('source.description')}
       />
       {ownTeams.length > 1 && (
         <SelectField
           label={t('source.team')}
-          options={ownTeams.map((ownTeam) => ({ value: ownTeam.id, label: getFullName(ownTeam) }))}
+          options={ownTeams.map((ownTeam) => ({
+            value: ownTeam.id,
+            label: formatTeamName(ownTeam),
+          }))}
           value={team.id}
           onChange={changeTeam}
         />

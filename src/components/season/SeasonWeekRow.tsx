@@ -11,6 +11,7 @@ import type { WeekOverview } from '@/domain/planning/planSeason';
 import type { CalendarDate } from '@/types/records';
 import { formatMinutes } from '@/utils/format';
 import { joinClassNames } from '@/utils/joinClassNames';
+import { formatMatchTitle } from '@/utils/teamText';
 
 import { getVolumeClassName } from './volumeStyles';
 
@@ -25,17 +26,15 @@ export function SeasonWeekRow({
   peakMinutes,
   currentWeekStart,
 }: SeasonWeekRowProps): ReactElement {
-  const { t } = useTranslation(['season', 'week']);
+  const { t } = useTranslation('season');
   const router = useRouter();
   const { weekStart, matches, sessionCount, doneCount, minutes } = week;
   const isCurrent = weekStart === currentWeekStart;
   // A date beside an opponent's name is read as the date of that game.
   const shownDate = matches[0]?.date ?? weekStart;
 
-  const opponents = matches.map(({ home, opponent }) =>
-    t(home ? 'week:match.home' : 'week:match.away', { opponent }),
-  );
-  const title = opponents.join(', ') || t(week.kind === 'break' ? 'break' : 'noGame');
+  const title =
+    matches.map(formatMatchTitle).join(', ') || t(week.kind === 'break' ? 'break' : 'noGame');
 
   function describeSessions(): string {
     if (sessionCount === 0) return t('noSessions');

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { SessionWithSets } from '@/domain/session/sessionHistory';
 import { calculateSessionTotals, toWholeMinutes } from '@/domain/session/sessionTotals';
 import { formatMinutes } from '@/utils/format';
+import { joinDetails } from '@/utils/joinDetails';
 import { getSessionTitle } from '@/utils/sessionText';
 
 /** A past session, which opens its summary. `sets` are that session's own. */
@@ -23,7 +24,7 @@ export function SessionHistoryRow({ session, sets }: SessionWithSets): ReactElem
   return (
     <ListRow
       title={getSessionTitle(session.template)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       leading={<DateBadge date={session.date} labelStyle="shortWeekday" />}
       onPress={() => router.push({ pathname: '/summary/[id]', params: { id: session.id } })}
     />

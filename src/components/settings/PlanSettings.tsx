@@ -8,10 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useProfileEditor } from '@/hooks/useProfileEditor';
 import { useTeams } from '@/hooks/useTeams';
 import { formatMinutes } from '@/utils/format';
-
-function joinDetails(...details: (string | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
+import { joinDetails } from '@/utils/joinDetails';
 
 export function PlanSettings(): ReactElement | null {
   const { t } = useTranslation(['settings', 'common']);
@@ -30,21 +27,21 @@ export function PlanSettings(): ReactElement | null {
           icon="shirt"
           tone="accent"
           title={t('rows.position')}
-          subtitle={joinDetails(
+          subtitle={joinDetails([
             t(`common:positionGroups.${positionGroup}`),
             hasLineoutRole && t(`lineoutRoles.${lineoutRole}`),
-          )}
+          ])}
           onPress={() => router.push('/settings/position')}
         />
         <ListRow
           icon="timer"
           tone="accent"
           title={t('rows.training')}
-          subtitle={joinDetails(
+          subtitle={joinDetails([
             t(`common:equipment.${equipment}`),
             formatMinutes(sessionMinutes),
             over35 && t('rows.over35'),
-          )}
+          ])}
           onPress={() => router.push('/settings/training')}
         />
         <ListRow
@@ -68,7 +65,7 @@ export function PlanSettings(): ReactElement | null {
           icon="people"
           tone="club"
           title={t('rows.teams')}
-          subtitle={joinDetails(...teamNames) || t('rows.noTeams')}
+          subtitle={joinDetails(teamNames) || t('rows.noTeams')}
           onPress={() => router.push('/teams')}
         />
       </ListGroup>

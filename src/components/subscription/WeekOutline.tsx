@@ -15,6 +15,7 @@ import { useWeekPlan } from '@/hooks/useWeekPlan';
 import { formatMinutes } from '@/utils/format';
 import { formatDate, formatDateRange } from '@/utils/formatDate';
 import { getSessionTitle } from '@/utils/sessionText';
+import { formatMatchTitle } from '@/utils/teamText';
 
 /** Below this width the times are left out, so that the names keep whole words. */
 const DETAIL_WIDTH = 260;
@@ -36,11 +37,11 @@ function DayOutline({ day }: { day: DayPlan }): ReactElement[] {
       title: getSessionTitle(template),
       detail: formatMinutes(minutes),
     })),
-    ...day.matches.map<OutlineEntry>(({ opponent, home, kickoffTime }) => ({
+    ...day.matches.map<OutlineEntry>((match) => ({
       icon: 'american-football',
       tone: 'default',
-      title: t(home ? 'match.home' : 'match.away', { opponent }),
-      detail: kickoffTime,
+      title: formatMatchTitle(match),
+      detail: match.kickoffTime,
     })),
   ];
   if (day.clubNight)

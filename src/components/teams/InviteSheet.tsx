@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Team } from '@/types/records';
+import { formatTeamName } from '@/utils/teamText';
 
 import { ShareCodeCard } from './ShareCodeCard';
 
@@ -19,7 +20,7 @@ export function InviteSheet({ visible, teams, onClose }: InviteSheetProps): Reac
     <Sheet visible={visible} title={t('share.title')} onClose={onClose}>
       {teams.map((team) => (
         <Fragment key={team.id}>
-          <SectionLabel>{t('fullName', { club: team.clubName, team: team.name })}</SectionLabel>
+          <SectionLabel>{formatTeamName(team)}</SectionLabel>
           <ShareCodeCard team={team} />
         </Fragment>
       ))}

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTeams } from '@/hooks/useTeams';
+import { formatTeamName } from '@/utils/teamText';
 
 import { ClubBadge } from './ClubBadge';
 
@@ -34,7 +35,7 @@ export function TeamList(): ReactElement {
           <ListRow
             key={team.id}
             leading={<ClubBadge name={team.clubName} />}
-            title={t('fullName', { club: team.clubName, team: team.name })}
+            title={formatTeamName(team)}
             subtitle={t(team.isOrganiser ? 'organiserSummary' : 'playerCount', {
               count: team.memberCount,
             })}

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { TrailingRow } from '@/components/ui/TrailingRow';
 import type { Match } from '@/domain/planning/types';
 import { getWarmUpStartTime } from '@/domain/planning/matches';
+import { formatMatchTitle } from '@/utils/teamText';
 
 interface MatchSummaryProps {
   match: Match;
@@ -36,7 +37,7 @@ export function MatchSummary({ match, isNotCleared }: MatchSummaryProps): ReactE
         }
       >
         <Text variant="subheading" tone="inverse">
-          {t(match.home ? 'match.home' : 'match.away', { opponent: match.opponent })}
+          {formatMatchTitle(match)}
         </Text>
         {isNotCleared ? (
           <View className="max-w-full self-start">

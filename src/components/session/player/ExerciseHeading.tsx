@@ -10,6 +10,7 @@ import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { ExerciseSlot } from '@/types/records';
 import { formatSlotTarget, getExerciseName } from '@/utils/exerciseText';
 import { formatDuration } from '@/utils/format';
+import { joinDetails } from '@/utils/joinDetails';
 
 /** A longer name would wrap at the title's size. */
 const MAX_TITLE_LENGTH = 13;
@@ -35,7 +36,7 @@ export function ExerciseHeading({ slot, onSwap }: ExerciseHeadingProps): ReactEl
     <View className="gap-2 px-1">
       <View className={isStacked ? 'gap-2' : 'flex-row items-center gap-2'}>
         <View className={isStacked ? undefined : 'flex-1'}>
-          <Text variant="label">{details.filter(Boolean).join(' · ')}</Text>
+          <Text variant="label">{joinDetails(details)}</Text>
           <Text variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
             {name}
           </Text>

@@ -10,6 +10,7 @@ import type { SessionWithSets } from '@/domain/session/sessionHistory';
 import { countSets, findGroup } from '@/domain/session/setOrder';
 import type { ExerciseSlot } from '@/types/records';
 import { formatSlotSummary, getExerciseName } from '@/utils/exerciseText';
+import { joinDetails } from '@/utils/joinDetails';
 
 interface ExerciseListProps {
   started: SessionWithSets;
@@ -29,7 +30,7 @@ export function ExerciseList({
   function describeSlot(slot: ExerciseSlot): string {
     const isSuperset = findGroup(session.slots, slot.id).length > 1;
     const kind = slot.protectedCategory === null ? isSuperset && t('superset') : t('protected');
-    return [formatSlotSummary(slot), kind].filter(Boolean).join(' · ');
+    return joinDetails([formatSlotSummary(slot), kind]);
   }
 
   return (
