@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SafetyAdviceLink } from '@/components/auth/SafetyAdviceLink';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { MessageScreen } from '@/components/ui/MessageScreen';
@@ -25,12 +25,7 @@ export function UnreadableStorageScreen(): ReactElement {
         <>
           <Button label={t('common:actions.retry')} onPress={() => void restoreSignIn()} />
           <TextButton tone="muted" label={t('storage.reset')} onPress={() => setIsAsking(true)} />
-          <TextButton
-            tone="muted"
-            icon="medkit"
-            label={t('firstSync.safety')}
-            onPress={() => router.push('/guidance')}
-          />
+          <SafetyAdviceLink />
         </>
       }
     >

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SafetyAdviceLink } from '@/components/auth/SafetyAdviceLink';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -28,12 +28,7 @@ export function FirstSyncScreen(): ReactElement {
               onPress={() => void signOut()}
             />
           )}
-          <TextButton
-            tone="muted"
-            icon="medkit"
-            label={t('firstSync.safety')}
-            onPress={() => router.push('/guidance')}
-          />
+          <SafetyAdviceLink />
         </>
       }
     >

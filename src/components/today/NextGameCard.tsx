@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NotClearedChip } from '@/components/safety/NotClearedChip';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +27,7 @@ export function NextGameCard({ match }: { match: Match }): ReactElement {
         <Text variant="label">
           {t('nextGame.label', { relativeDay: formatRelativeDay(match.date, today) })}
         </Text>
-        {isNotCleared && <Chip label={t('week:notCleared')} tone="danger" icon="close-circle" />}
+        {isNotCleared && <NotClearedChip />}
         {!isNotCleared && match.importance === 'big' && (
           <Chip label={t('week:match.big')} tone="accent" icon="star" />
         )}

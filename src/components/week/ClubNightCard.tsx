@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NotClearedChip } from '@/components/safety/NotClearedChip';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { TrainingNight } from '@/types/records';
@@ -30,7 +30,7 @@ export function ClubNightCard({ night, isNotCleared }: ClubNightCardProps): Reac
           {t('clubTraining')}
         </Text>
         {isNotCleared ? (
-          <Chip label={t('notCleared')} tone="danger" icon="close-circle" />
+          <NotClearedChip />
         ) : (
           <Text variant="figure" tone="club">
             {night.time}

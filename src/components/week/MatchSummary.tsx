@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { NotClearedChip } from '@/components/safety/NotClearedChip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TrailingRow } from '@/components/ui/TrailingRow';
@@ -41,7 +41,7 @@ export function MatchSummary({ match, isNotCleared }: MatchSummaryProps): ReactE
         </Text>
         {isNotCleared ? (
           <View className="max-w-full self-start">
-            <Chip label={t('notCleared')} tone="danger" icon="close-circle" />
+            <NotClearedChip />
           </View>
         ) : (
           <Text variant="caption" tone="inverse">

@@ -1,13 +1,11 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EmergencyLink } from '@/components/safety/EmergencyLink';
 import { Button } from '@/components/ui/Button';
 import { FormChoiceField } from '@/components/ui/form/FormChoiceField';
 import { FormDateField } from '@/components/ui/form/FormDateField';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { CONSENT_AGE } from '@/domain/account/planAccess';
 import { addDays } from '@/domain/calendar';
@@ -38,7 +36,6 @@ export function HeadInjuryForm({
   onSubmit: (injuryDate: CalendarDate) => void;
 }): ReactElement {
   const { t } = useTranslation('safety');
-  const router = useRouter();
   const today = useToday();
   const { approval } = useAccount();
   const notifiesParent = usePlayerAge() < CONSENT_AGE && approval === 'approved';
@@ -76,15 +73,7 @@ export function HeadInjuryForm({
         title={t('headInjury.report.title')}
         description={t('headInjury.report.description')}
       />
-      <ListGroup>
-        <ListRow
-          icon="call"
-          tone="danger"
-          title={t('tab.emergency')}
-          subtitle={t('tab.emergencyDetail')}
-          onPress={() => router.push('/guidance')}
-        />
-      </ListGroup>
+      <EmergencyLink />
       <FormChoiceField
         control={control}
         name="day"
