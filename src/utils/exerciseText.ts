@@ -1,4 +1,5 @@
 import { findExercise } from '@/domain/programme/catalogue';
+import type { Implement } from '@/domain/programme/types';
 import type { en } from '@/locales/en';
 import { i18n } from '@/locales/i18n';
 import type { BodyArea, ExerciseSlot, SetLog, TrainingLocation } from '@/types/records';
@@ -25,6 +26,10 @@ export function getExerciseCues(exerciseId: string): string[] {
   return isExerciseKey(exerciseId)
     ? i18n.t(`${exerciseId}.cues`, { ns: 'exercises', returnObjects: true })
     : [];
+}
+
+export function getImplementName(implement: Implement): string {
+  return i18n.t(`implements.${implement}`, { ns: 'exerciseDetail' });
 }
 
 /** Returns `Gym`, `Home` or `Gym or home`. */

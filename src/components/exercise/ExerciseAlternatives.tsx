@@ -10,7 +10,7 @@ import { findAlternatives } from '@/domain/programme/alternatives';
 import { usePlayerAge } from '@/hooks/useAccount';
 import { useRecord } from '@/hooks/useRecords';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
-import { formatLocations, getExerciseName } from '@/utils/exerciseText';
+import { formatLocations, getExerciseName, getImplementName } from '@/utils/exerciseText';
 
 const INITIAL_ROW_COUNT = 4;
 
@@ -35,7 +35,7 @@ export function ExerciseAlternatives({ exerciseId }: { exerciseId: string }): Re
           <ListRow
             key={id}
             title={getExerciseName(id)}
-            subtitle={`${t(`implements.${implement}`)} · ${formatLocations(locations)}`}
+            subtitle={`${getImplementName(implement)} · ${formatLocations(locations)}`}
             onPress={() => router.push({ pathname: '/exercise/[id]', params: { id } })}
           />
         ))}

@@ -13,7 +13,7 @@ import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 import { useSessionEdits } from '@/hooks/useSessionEdits';
 import type { SessionPlayer } from '@/hooks/useSessionPlayer';
 import type { ExerciseSlot } from '@/types/records';
-import { formatBodyAreas, getExerciseName } from '@/utils/exerciseText';
+import { formatBodyAreas, getExerciseName, getImplementName } from '@/utils/exerciseText';
 
 interface SwapSheetProps {
   player: SessionPlayer;
@@ -64,7 +64,7 @@ export function SwapSheet({ player, slot, onClose }: SwapSheetProps): ReactEleme
               <ListRow
                 key={exercise.id}
                 title={getExerciseName(exercise.id)}
-                subtitle={`${t(`implements.${exercise.implement}`)} · ${formatBodyAreas(exercise.primaryAreas)}`}
+                subtitle={`${getImplementName(exercise.implement)} · ${formatBodyAreas(exercise.primaryAreas)}`}
                 trailing={<Icon name="swap-horizontal" size={18} tone="accent" />}
                 onPress={() => handleSelect(exercise)}
               />
