@@ -5,13 +5,14 @@ import type { OneRmContext } from '@/domain/progression/types';
 import type { Session, SetLog } from '@/types/records';
 
 import { usePlayerAge } from './useAccount';
-import { useAllRecords, useRecord, useRecords } from './useRecords';
+import { useProfile } from './useProfile';
+import { useAllRecords, useRecords } from './useRecords';
 import { useToday } from './useToday';
 
 /** Returns what the progression rules need, indexed over `sessions` and `sets`. */
 export function useOneRmContextFor(sessions: Session[], sets: SetLog[]): OneRmContext {
   const oneRms = useRecords('oneRms');
-  const oneRmMode = useRecord('profile', 'profile')?.oneRmMode ?? 'estimated';
+  const oneRmMode = useProfile()?.oneRmMode ?? 'estimated';
   const today = useToday();
   const age = usePlayerAge();
   return useMemo(

@@ -1,7 +1,7 @@
-import { PROFILE_ID } from '@/domain/account/profile';
 import type { Profile } from '@/types/records';
 
-import { useRecord, useRecordActions } from './useRecords';
+import { useProfile } from './useProfile';
+import { useRecordActions } from './useRecords';
 
 interface ProfileEditor {
   /** Undefined until the player has chosen a position. */
@@ -12,7 +12,7 @@ interface ProfileEditor {
 export function useProfileEditor(): ProfileEditor {
   const { saveRecord } = useRecordActions();
   return {
-    profile: useRecord('profile', PROFILE_ID),
+    profile: useProfile(),
     saveProfile: (profile) => saveRecord('profile', profile),
   };
 }

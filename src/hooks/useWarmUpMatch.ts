@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { KickoffOverrides } from '@/domain/planning/matches';
+import { findNextMatch, type KickoffOverrides } from '@/domain/planning/matches';
 import type { Match } from '@/domain/planning/types';
 import { findWarmUpMatchIndex } from '@/domain/programme/matchWarmUp';
 import { useServices } from '@/services/ServicesContext';
@@ -14,7 +14,7 @@ import { useToday } from './useToday';
 interface WarmUpMatch {
   /** Today's match, with the kickoff time that the player set on this phone, if any. */
   match: Match | undefined;
-  nextMatch: Match | undefined;
+  nextMatch: Match | null;
   setKickoffTime: (matchId: string, time: TimeOfDay) => void;
 }
 
@@ -31,7 +31,7 @@ export function useWarmUpMatch(): WarmUpMatch {
 
   return {
     match: todaysMatches[findWarmUpMatchIndex(todaysMatches, openedAt)],
-    nextMatch: matches.find((match) => match.date > today),
+    nextMatch: findNextMatch(matches, today),
     setKickoffTime: (matchId, time) =>
       setOverrides({ date: today, timesByMatchId: { ...timesByMatchId, [matchId]: time } }),
   };

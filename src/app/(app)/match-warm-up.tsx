@@ -7,14 +7,14 @@ import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
 import { PlanGate } from '@/components/subscription/PlanGate';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useRecord } from '@/hooks/useRecords';
+import { useProfile } from '@/hooks/useProfile';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 
 export default function MatchWarmUpScreen(): ReactElement {
   const { t } = useTranslation('matchWarmUp');
   const { lock, painRestrictions } = useSafetyStatus();
   const redFlagArea = painRestrictions.find(({ hasRedFlag }) => hasRedFlag)?.area;
-  const profile = useRecord('profile', 'profile');
+  const profile = useProfile();
 
   // The lock comes before the paywall, so that an injured player is never asked to pay to play.
   if (lock || redFlagArea) {

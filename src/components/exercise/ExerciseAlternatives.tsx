@@ -8,7 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextButton } from '@/components/ui/TextButton';
 import { findAlternatives } from '@/domain/programme/alternatives';
 import { usePlayerAge } from '@/hooks/useAccount';
-import { useRecord } from '@/hooks/useRecords';
+import { useProfile } from '@/hooks/useProfile';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 import { formatLocations, getExerciseName, getImplementName } from '@/utils/exerciseText';
 
@@ -19,7 +19,7 @@ export function ExerciseAlternatives({ exerciseId }: { exerciseId: string }): Re
   const { t } = useTranslation('exerciseDetail');
   const router = useRouter();
   const [isExpanded, setIsExpanded] = useState(false);
-  const equipment = useRecord('profile', 'profile')?.equipment ?? 'gym';
+  const equipment = useProfile()?.equipment ?? 'gym';
   const age = usePlayerAge();
   const avoidedAreas = useSafetyStatus().painRestrictions.map(({ area }) => area);
 

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useTeams } from '@/hooks/useTeams';
+import { useOrganisedTeams } from '@/hooks/useTeams';
 
 import { ImportSteps } from './ImportSteps';
 
@@ -14,10 +14,13 @@ export function ImportScreen({ teamId }: { teamId?: string }): ReactElement {
   const { t } = useTranslation('fixtureImport');
   const goBack = useGoBack('/fixtures');
   const [selectedTeamId, setSelectedTeamId] = useState(teamId);
-  const ownTeams = useTeams().flatMap(({ team }) => (team.isOrganiser ? [team] : []));
-  const team = ownTeams.find(({ id }) => id === selectedTeamId) ?? ownTeams[0];
+  const organisedTeams = useOrganisedTeams();
+  const team = organisedTeams.find(({ id }) => id === selectedTeamId) ?? organisedTeams[0];
 
-  if (team) return <ImportSteps team={team} ownTeams={ownTeams} onChangeTeam={setSelectedTeamId} />;
+  if (team)
+    return (
+      <ImportSteps team={team} organisedTeams={organisedTeams} onChangeTeam={setSelectedTeamId} />
+    );
   return (
     <Screen>
       <ScreenHeader navigation="close" fallbackHref="/fixtures" title={t('entry.title')} />

@@ -13,12 +13,16 @@ import { SourceStep } from './SourceStep';
 
 interface ImportStepsProps {
   team: Team;
-  ownTeams: Team[];
+  organisedTeams: Team[];
   onChangeTeam: (teamId: string) => void;
 }
 
 /** The source, the choice of team where the file has several, and the preview. */
-export function ImportSteps({ team, ownTeams, onChangeTeam }: ImportStepsProps): ReactElement {
+export function ImportSteps({
+  team,
+  organisedTeams,
+  onChangeTeam,
+}: ImportStepsProps): ReactElement {
   const router = useRouter();
   // Held here, so that pasted text is still there after going back from the preview.
   const form = useForm({ defaultValues: { text: '' } });
@@ -37,7 +41,7 @@ export function ImportSteps({ team, ownTeams, onChangeTeam }: ImportStepsProps):
       return (
         <SourceStep
           team={team}
-          ownTeams={ownTeams}
+          organisedTeams={organisedTeams}
           form={form}
           loader={loader}
           onChangeTeam={onChangeTeam}

@@ -17,7 +17,7 @@ import { PreviewErrorNotice } from './PreviewErrorNotice';
 
 interface SourceStepProps {
   team: Team;
-  ownTeams: Team[];
+  organisedTeams: Team[];
   form: UseFormReturn<{ text: string }>;
   loader: ImportPreviewLoader;
   onChangeTeam: (teamId: string) => void;
@@ -25,7 +25,7 @@ interface SourceStepProps {
 
 export function SourceStep({
   team,
-  ownTeams,
+  organisedTeams,
   form,
   loader,
   onChangeTeam,
@@ -64,12 +64,12 @@ export function SourceStep({
         title={t('entry.title')}
         description={t('source.description')}
       />
-      {ownTeams.length > 1 && (
+      {organisedTeams.length > 1 && (
         <SelectField
           label={t('source.team')}
-          options={ownTeams.map((ownTeam) => ({
-            value: ownTeam.id,
-            label: formatTeamName(ownTeam),
+          options={organisedTeams.map((organisedTeam) => ({
+            value: organisedTeam.id,
+            label: formatTeamName(organisedTeam),
           }))}
           value={team.id}
           onChange={changeTeam}

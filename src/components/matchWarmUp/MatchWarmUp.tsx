@@ -18,7 +18,7 @@ import { PainNotice } from './PainNotice';
 import { TimedWarmUp } from './TimedWarmUp';
 import { WarmUpTimeline } from './WarmUpTimeline';
 
-function NoMatchCard({ nextMatch }: { nextMatch: Match | undefined }): ReactElement {
+function NoMatchCard({ nextMatch }: { nextMatch: Match | null }): ReactElement {
   const { t } = useTranslation('matchWarmUp', { keyPrefix: 'noMatch' });
   const router = useRouter();
   const minutes = MATCH_WARM_UP_LEAD_MINUTES;

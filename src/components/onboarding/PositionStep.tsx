@@ -5,14 +5,14 @@ import { PositionFields } from '@/components/account/PositionFields';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useOnboarding } from '@/hooks/useOnboarding';
-import { useProfileEditor } from '@/hooks/useProfileEditor';
+import { useProfile } from '@/hooks/useProfile';
 
 import { OnboardingHeader } from './OnboardingHeader';
 
 export function PositionStep(): ReactElement {
   const { t } = useTranslation(['common', 'account']);
   const { openStep } = useOnboarding();
-  const { profile } = useProfileEditor();
+  const profile = useProfile();
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   function submit(): void {

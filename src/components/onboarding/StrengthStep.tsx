@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { canTestOneRm } from '@/domain/progression/oneRm';
 import { usePlayerAge } from '@/hooks/useAccount';
 import { useOnboarding } from '@/hooks/useOnboarding';
-import { useProfileEditor } from '@/hooks/useProfileEditor';
+import { useProfile } from '@/hooks/useProfile';
 import { EMPTY_ONE_RM_VALUES, useSaveOneRms } from '@/hooks/useSaveOneRms';
 
 import { OnboardingHeader } from './OnboardingHeader';
@@ -19,7 +19,7 @@ import { OnboardingHeader } from './OnboardingHeader';
 export function StrengthStep(): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const { openStep } = useOnboarding();
-  const { profile } = useProfileEditor();
+  const profile = useProfile();
   const saveOneRms = useSaveOneRms();
   const form = useForm({ defaultValues: EMPTY_ONE_RM_VALUES });
   const { isDirty } = form.formState;

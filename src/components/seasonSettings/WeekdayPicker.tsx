@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { playHaptic } from '@/services/haptics';
 import { formatWeekday } from '@/utils/formatDate';
 import { joinClassNames } from '@/utils/joinClassNames';
@@ -31,8 +32,7 @@ export function WeekdayPicker({
   onChange,
   ...fieldProps
 }: WeekdayPickerProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const fitsOneRow = width / fontScale >= SINGLE_ROW_WIDTH;
+  const fitsOneRow = !useIsNarrow(SINGLE_ROW_WIDTH);
   const selectedStyle = SELECTED_STYLES[variant];
 
   function toggleWeekday(toggledWeekday: number): void {

@@ -5,15 +5,14 @@ import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { canTestOneRm } from '@/domain/progression/oneRm';
 import { usePlayerAge } from '@/hooks/useAccount';
-import { useRecord, useRecordActions } from '@/hooks/useRecords';
+import { useProfileEditor } from '@/hooks/useProfileEditor';
 
 const MODES = ['estimated', 'tested'] as const;
 
 export function OneRmModePicker(): ReactElement | null {
   const { t } = useTranslation('session', { keyPrefix: 'oneRm' });
   const age = usePlayerAge();
-  const profile = useRecord('profile', 'profile');
-  const { saveRecord } = useRecordActions();
+  const { profile, saveProfile } = useProfileEditor();
 
   if (!profile) return null;
   if (!canTestOneRm(age)) return <Notice message={t('minorHint')} />;
@@ -24,7 +23,7 @@ export function OneRmModePicker(): ReactElement | null {
       hint={t(`modeHints.${profile.oneRmMode}`)}
       options={MODES.map((mode) => ({ value: mode, label: t(`modes.${mode}`) }))}
       value={profile.oneRmMode}
-      onChange={(oneRmMode) => saveRecord('profile', { ...profile, oneRmMode })}
+      onChange={(oneRmMode) => saveProfile({ ...profile, oneRmMode })}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useProfileEditor } from '@/hooks/useProfileEditor';
+import { useProfile } from '@/hooks/useProfile';
 import { useTeams } from '@/hooks/useTeams';
 import { formatMinutes } from '@/utils/format';
 import { joinDetails } from '@/utils/joinDetails';
@@ -13,7 +13,7 @@ import { joinDetails } from '@/utils/joinDetails';
 export function PlanSettings(): ReactElement | null {
   const { t } = useTranslation(['settings', 'common']);
   const router = useRouter();
-  const { profile } = useProfileEditor();
+  const profile = useProfile();
   const teamNames = useTeams().map(({ team }) => `${team.clubName} ${team.name}`);
   if (!profile) return null;
 
