@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -7,6 +7,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
+import { AdjustableView } from '@/components/ui/AdjustableView';
 import { Text } from '@/components/ui/Text';
 import { playHaptic } from '@/services/haptics';
 
@@ -15,7 +16,6 @@ import { findNearestIndex } from './chartScales';
 // A sideways drag scrubs. A vertical one fails the gesture, which leaves it to the scroll view.
 const SCRUB_OFFSET = 6;
 const SCROLL_OFFSET = 12;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface ChartReadout {
   label: string;
@@ -56,10 +56,6 @@ export function ChartScrubber({
     setRequestedIndex(index);
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    setRequestedIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
-  }
-
   const pan = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-SCRUB_OFFSET, SCRUB_OFFSET],
@@ -73,14 +69,10 @@ export function ChartScrubber({
   const gesture = useCompetingGestures(pan, tap);
 
   return (
-    <View
-      accessible
-      // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
-      accessibilityRole="adjustable"
+    <AdjustableView
       aria-label={summary}
       aria-valuetext={readout && `${readout.label}, ${readout.value}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
+      onStep={(direction) => setRequestedIndex(selectedIndex + direction)}
       onLayout={({ nativeEvent }) => onWidthChange(nativeEvent.layout.width)}
       className="gap-2"
     >
@@ -99,6 +91,6 @@ export function ChartScrubber({
           </View>
         </View>
       </GestureDetector>
-    </View>
+    </AdjustableView>
   );
 }

@@ -1,16 +1,15 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 
+import { AdjustableView } from '@/components/ui/AdjustableView';
 import { Text } from '@/components/ui/Text';
 import { MAX_RATING, MIN_RATING } from '@/domain/readiness/baseline';
 import type { RatingName } from '@/domain/readiness/types';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { playHaptic } from '@/services/haptics';
 import { getRatingWord } from '@/utils/ratingText';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface RatingSliderProps {
   name: RatingName;
@@ -30,19 +29,11 @@ export function RatingSlider({ name, value, onChange }: RatingSliderProps): Reac
     onChange(rating);
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    changeRating(value + (nativeEvent.actionName === 'increment' ? 1 : -1));
-  }
-
   return (
-    <View
-      accessible
-      // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
-      accessibilityRole="adjustable"
+    <AdjustableView
       aria-label={t(`signals.${name}`)}
       aria-valuetext={t('ratings.value', { word, rating: value })}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
+      onStep={(direction) => changeRating(value + direction)}
     >
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="bodyStrong">{t(`signals.${name}`)}</Text>
@@ -71,6 +62,6 @@ export function RatingSlider({ name, value, onChange }: RatingSliderProps): Reac
           </Text>
         ))}
       </View>
-    </View>
+    </AdjustableView>
   );
 }
