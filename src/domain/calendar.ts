@@ -3,6 +3,10 @@ import type { CalendarDate, DateRange, TimeOfDay } from '@/types/records';
 // Day arithmetic runs in UTC, where every day has 24 hours, so a clock change cannot skip or repeat a date.
 const MILLISECONDS_PER_DAY = 86_400_000;
 
+/** Monday to Sunday. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+const SATURDAY = 5;
+
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -36,6 +40,14 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
 
 export function getWeekDates(weekStart: CalendarDate): CalendarDate[] {
   return Array.from({ length: 7 }, (_, weekday) => addDays(weekStart, weekday));
+}
+
+export function getSaturdayOnOrAfter(date: CalendarDate): CalendarDate {
+  return addDays(date, (SATURDAY - getWeekday(date) + 7) % 7);
+}
+
+export function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
+  return first > second ? first : second;
 }
 
 /** Both ends of `range` are inclusive. */

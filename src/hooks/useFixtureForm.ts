@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getLaterDate } from '@/domain/calendar';
 import {
   createFirstDraft,
   createNextDraft,
@@ -62,10 +63,7 @@ export function useFixtureForm(initialList: string, original?: Fixture): Fixture
   const [initialDraft] = useState(
     () =>
       original ??
-      createFirstDraft(
-        selectListFixtures(entries, initialList),
-        seasonStart > today ? seasonStart : today,
-      ),
+      createFirstDraft(selectListFixtures(entries, initialList), getLaterDate(seasonStart, today)),
   );
   const form = useForm<FixtureValues>({ defaultValues: { ...initialDraft, list: initialList } });
   const guard = useDiscardGuard(form.formState.isDirty);

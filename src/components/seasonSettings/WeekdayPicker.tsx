@@ -4,12 +4,11 @@ import { Pressable, View } from 'react-native';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { WEEKDAYS } from '@/domain/calendar';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { playHaptic } from '@/services/haptics';
 import { formatWeekday } from '@/utils/formatDate';
 import { joinClassNames } from '@/utils/joinClassNames';
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 // Seven 44 px targets with their gaps and the screen's gutters.
 const SINGLE_ROW_WIDTH = 352;

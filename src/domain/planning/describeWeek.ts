@@ -1,4 +1,5 @@
-import { fromDayNumber, isInRange, toDayNumber } from '@/domain/calendar';
+import { fromDayNumber, isInRange, toDayNumber, WEEKDAYS } from '@/domain/calendar';
+import { getSeasonRange } from '@/domain/seasons/seasonList';
 import type { CalendarDate } from '@/types/records';
 
 import { getWeekDecisionId } from './decisions';
@@ -6,7 +7,6 @@ import { WEEK_OVERRIDE_KEYS } from './reasons';
 import { findSeason, getSeasonWeek } from './seasonWeeks';
 import type { PlanningDay, PlanningWeek, ScheduleInput, SeasonWeek, WeekKind } from './types';
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const TWO_GAME_GAP_DAYS = 4;
 /** A week with this many days inside a break is a break week. */
 const BREAK_WEEK_DAYS = 4;
@@ -54,7 +54,7 @@ export function describeWeek(
   const breaks = overrides.includes(WEEK_OVERRIDE_KEYS.break) ? [] : season.breaks;
   const hasExtraRecovery =
     input.profile.over35 && !overrides.includes(WEEK_OVERRIDE_KEYS.extraRecovery);
-  const clubTerm = { start: season.preseasonStart, end: season.seasonEnd };
+  const seasonRange = getSeasonRange(season);
 
   const matchRange = {
     start: fromDayNumber(monday - MATCH_LOOKBACK_DAYS),
@@ -71,7 +71,7 @@ export function describeWeek(
       date,
       weekday,
       matches: nearbyMatches.filter((match) => match.date === date),
-      clubNight: clubNight && isInRange(date, clubTerm) ? clubNight : null,
+      clubNight: clubNight && isInRange(date, seasonRange) ? clubNight : null,
       isPast: date < input.today,
       isInBreak: breaks.some((range) => isInRange(date, range)),
       isUnavailable: season.unavailableWeekdays.includes(weekday),

@@ -1,4 +1,4 @@
-import { addDays } from '@/domain/calendar';
+import { addDays, getLaterDate } from '@/domain/calendar';
 import type { CalendarDate, DateRange } from '@/types/records';
 
 export type PeriodName = 'threeWeeks' | 'threeMonths' | 'year' | 'all';
@@ -12,5 +12,5 @@ export function getPeriod(
   today: CalendarDate,
 ): DateRange {
   const start = name === 'all' ? firstDate : addDays(today, 1 - PERIOD_DAY_COUNTS[name]);
-  return { start: start > firstDate ? start : firstDate, end: today };
+  return { start: getLaterDate(start, firstDate), end: today };
 }

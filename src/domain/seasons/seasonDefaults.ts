@@ -1,4 +1,10 @@
-import { addDays, countDaysBetween, getWeekday, getWeekStart } from '@/domain/calendar';
+import {
+  addDays,
+  countDaysBetween,
+  getLaterDate,
+  getSaturdayOnOrAfter,
+  getWeekStart,
+} from '@/domain/calendar';
 import type { CalendarDate, Country, DateRange, Season, TrainingNight } from '@/types/records';
 
 export type SeasonSettings = Omit<Season, 'id'>;
@@ -23,7 +29,6 @@ const CALENDARS_BY_COUNTRY: Partial<Record<Country, SeasonCalendar>> = {
   canada: CANADIAN_CALENDAR,
 };
 
-const SATURDAY = 5;
 const PRESEASON_DAY_COUNT = 56;
 const DAYS_IN_52_WEEKS = 364;
 
@@ -33,10 +38,6 @@ const DEFAULT_TRAINING_NIGHTS: TrainingNight[] = [
   { weekday: 1, time: DEFAULT_TRAINING_TIME },
   { weekday: 3, time: DEFAULT_TRAINING_TIME },
 ];
-
-export function getSaturdayOnOrAfter(date: CalendarDate): CalendarDate {
-  return addDays(date, (SATURDAY - getWeekday(date) + 7) % 7);
-}
 
 /** Returns the Monday-to-Sunday fortnight that starts in the week of `date`. */
 function createFortnight(date: CalendarDate): DateRange {
@@ -77,8 +78,7 @@ export function createNextSeason(previous: Season, today: CalendarDate): SeasonS
   const dayCount = Math.max(elapsedYearCount, 1) * DAYS_IN_52_WEEKS;
   const preseasonStart = addDays(previous.preseasonStart, dayCount);
   return {
-    preseasonStart:
-      preseasonStart > previous.seasonEnd ? preseasonStart : addDays(previous.seasonEnd, 1),
+    preseasonStart: getLaterDate(preseasonStart, addDays(previous.seasonEnd, 1)),
     seasonStart: addDays(previous.seasonStart, dayCount),
     seasonEnd: addDays(previous.seasonEnd, dayCount),
     breaks: previous.breaks.map(({ start, end }) => ({
@@ -92,9 +92,8 @@ export function createNextSeason(previous: Season, today: CalendarDate): SeasonS
 
 /** Returns a fortnight to start a new break from: after `today`, the season's start and every other break. */
 export function suggestBreak(season: SeasonDates, today: CalendarDate): DateRange {
-  const latestDate = season.breaks.reduce(
-    (latest, { end }) => (end > latest ? end : latest),
-    today > season.seasonStart ? today : season.seasonStart,
+  const latestDate = [today, season.seasonStart, ...season.breaks.map(({ end }) => end)].reduce(
+    getLaterDate,
   );
   return createFortnight(addDays(latestDate, 14));
 }

@@ -1,4 +1,4 @@
-import { calculateAge } from '@/domain/calendar';
+import { calculateAge, getLaterDate } from '@/domain/calendar';
 import type { CalendarDate, HeadInjuryEvent } from '@/types/records';
 
 import { compareInstants, isAfter } from '../instants';
@@ -59,7 +59,7 @@ function getStageAfterSymptoms(injuryCase: HeadInjuryCase, date: CalendarDate): 
 
 function applySymptoms(injuryCase: HeadInjuryCase, event: HeadInjuryEvent): HeadInjuryCase {
   // Phones in different time zones can disagree on the day, so the later day is kept.
-  const date = event.date > injuryCase.symptomFreeSince ? event.date : injuryCase.symptomFreeSince;
+  const date = getLaterDate(event.date, injuryCase.symptomFreeSince);
   return {
     ...injuryCase,
     stage: getStageAfterSymptoms(injuryCase, date),

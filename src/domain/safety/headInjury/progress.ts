@@ -1,4 +1,10 @@
-import { addDays, countDaysBetween, toCalendarDate, toTimeOfDay } from '@/domain/calendar';
+import {
+  addDays,
+  countDaysBetween,
+  getLaterDate,
+  toCalendarDate,
+  toTimeOfDay,
+} from '@/domain/calendar';
 import type { CalendarDate, TimeOfDay } from '@/types/records';
 
 import { addHours, isAfter } from '../instants';
@@ -23,10 +29,6 @@ export type CaseAdvice = 'firstDay' | 'endRest' | 'persistentSymptoms' | 'repeat
 /** Returns the days since the injury, which is day 0. */
 export function getCaseDay(injuryCase: HeadInjuryCase, date: CalendarDate): number {
   return Math.max(0, countDaysBetween(injuryCase.injuryDate, date));
-}
-
-function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
-  return first > second ? first : second;
 }
 
 /** Returns all six stages. The earliest dates assume that every check from `today` on is clear. */

@@ -1,4 +1,4 @@
-import { addDays } from '@/domain/calendar';
+import { addDays, getLaterDate } from '@/domain/calendar';
 import type { Source } from '@/domain/coaching/types';
 import type { CalendarDate, Country } from '@/types/records';
 
@@ -86,7 +86,7 @@ function getMinimumDay(stage: Stage, { timeline, ageAtInjury }: StageConditions)
 export function getMinimumDate(stage: Stage, conditions: StageConditions): CalendarDate {
   const dateFromInjury = addDays(conditions.injuryDate, getMinimumDay(stage, conditions));
   const dateFromSymptoms = addDays(conditions.symptomFreeSince, SYMPTOM_FREE_DAYS[stage]);
-  return dateFromInjury > dateFromSymptoms ? dateFromInjury : dateFromSymptoms;
+  return getLaterDate(dateFromInjury, dateFromSymptoms);
 }
 
 export function getNextStage(stage: Stage): Stage | null {
