@@ -1,6 +1,7 @@
 import { getWeekStart } from '@/domain/calendar';
 import { estimateSessionMinutes } from '@/domain/programme/sessionDuration';
 import type { CalendarDate, Season } from '@/types/records';
+import { groupConsecutive } from '@/utils/groupConsecutive';
 
 import { buildWeekSessions, type BuiltWeekSession } from './buildWeekSessions';
 import { listRamps } from './ramps';
@@ -57,11 +58,8 @@ interface PhaseBlock {
 
 /** Groups consecutive `weeks` of the same phase. */
 export function groupByPhase(weeks: WeekOverview[]): PhaseBlock[] {
-  const blocks: PhaseBlock[] = [];
-  for (const week of weeks) {
-    const lastBlock = blocks.at(-1);
-    if (lastBlock?.phase === week.phase) lastBlock.weeks.push(week);
-    else blocks.push({ phase: week.phase, weeks: [week] });
-  }
-  return blocks;
+  return groupConsecutive(weeks, ({ phase }) => phase).map(({ key, items }) => ({
+    phase: key,
+    weeks: items,
+  }));
 }

@@ -1,4 +1,5 @@
 import type { ExerciseSlot } from '@/types/records';
+import { groupConsecutive } from '@/utils/groupConsecutive';
 
 /** Splits `slots` into supersets and circuits. A slot outside any group is a group of one. */
 export function groupSlots(slots: ExerciseSlot[]): ExerciseSlot[][] {
@@ -26,15 +27,8 @@ function getSectionName(slot: ExerciseSlot): SlotSection['name'] {
 
 /** Splits `slots` into the headed sections of a session, keeping their order. */
 export function splitIntoSections(slots: ExerciseSlot[]): SlotSection[] {
-  const sections: SlotSection[] = [];
-  for (const slot of slots) {
-    const name = getSectionName(slot);
-    const lastSection = sections[sections.length - 1];
-    if (lastSection?.name === name) {
-      lastSection.slots.push(slot);
-    } else {
-      sections.push({ name, slots: [slot] });
-    }
-  }
-  return sections;
+  return groupConsecutive(slots, getSectionName).map(({ key, items }) => ({
+    name: key,
+    slots: items,
+  }));
 }
