@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-const MAXIMUM_NAME_LENGTH = 120;
+export const MAXIMUM_NAME_LENGTH = 120;
 /** The server refuses these. A paste from a spreadsheet can bring a tab or a line break. */
 const CONTROL_CHARACTER = /[\u0000-\u001f\u007f-\u009f\u2028\u2029]/;
 

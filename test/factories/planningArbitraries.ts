@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { POSITION_GROUPS, SESSION_LENGTHS } from '@/domain/account/profile';
 import { addDays } from '@/domain/calendar';
 import type { PlanInput } from '@/domain/planning/types';
 
@@ -13,18 +14,11 @@ const weekdays = fc.uniqueArray(fc.integer({ min: 0, max: 6 }), { maxLength: 3 }
 
 const profile = fc.record({
   id: fc.constant('profile'),
-  positionGroup: fc.constantFrom(
-    'frontRow',
-    'secondRow',
-    'backRow',
-    'halfBacks',
-    'centres',
-    'backThree',
-  ),
+  positionGroup: fc.constantFrom(...POSITION_GROUPS),
   lineoutRole: fc.constantFrom('jumper', 'lifter', 'both', 'neither'),
   over35: fc.boolean(),
   equipment: fc.constantFrom('gym', 'home'),
-  sessionMinutes: fc.constantFrom(45, 60, 75),
+  sessionMinutes: fc.constantFrom(...SESSION_LENGTHS),
   oneRmMode: fc.constant('estimated'),
 });
 

@@ -9,11 +9,11 @@ import { FormError } from '@/components/ui/form/FormError';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
+import { MAXIMUM_NAME_LENGTH } from '@/hooks/useNameRules';
 import { useToday } from '@/hooks/useToday';
 import type { AccountUpdate } from '@/services/api/account';
 import { formatDate } from '@/utils/formatDate';
 
-const MAXIMUM_NAME_LENGTH = 120;
 const EARLIEST_DATE_OF_BIRTH = '1925-01-01';
 const INITIAL_DATE_OF_BIRTH = '2000-01-01';
 

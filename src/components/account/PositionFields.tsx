@@ -6,7 +6,12 @@ import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { changePosition, createDefaultProfile, isForward } from '@/domain/account/profile';
+import {
+  changePosition,
+  createDefaultProfile,
+  isForward,
+  POSITION_GROUPS,
+} from '@/domain/account/profile';
 import { usePlayerAge } from '@/hooks/useAccount';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useProfileEditor } from '@/hooks/useProfileEditor';
@@ -14,14 +19,6 @@ import { playHaptic } from '@/services/haptics';
 import type { PositionGroup } from '@/types/records';
 import { joinClassNames } from '@/utils/joinClassNames';
 
-const POSITION_GROUPS = [
-  'frontRow',
-  'secondRow',
-  'backRow',
-  'halfBacks',
-  'centres',
-  'backThree',
-] as const;
 const LINEOUT_ROLES = ['jumper', 'lifter', 'both', 'neither'] as const;
 const TWO_COLUMN_WIDTH = 260;
 

@@ -5,7 +5,7 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Toggle } from '@/components/ui/Toggle';
-import { VETERAN_AGE } from '@/domain/account/profile';
+import { SESSION_LENGTHS, VETERAN_AGE } from '@/domain/account/profile';
 import { usePlayerAge } from '@/hooks/useAccount';
 import { useProfileEditor } from '@/hooks/useProfileEditor';
 import { formatMinutes } from '@/utils/format';
@@ -14,7 +14,6 @@ const EQUIPMENT_OPTIONS = [
   { value: 'gym', icon: 'barbell' },
   { value: 'home', icon: 'home' },
 ] as const;
-const SESSION_LENGTHS = [45, 60, 75] as const;
 
 /** Saves each choice to the profile at once. */
 export function TrainingFields(): ReactElement | null {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SESSION_LENGTHS } from '@/domain/account/profile';
 import type { PlannedSession } from '@/domain/planning/types';
 import { usePlanActions } from '@/hooks/usePlanActions';
-import type { SessionMinutes, SessionTemplate, TrainingLocation } from '@/types/records';
+import type { SessionTemplate, TrainingLocation } from '@/types/records';
 
 const LOCATIONS: TrainingLocation[] = ['gym', 'home'];
-const LENGTHS: SessionMinutes[] = [45, 60, 75];
 const FIXED_LENGTH_TEMPLATES: SessionTemplate[] = ['powerPrimer', 'recovery', 'prehab'];
 
 /** Changes where and for how long this one session is done. */
@@ -28,7 +28,7 @@ export function SessionOptions({ session }: { session: PlannedSession }): ReactE
         <SegmentedControl
           label={t('preview.length')}
           className="grow"
-          options={LENGTHS.map((value) => ({ value, label: String(value) }))}
+          options={SESSION_LENGTHS.map((value) => ({ value, label: String(value) }))}
           value={session.minutesLimit}
           onChange={(minutes) => setMinutes(session, minutes)}
         />

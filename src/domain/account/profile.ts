@@ -5,6 +5,15 @@ export const PROFILE_ID = 'profile';
 /** From this age the 35+ setting is offered, and starts switched on. */
 export const VETERAN_AGE = 35;
 
+export const SESSION_LENGTHS = [45, 60, 75] as const;
+export const POSITION_GROUPS = [
+  'frontRow',
+  'secondRow',
+  'backRow',
+  'halfBacks',
+  'centres',
+  'backThree',
+] as const;
 const FORWARD_GROUPS: PositionGroup[] = ['frontRow', 'secondRow', 'backRow'];
 
 export function isForward(positionGroup: PositionGroup): boolean {
