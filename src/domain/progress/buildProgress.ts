@@ -9,34 +9,24 @@ import {
   type OneRmSeries,
   type StrengthChange,
 } from '@/domain/progression/strengthTrend';
-import type { OneRmContext } from '@/domain/progression/types';
 import { isPausedAllDay } from '@/domain/safety/pauses';
 import type { TrainingPause } from '@/domain/safety/types';
-import type { SessionWithSets } from '@/domain/session/sessionHistory';
-import type {
-  CalendarDate,
-  CheckIn,
-  OneRm,
-  Season,
-  Session,
-  SetLog,
-  WeekSummary,
-} from '@/types/records';
+import { attachSets, type SessionWithSets } from '@/domain/session/sessionHistory';
+import type { CalendarDate, CheckIn, OneRm, Session, SetLog } from '@/types/records';
 
 import { calculateAdherencePercent, listWeekAdherence, type WeekAdherence } from './adherence';
+import { inferMissingSummaries, type MissingWeeksInput } from './missingWeeks';
 import { buildReadinessTrends, type ReadinessMetric, type ReadinessTrend } from './readinessTrends';
 
 const RECENT_SESSION_COUNT = 3;
 
-export interface ProgressInput extends Omit<OneRmContext, 'history'> {
-  seasons: Season[];
+export interface ProgressInput extends MissingWeeksInput {
+  age: number;
   pauses: TrainingPause[];
   sessions: Session[];
   sets: SetLog[];
   oneRms: OneRm[];
   checkIns: CheckIn[];
-  weekSummaries: WeekSummary[];
-  matchDates: CalendarDate[];
 }
 
 export interface LiftProgress extends OneRmSeries {
@@ -65,19 +55,23 @@ export interface Progress {
 
 /** Derives everything that the Progress tab shows from the player's whole history. */
 export function buildProgress(input: ProgressInput): Progress {
-  const { pauses, today, age, oneRmMode } = input;
+  const { pauses, today, age, profile } = input;
   const season = findLastBegunSeason(input.seasons, today);
-  const matchDates = input.matchDates.filter((date) => !isPausedAllDay(date, pauses));
-  const history = buildLiftHistory(input);
-  const context = { history, today, age, oneRmMode };
+  const matchDates = input.matches
+    .map(({ date }) => date)
+    .filter((date) => !isPausedAllDay(date, pauses));
+  // One-rep maxes and records need a load, and most sets have none.
+  const history = buildLiftHistory({ ...input, sets: input.sets.filter(({ kg }) => kg) });
+  const context = { history, today, age, oneRmMode: profile.oneRmMode };
 
   const finishedSessions = input.sessions
     .filter(({ finishedAt }) => finishedAt !== null)
     .sort((first, second) => (first.startedAt > second.startedAt ? -1 : 1));
   const firstWeekStart = season ? getWeekStart(season.preseasonStart) : '';
-  const seasonSummaries = input.weekSummaries.filter(
-    ({ weekStart }) => weekStart >= firstWeekStart,
-  );
+  const seasonSummaries = [
+    ...input.weekSummaries.filter(({ weekStart }) => weekStart >= firstWeekStart),
+    ...inferMissingSummaries(input, firstWeekStart),
+  ];
   const weeks = listWeekAdherence(seasonSummaries, finishedSessions, pauses, today);
 
   return {
@@ -96,9 +90,6 @@ export function buildProgress(input: ProgressInput): Progress {
     readiness: buildReadinessTrends(input.checkIns, today),
     checkInCount: input.checkIns.length,
     matchDates,
-    recentSessions: finishedSessions.slice(0, RECENT_SESSION_COUNT).map((session) => ({
-      session,
-      sets: input.sets.filter(({ sessionId }) => sessionId === session.id),
-    })),
+    recentSessions: attachSets(finishedSessions.slice(0, RECENT_SESSION_COUNT), input.sets),
   };
 }

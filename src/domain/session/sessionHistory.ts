@@ -21,14 +21,18 @@ export function listUnfinishedSessions(sessions: Session[]): Session[] {
   return sessions.filter((session) => session.finishedAt === null).sort(compareNewestFirst);
 }
 
-/** Returns the sessions that are finished or hold a set, by month, newest first. */
-export function groupHistoryByMonth(sessions: Session[], sets: SetLog[]): HistoryMonth[] {
+/** Pairs each of `sessions` with its own among `sets`, in one pass over them. */
+export function attachSets(sessions: Session[], sets: SetLog[]): SessionWithSets[] {
   const setsBySession = new Map<string, SetLog[]>(sessions.map(({ id }) => [id, []]));
   for (const set of sets) setsBySession.get(set.sessionId)?.push(set);
+  return sessions.map((session) => ({ session, sets: setsBySession.get(session.id) ?? [] }));
+}
 
+/** Returns the sessions that are finished or hold a set, by month, newest first. */
+export function groupHistoryByMonth(sessions: Session[], sets: SetLog[]): HistoryMonth[] {
   const months = new Map<string, HistoryMonth>();
-  for (const session of [...sessions].sort(compareNewestFirst)) {
-    const sessionSets = setsBySession.get(session.id) ?? [];
+  const newestFirst = [...sessions].sort(compareNewestFirst);
+  for (const { session, sets: sessionSets } of attachSets(newestFirst, sets)) {
     if (session.finishedAt === null && sessionSets.length === 0) continue;
 
     const month = getMonth(session.date);
