@@ -5,7 +5,7 @@ import type {
   ScheduledNotification,
 } from '@/services/notifications';
 
-export interface FakeNotifications extends Notifications {
+interface FakeNotifications extends Notifications {
   permission: NotificationPermission;
   hasExactTiming: boolean;
   scheduled: Record<NotificationGroup, ScheduledNotification[]>;

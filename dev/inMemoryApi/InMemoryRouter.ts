@@ -1,6 +1,6 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
-export interface InMemoryRequest<Body> {
+interface InMemoryRequest<Body> {
   /** The values of the pattern's `:name` segments, and of the query. */
   parameters: Record<string, string | undefined>;
   body: Body;

@@ -15,7 +15,7 @@ import { useTodayCheckIn } from './useTodayCheckIn';
 type SessionReference = Pick<PlannedSession, 'key' | 'weekStart'>;
 
 /** Restores the decision that an action replaced. */
-export type Undo = () => void;
+type Undo = () => void;
 
 interface PlanActions {
   moveSession(session: SessionReference, date: CalendarDate): Undo;

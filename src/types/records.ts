@@ -46,7 +46,6 @@ export type ProtectedCategory = NonNullable<ExerciseSlot['protectedCategory']>;
 export type ReadinessColour = CheckIn['colour'];
 export type ReadinessSignal = CheckIn['lowSignals'][number];
 export type FixtureStatus = Fixture['status'];
-export type FixtureImportance = Fixture['importance'];
 
 /** Every per-player collection, by its name in `/records/{name}`. */
 export interface Collections {

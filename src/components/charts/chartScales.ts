@@ -2,7 +2,7 @@ import { fromDayNumber } from '@/domain/calendar';
 import type { CalendarDate } from '@/types/records';
 
 export type Interval = [start: number, end: number];
-export type Scale = (value: number) => number;
+type Scale = (value: number) => number;
 
 const MAX_TICK_STEP_COUNT = 3;
 const TICK_STEP_FACTORS = [1, 2, 5];

@@ -14,7 +14,7 @@ export function isEntitled(entitlement: Entitlement | null, now: Date): boolean 
   );
 }
 
-export function isAwaitingApproval(account: Account, now: Date): boolean {
+function isAwaitingApproval(account: Account, now: Date): boolean {
   if (account.dateOfBirth === null || account.approval === 'approved') return false;
   return calculateAge(account.dateOfBirth, toCalendarDate(now)) < CONSENT_AGE;
 }

@@ -1,6 +1,6 @@
-export type JoinCodeKind = 'invite' | 'club' | 'organiser';
+type JoinCodeKind = 'invite' | 'club' | 'organiser';
 
-export interface JoinCode {
+interface JoinCode {
   kind: JoinCodeKind;
   value: string;
 }

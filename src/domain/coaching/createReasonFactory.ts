@@ -1,6 +1,6 @@
 import type { Reason } from '@/types/records';
 
-export interface ReasonDefinition {
+interface ReasonDefinition {
   ruleId: string;
   /** Omitted for a reason that the player cannot override. */
   overrideKey?: string;

@@ -15,7 +15,7 @@ export function groupSlots(slots: ExerciseSlot[]): ExerciseSlot[][] {
   return groups;
 }
 
-export interface SlotSection {
+interface SlotSection {
   name: Exclude<ExerciseSlot['block'], 'accessory'> | 'speed';
   slots: ExerciseSlot[];
 }

@@ -4,7 +4,7 @@ import { loadsAnyArea } from './alternatives';
 import { SESSION_WARM_UP } from './content/warmUps';
 import type { TimedStep, WarmUpStep } from './types';
 
-export interface WarmUpProgress {
+interface WarmUpProgress {
   stepIndex: number;
   /** Seconds left in the current step. */
   remainingSeconds: number;

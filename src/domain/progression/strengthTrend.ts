@@ -2,13 +2,7 @@ import { addDays } from '@/domain/calendar';
 import { findExercise } from '@/domain/programme/catalogue';
 import type { CalendarDate } from '@/types/records';
 
-import {
-  ESTIMATE_WINDOW_DAYS,
-  estimateResultOneRm,
-  findCurrentOneRm,
-  toOneRmFigure,
-  type OneRmFigure,
-} from './oneRm';
+import { estimateResultOneRm, findCurrentOneRm, toOneRmFigure, type OneRmFigure } from './oneRm';
 import type { LiftHistory, OneRmContext } from './types';
 
 export interface OneRmSeries {
@@ -25,7 +19,7 @@ export interface StrengthChange {
 }
 
 /** Returns one figure a day for `exerciseId`. An entered figure replaces that day's estimate. */
-export function listOneRmPoints(history: LiftHistory, exerciseId: string): OneRmFigure[] {
+function listOneRmPoints(history: LiftHistory, exerciseId: string): OneRmFigure[] {
   const pointsByDate = new Map<CalendarDate, OneRmFigure>();
   for (const result of history.results.get(exerciseId) ?? []) {
     const figure = estimateResultOneRm(result);

@@ -4,7 +4,7 @@ import type { DateRange, Season } from '@/types/records';
 import type { SeasonSettings } from './seasonDefaults';
 import { getSeasonRange } from './seasonList';
 
-export interface SeasonProblem {
+interface SeasonProblem {
   field:
     | 'preseasonStart'
     | 'seasonEnd'

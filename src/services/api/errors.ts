@@ -1,6 +1,6 @@
 import { isAxiosError } from 'axios';
 
-export interface ApiError {
+interface ApiError {
   /** The HTTP status; null when no response arrived. */
   status: number | null;
   /** The server's error code, `unreachable` when no response arrived, or `unknown`. */

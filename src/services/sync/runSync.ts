@@ -14,7 +14,7 @@ export const LAST_SYNC_MARK = 'lastSyncedAt';
 const ACCOUNT_MARK = 'account';
 const RESTORE_MARK = 'restoredAt';
 
-export interface SyncContext {
+interface SyncContext {
   store: PlayerStore;
   api: SyncApi;
   clock: Clock;

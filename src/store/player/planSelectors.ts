@@ -18,7 +18,7 @@ import {
 } from './playerSelectors';
 
 /** The inputs of the plan that come from the clock and the account. */
-export interface PlanContext {
+interface PlanContext {
   today: CalendarDate;
   dateOfBirth: CalendarDate;
   safety: SafetyStatus;

@@ -2,7 +2,7 @@ import type { Collections } from '@/types/records';
 
 import type { CollectionName } from './collections';
 
-export interface RecordStamp {
+interface RecordStamp {
   /** Milliseconds since the epoch, raised where needed to exceed the version that this one replaced. */
   updatedAt: number;
   deviceId: string;

@@ -1,7 +1,7 @@
 import type { Phase } from '../types';
 import type { Dose } from './types';
 
-export type NordicDose = Pick<Dose, 'sets' | 'target'>;
+type NordicDose = Pick<Dose, 'sets' | 'target'>;
 
 interface PhaseDoses {
   mainLift: Dose;
