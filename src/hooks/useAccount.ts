@@ -1,6 +1,6 @@
 import { calculateAge } from '@/domain/calendar';
 import { useAuthStore } from '@/store/authStore';
-import type { Account } from '@/types/records';
+import type { Account, CalendarDate } from '@/types/records';
 
 import { useToday } from './useToday';
 
@@ -10,10 +10,13 @@ export function useAccount(): Account {
   return account;
 }
 
-export function usePlayerAge(): number {
+export function useDateOfBirth(): CalendarDate {
   const { dateOfBirth } = useAccount();
-  const today = useToday();
   if (dateOfBirth === null)
-    throw new Error('usePlayerAge was called while account.dateOfBirth is null.');
-  return calculateAge(dateOfBirth, today);
+    throw new Error('useDateOfBirth was called while account.dateOfBirth is null.');
+  return dateOfBirth;
+}
+
+export function usePlayerAge(): number {
+  return calculateAge(useDateOfBirth(), useToday());
 }

@@ -5,7 +5,7 @@ import { shallow, useShallow } from 'zustand/shallow';
 import { buildProgress, type Progress, type ProgressInput } from '@/domain/progress/buildProgress';
 import { selectProgressInput } from '@/store/player/progressSelectors';
 
-import { usePlayerAge } from './useAccount';
+import { useDateOfBirth, usePlayerAge } from './useAccount';
 import { useOlderMonths } from './useOlderMonths';
 import { usePlayerSelector } from './usePlayerSelector';
 import { useSafetyStatus } from './useSafetyStatus';
@@ -19,11 +19,14 @@ export function useProgress(): Progress | null {
   useOlderMonths('weekSummaries');
   const today = useToday();
   const age = usePlayerAge();
+  const dateOfBirth = useDateOfBirth();
   const { pauses } = useSafetyStatus();
   // The tab stays mounted during a session, and must not render its charts for each logged set.
   const isFocused = useIsFocused();
   const input = usePlayerSelector(
-    useShallow((store) => (isFocused ? selectProgressInput(store, { today, age, pauses }) : null)),
+    useShallow((store) =>
+      isFocused ? selectProgressInput(store, { today, age, dateOfBirth, pauses }) : null,
+    ),
   );
 
   const [built, setBuilt] = useState<{ input: ProgressInput; progress: Progress }>();

@@ -1,6 +1,13 @@
 import type { WeekSummary } from '@/types/records';
+import { createMatches, createWeeklyMatches } from '@test/factories/planning';
 import { createCheckInHistory } from '@test/factories/readiness';
-import { createCheckIn, createSeason, createSession, TODAY } from '@test/factories/records';
+import {
+  createCheckIn,
+  createProfile,
+  createSeason,
+  createSession,
+  TODAY,
+} from '@test/factories/records';
 import { createTraining, toRecords } from '@test/factories/training';
 
 import { buildProgress, type ProgressInput } from './buildProgress';
@@ -14,10 +21,11 @@ function createInput(overrides: Partial<ProgressInput> = {}): ProgressInput {
     oneRms: [],
     checkIns: [],
     weekSummaries: [],
-    matchDates: [],
+    matches: [],
+    profile: createProfile(),
+    dateOfBirth: '2001-05-20',
     today: TODAY,
     age: 25,
-    oneRmMode: 'estimated',
     ...overrides,
   };
 }
@@ -53,9 +61,9 @@ describe('season totals', () => {
   });
 
   test("count only this season's past matches", () => {
-    const matchDates = ['2026-03-07', '2026-10-10', '2026-10-17'];
+    const matches = createMatches('2026-03-07', '2026-10-10', '2026-10-17');
 
-    expect(buildProgress(createInput({ matchDates })).totals.matchCount).toBe(1);
+    expect(buildProgress(createInput({ matches })).totals.matchCount).toBe(1);
   });
 
   test('count a past session that was not done against the plan', () => {
@@ -77,12 +85,41 @@ describe('season totals', () => {
   });
 });
 
+describe('a week with no summary', () => {
+  const input = createInput({
+    matches: createWeeklyMatches(5),
+    weekSummaries: [createWeekSummary('2026-09-28')],
+    sessions: [createSession({ date: '2026-09-28' })],
+  });
+
+  test('counts its strength, power and recovery sessions against the plan', () => {
+    expect(buildProgress(input).totals.adherencePercent).toBe(25);
+  });
+
+  test('is left out if it is before the player joined', () => {
+    expect(buildProgress(input).weeks[0]?.weekStart).toBe('2026-09-28');
+  });
+
+  test('is left out during a training pause', () => {
+    const pauses = [{ start: '2026-10-03', end: TODAY }];
+
+    expect(buildProgress({ ...input, pauses }).totals.adherencePercent).toBe(100);
+  });
+
+  test('counts a session that was done in it', () => {
+    const sessions = [...input.sessions, createSession({ date: '2026-10-05' })];
+
+    expect(buildProgress({ ...input, sessions }).totals.adherencePercent).toBe(50);
+  });
+});
+
 describe('a training pause', () => {
   const pauses = [{ start: '2026-09-26', end: '2026-10-08' }];
 
   test('takes its sessions out of the plan', () => {
     const input = createInput({
       pauses,
+      today: '2026-10-08',
       weekSummaries: [
         createWeekSummary('2026-09-21'),
         createWeekSummary('2026-09-28', '2026-10-01'),
@@ -97,9 +134,9 @@ describe('a training pause', () => {
   });
 
   test('counts the game on its first day but no game after that', () => {
-    const matchDates = ['2026-09-26', '2026-10-03'];
+    const matches = createMatches('2026-09-26', '2026-10-03');
 
-    expect(buildProgress(createInput({ pauses, matchDates })).totals.matchCount).toBe(1);
+    expect(buildProgress(createInput({ pauses, matches })).totals.matchCount).toBe(1);
   });
 });
 
@@ -138,6 +175,7 @@ test('compares no lift with a season start that is still to come', () => {
 });
 
 test("lists this season's weeks oldest first", () => {
+  const seasons = [createSeason({ preseasonStart: '2026-10-05', seasonStart: '2026-11-21' })];
   const weekSummaries = [
     createWeekSummary(TODAY),
     createWeekSummary('2026-03-02'),
@@ -145,7 +183,7 @@ test("lists this season's weeks oldest first", () => {
   ];
 
   expect(
-    buildProgress(createInput({ weekSummaries })).weeks.map(({ weekStart }) => weekStart),
+    buildProgress(createInput({ seasons, weekSummaries })).weeks.map(({ weekStart }) => weekStart),
   ).toEqual(['2026-10-05', '2026-10-12']);
 });
 

@@ -1,34 +1,29 @@
 import type { ProgressInput } from '@/domain/progress/buildProgress';
-import type { CalendarDate } from '@/types/records';
-import { memoizeLastCall } from '@/utils/memoizeLastCall';
 
 import type { PlayerStore } from './openPlayerStore';
 import { selectAllRecords, selectMatches, selectRecords } from './playerSelectors';
 
-const listDates = memoizeLastCall((matches: { date: CalendarDate }[]) =>
-  matches.map(({ date }) => date),
-);
-
-/** Returns a new object of stable fields, or null until the older months are loaded. */
+/** Returns a new object of stable fields, or null until the profile and the older months are loaded. */
 export function selectProgressInput(
   store: PlayerStore,
-  context: Pick<ProgressInput, 'today' | 'age' | 'pauses'>,
+  context: Pick<ProgressInput, 'today' | 'age' | 'dateOfBirth' | 'pauses'>,
 ): ProgressInput | null {
+  const [profile] = selectRecords(store, 'profile');
   const sessions = selectAllRecords(store, 'sessions');
   const sets = selectAllRecords(store, 'sets');
   const checkIns = selectAllRecords(store, 'checkIns');
   const weekSummaries = selectAllRecords(store, 'weekSummaries');
-  if (!sessions || !sets || !checkIns || !weekSummaries) return null;
+  if (!profile || !sessions || !sets || !checkIns || !weekSummaries) return null;
 
   return {
     ...context,
+    profile,
     sessions,
     sets,
     checkIns,
     weekSummaries,
     seasons: selectRecords(store, 'seasons'),
     oneRms: selectRecords(store, 'oneRms'),
-    oneRmMode: selectRecords(store, 'profile')[0]?.oneRmMode ?? 'estimated',
-    matchDates: listDates(selectMatches(store)),
+    matches: selectMatches(store),
   };
 }
