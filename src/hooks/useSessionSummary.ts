@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 
+import { addDays } from '@/domain/calendar';
 import { findNewRecords, type PersonalRecord } from '@/domain/progression/personalRecords';
 import { findNextTargets } from '@/domain/session/nextTargets';
 import type { SessionWithSets } from '@/domain/session/sessionHistory';
 import { calculateSessionTotals, type SessionTotals } from '@/domain/session/sessionTotals';
 import type { ExerciseSlot } from '@/types/records';
 
+import { useIsRamping } from './useIsRamping';
 import { useOneRmContext } from './useOneRmContext';
 import { useAllRecords } from './useRecords';
 
@@ -22,6 +24,8 @@ export function useSessionSummary(sessionId: string): {
 } {
   const { context, isLoading } = useOneRmContext();
   const session = useAllRecords('sessions').records.find(({ id }) => id === sessionId);
+  // A lift comes round again a week later at the soonest.
+  const isRamping = useIsRamping(addDays(session?.date ?? context.today, 7));
   const allSets = useAllRecords('sets').records;
 
   const summary = useMemo(() => {
@@ -32,9 +36,9 @@ export function useSessionSummary(sessionId: string): {
       sets,
       totals: calculateSessionTotals(session, sets),
       records: findNewRecords(context.history, session.id),
-      nextTargets: findNextTargets(session, context),
+      nextTargets: findNextTargets(session, { ...context, isRamping }),
     };
-  }, [session, allSets, context, isLoading]);
+  }, [session, allSets, context, isRamping, isLoading]);
 
   return { summary, isLoading };
 }

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { restrictSession, type StartedSession } from '@/domain/session/sessionEdits';
 import type { Reason, Session } from '@/types/records';
 
+import { useIsRamping } from './useIsRamping';
 import { useOneRmContextFor } from './useOneRmContext';
 import { useRecord } from './useRecords';
 import { useSafetyStatus } from './useSafetyStatus';
@@ -24,6 +25,7 @@ export interface RestrictedSession {
 export function useStartedSession(storedSession: Session): RestrictedSession {
   const { id, planKey, template } = storedSession;
   const { painRestrictions } = useSafetyStatus();
+  const isRamping = useIsRamping(storedSession.date);
   const history = useTrainingHistory();
   const planOverrides = useRecord('decisions', planKey)?.overrides ?? [];
   const [painOverrides, setPainOverrides] = useSessionValue<string[]>(id, 'painOverrides');
@@ -38,7 +40,7 @@ export function useStartedSession(storedSession: Session): RestrictedSession {
   const stored: StartedSession = {
     session: storedSession,
     sets: history.sets.filter((set) => set.sessionId === id),
-    loadContext: { ...oneRmContext, template, overrides },
+    loadContext: { ...oneRmContext, template, overrides, isRamping },
   };
   const { session, reasons } = restrictSession(stored, painRestrictions);
 

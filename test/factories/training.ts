@@ -80,6 +80,7 @@ export function createLoadContext(
     oneRmMode: 'estimated',
     template: 'strengthA',
     overrides: [],
+    isRamping: false,
     ...overrides,
   };
 }

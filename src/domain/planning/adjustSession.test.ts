@@ -1,4 +1,10 @@
-import { advanceTo, createPlanInput, getSession, listCodes } from '@test/factories/planning';
+import {
+  advanceTo,
+  createMatch,
+  createPlanInput,
+  getSession,
+  listCodes,
+} from '@test/factories/planning';
 import {
   createCheckIn,
   createDecision,
@@ -7,14 +13,15 @@ import {
   TODAY,
 } from '@test/factories/records';
 import { createSafetyStatus } from '@test/factories/safety';
-import { createOneRm } from '@test/factories/training';
+import { createOneRm, createTraining, toRecords } from '@test/factories/training';
 
 import { buildLiftHistory } from '@/domain/progression/liftHistory';
 import { createSafetyReason } from '@/domain/safety/reasons';
 import type { PainRestriction, TrainingLock } from '@/domain/safety/types';
-import type { BodyArea } from '@/types/records';
+import type { BodyArea, Decision } from '@/types/records';
 
 import { planWeek } from './planWeek';
+import { countUnprotectedSets } from './volumeCuts';
 
 function createLock(until: string | null): TrainingLock {
   return { kind: 'illness', reason: createSafetyReason('safety.illnessPause'), until };
@@ -112,6 +119,20 @@ describe('a session that pain has emptied', () => {
     });
   });
 
+  test.each([
+    ['planning.headInjuryRamp', { safety: { ...safety, returnDates: [TODAY] } }],
+    ['planning.bigGame', { safety, matches: [createMatch({ importance: 'big' })] }],
+  ])('takes the cut of %s', (code, overrides) => {
+    const uncutSession = getSession(planWeek(createPlanInput({ safety }), TODAY), 'power');
+
+    const session = getSession(planWeek(createPlanInput(overrides), TODAY), 'power');
+
+    expect(listCodes(session.reasons)).toContain(code);
+    expect(countUnprotectedSets(session.slots)).toBeLessThan(
+      countUnprotectedSets(uncutSession.slots),
+    );
+  });
+
   test('keeps the supervision note under 18', () => {
     const input = createPlanInput({ safety, dateOfBirth: '2009-06-01' });
 
@@ -131,6 +152,39 @@ describe('a session that pain has emptied', () => {
     const session = getSession(planWeek(input, TODAY), 'strength');
 
     expect([session.slots, session.reasons[0]?.code]).toEqual([[], 'planning.restForPain']);
+  });
+});
+
+describe('a load that would rise', () => {
+  const liftHistory = buildLiftHistory({ ...toRecords([createTraining()]), oneRms: [] });
+
+  function getMainLift(returnDate: string, decisions: Decision[] = []) {
+    const safety = createSafetyStatus({ returnDates: [returnDate] });
+    const input = createPlanInput({ liftHistory, safety, decisions });
+    return getSession(planWeek(input, TODAY), 'strength').slots[0];
+  }
+
+  test('is held on the last day of a ramp', () => {
+    expect(getMainLift('2026-09-29')).toMatchObject({
+      targetKg: 100,
+      reasons: [{ code: 'progression.heldForRamp', overrideKey: 'loadHold:backSquat' }],
+    });
+  });
+
+  test('rises on the day after a ramp', () => {
+    expect(getMainLift('2026-09-28')?.targetKg).toBe(105);
+  });
+
+  test('rises when the hold is overridden', () => {
+    const decision = createDecision({ overrides: ['loadHold:backSquat'] });
+
+    expect(getMainLift(TODAY, [decision])?.targetKg).toBe(105);
+  });
+
+  test("rises when the week's ramp is overridden", () => {
+    const decision = createDecision({ id: `${TODAY}:week:0`, overrides: ['ramp'] });
+
+    expect(getMainLift(TODAY, [decision])?.targetKg).toBe(105);
   });
 });
 

@@ -9,8 +9,10 @@ import type { SafetyStatus } from '@/domain/safety/types';
 import type { ExerciseSlot } from '@/types/records';
 
 import type { BuiltWeekSession } from './buildWeekSessions';
+import { isRampingOn } from './ramps';
 import { createPlanningReason } from './reasons';
 import type { PlanInput, PlannedSession } from './types';
+import { countUnprotectedSets, removeSets } from './volumeCuts';
 
 function hasMainWork(slots: ExerciseSlot[]): boolean {
   return slots.some(({ block }) => ['main', 'accessory', 'conditioning'].includes(block));
@@ -20,6 +22,18 @@ function applyCheckIn(session: BuiltWeekSession, { checkIn }: PlanInput): BuiltW
   if (checkIn?.date !== session.date || session.type === 'recovery') return session;
   const { slots, reasons } = applyReadiness(session.slots, checkIn);
   return { ...session, slots, reasons: [...reasons, ...session.reasons] };
+}
+
+/** Applies `volumeCut` to slots that were built after the week's cuts. */
+function reapplyVolumeCut(session: BuiltWeekSession): BuiltWeekSession {
+  const { slots, reasons, volumeCut } = session;
+  if (!volumeCut || slots.length === 0) return session;
+  const setCount = Math.round(countUnprotectedSets(slots) * (1 - volumeCut.factor));
+  return {
+    ...session,
+    slots: removeSets(slots, setCount, volumeCut.sparesMainLift),
+    reasons: [...reasons, volumeCut.reason],
+  };
 }
 
 function applyPain(session: BuiltWeekSession, { safety }: PlanInput): BuiltWeekSession {
@@ -36,13 +50,13 @@ function applyPain(session: BuiltWeekSession, { safety }: PlanInput): BuiltWeekS
   const prehab = buildSession({ ...request, template: 'prehab', includesSpeedBlock: false });
   const prehabSlots = restrictSlots(prehab.slots).slots;
   const code = prehabSlots.length > 0 ? 'planning.prehabForPain' : 'planning.restForPain';
-  return {
+  return reapplyVolumeCut({
     ...session,
     type: 'prehab',
     template: 'prehab',
     slots: prehabSlots,
     reasons: [createPlanningReason(code), ...reasons, ...prehab.reasons],
-  };
+  });
 }
 
 function applyLoads(session: BuiltWeekSession, input: PlanInput): BuiltWeekSession {
@@ -53,6 +67,7 @@ function applyLoads(session: BuiltWeekSession, input: PlanInput): BuiltWeekSessi
     age: session.request.age,
     oneRmMode: input.profile.oneRmMode,
     overrides: session.request.overrides,
+    isRamping: isRampingOn(input, session.date),
   });
   return { ...session, slots };
 }
@@ -70,7 +85,12 @@ function applyPastPauses(session: PlannedSession, { pauses }: SafetyStatus): Pla
   return { ...session, status: 'locked', isMovable: false };
 }
 
-function toPlannedSession({ request, started, ...session }: BuiltWeekSession): PlannedSession {
+function toPlannedSession({
+  request,
+  started,
+  volumeCut,
+  ...session
+}: BuiltWeekSession): PlannedSession {
   if (!started) {
     return { ...session, minutes: estimateSessionMinutes(session.template, session.slots) };
   }

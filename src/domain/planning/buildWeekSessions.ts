@@ -9,7 +9,7 @@ import type { Ramp } from './ramps';
 import { createPlanningReason, SESSION_OVERRIDE_KEYS } from './reasons';
 import { isActive } from './scheduleWeeks';
 import type { PlanInput, PlannedSession, ScheduledSession, WeekSchedule } from './types';
-import { countUnprotectedSets, findVolumeCut, removeSets } from './volumeCuts';
+import { countUnprotectedSets, findVolumeCut, removeSets, type VolumeCut } from './volumeCuts';
 
 const BYE_RUNNING_MINUTES = 45;
 
@@ -17,6 +17,8 @@ const BYE_RUNNING_MINUTES = 45;
 export interface BuiltWeekSession extends Omit<PlannedSession, 'minutes'> {
   request: SessionRequest;
   started: Session | null;
+  /** The ramp or taper that `slots` has taken. */
+  volumeCut: VolumeCut | null;
 }
 
 /** A session that was started without sprints can no longer gain them. */
@@ -104,6 +106,7 @@ function buildSessions(input: PlanInput, week: WeekSchedule): BuiltWeekSession[]
       ...scheduled,
       weekStart: week.weekStart,
       request,
+      volumeCut: null,
       sessionId: session.started?.id ?? null,
       equipment: request.equipment,
       minutesLimit: request.minutes,
@@ -129,7 +132,7 @@ function applyVolumeCuts(
     const setCount = Math.round(setsOwed);
     setsOwed -= setCount;
     const slots = removeSets(session.slots, setCount, cut.sparesMainLift);
-    return { ...session, slots, reasons: [cut.reason, ...session.reasons] };
+    return { ...session, slots, volumeCut: cut, reasons: [cut.reason, ...session.reasons] };
   });
 }
 

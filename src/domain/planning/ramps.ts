@@ -1,7 +1,9 @@
-import { addDays, countDaysBetween } from '@/domain/calendar';
+import { addDays, countDaysBetween, getWeekStart } from '@/domain/calendar';
 import { isPausedAllDay } from '@/domain/safety/pauses';
 import type { CalendarDate } from '@/types/records';
 
+import { getWeekDecisionId } from './decisions';
+import { WEEK_OVERRIDE_KEYS } from './reasons';
 import { hasShortPreseason } from './seasonWeeks';
 import type { PlanInput } from './types';
 
@@ -54,4 +56,12 @@ export function listRamps(input: PlanInput): Ramp[] {
 /** Returns the share of sets that `ramp` leaves on `date`: 1 before and after it. */
 export function getRampFactor(ramp: Ramp, date: CalendarDate): number {
   return RAMP_FACTORS[Math.floor(countDaysBetween(ramp.start, date) / 7)] ?? 1;
+}
+
+/** Returns true if a ramp runs on `date`, and the player has not overridden it for that week. */
+export function isRampingOn(input: PlanInput, date: CalendarDate): boolean {
+  const decisionId = getWeekDecisionId(getWeekStart(date));
+  const decision = input.decisions.find(({ id }) => id === decisionId);
+  if (decision?.overrides.includes(WEEK_OVERRIDE_KEYS.ramp)) return false;
+  return listRamps(input).some((ramp) => getRampFactor(ramp, date) < 1);
 }

@@ -8,7 +8,7 @@ import type { PlanningWeek } from './types';
 const BIG_GAME_FACTOR = 0.8;
 const BIG_GAME_TAPER_DAYS = 7;
 
-interface VolumeCut {
+export interface VolumeCut {
   /** The share of unprotected sets to keep. */
   factor: number;
   /** A taper spares the main lift; a ramp eases it in with the rest. */

@@ -75,7 +75,7 @@ describe('the effort rule', () => {
     });
   });
 
-  test('moves a dumbbell in 2 kg steps', () => {
+  test('moves a dumbbell over 10 kg in 2 kg steps', () => {
     const curl = { exerciseId: 'dumbbellCurl', targetKg: 12 };
 
     expect(planSlot(createLoadContext([createTraining({ slot: curl })]), curl).targetKg).toBe(14);
@@ -397,5 +397,47 @@ describe('a backpack', () => {
       targetKg: 20,
       targetReps: 15,
     });
+  });
+});
+
+describe('during a ramp', () => {
+  const isRamping = true;
+
+  test('a load still falls after a failure', () => {
+    const training = createTraining({ sets: repeatSet(3, { rpe: 10 }) });
+
+    expect(planSlot(createLoadContext([training], { isRamping })).targetKg).toBe(95);
+  });
+
+  test('a new rep scheme starts no higher than the load last lifted', () => {
+    const context = createLoadContext([createTraining()], {
+      isRamping,
+      oneRms: [createOneRm({ kg: 180, recordedAt: '2026-10-10T12:00:00Z' })],
+    });
+
+    expect(planSlot(context, { targetReps: 3 }).targetKg).toBe(100);
+  });
+
+  test('a backpack is held', () => {
+    const backpackSquat = { exerciseId: 'backpackSquat', targetKg: 12 };
+    const context = createLoadContext([createTraining({ slot: backpackSquat })], { isRamping });
+
+    expect(planSlot(context, backpackSquat).targetKg).toBe(12);
+  });
+});
+
+describe('a dumbbell', () => {
+  test.each([
+    { lastKg: 4, rpe: 7, expectedKg: 5 },
+    { lastKg: 9, rpe: 7, expectedKg: 10 },
+    { lastKg: 10, rpe: 7, expectedKg: 12 },
+    { lastKg: 12, rpe: 10, expectedKg: 10 },
+    { lastKg: 10, rpe: 10, expectedKg: 9 },
+    { lastKg: 5, rpe: 10, expectedKg: 4 },
+  ])('goes from $lastKg kg at RPE $rpe to $expectedKg kg', ({ lastKg, rpe, expectedKg }) => {
+    const curl = { exerciseId: 'dumbbellCurl', targetKg: lastKg };
+    const training = createTraining({ slot: curl, sets: repeatSet(3, { rpe }) });
+
+    expect(planSlot(createLoadContext([training]), curl).targetKg).toBe(expectedKg);
   });
 });

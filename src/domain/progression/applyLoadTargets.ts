@@ -5,7 +5,12 @@ import type { ExerciseSlot } from '@/types/records';
 import { findBackpackTarget } from './backpackTarget';
 import { findDoseTarget } from './doseTarget';
 import { getLoadScale } from './loadSteps';
-import { isProgressionReason } from './reasons';
+import {
+  createProgressionReason,
+  getHoldOverrideKey,
+  getLoadOverrideKey,
+  isProgressionReason,
+} from './reasons';
 import type { LoadContext, Target } from './types';
 import { findFixedLoadTarget, findWeightTarget } from './weightTarget';
 
@@ -18,6 +23,22 @@ function findLoadTarget(slot: ExerciseSlot, exercise: Exercise, context: LoadCon
   if (exercise.progression !== 'load') return findFixedLoadTarget(lift, context);
   if (exercise.implement === 'backpack') return findBackpackTarget(lift, context);
   return findWeightTarget(lift, context);
+}
+
+/** Returns the usual target, or during a ramp the load last lifted if that is lower. */
+function findHeldLoadTarget(slot: ExerciseSlot, exercise: Exercise, context: LoadContext): Target {
+  const target = findLoadTarget(slot, exercise, context);
+  if (!context.isRamping || context.overrides.includes(getHoldOverrideKey(exercise.id)))
+    return target;
+
+  // A load override gives the load last lifted.
+  const overrides = [getLoadOverrideKey(exercise.id)];
+  const lastKg = findLoadTarget(slot, exercise, { ...context, overrides }).targetKg ?? Infinity;
+  if ((target.targetKg ?? 0) <= lastKg) return target;
+  return {
+    targetKg: lastKg,
+    reason: createProgressionReason('progression.heldForRamp', exercise.id, { lastKg }),
+  };
 }
 
 function applyTarget(slot: ExerciseSlot, { reason, ...fields }: Target): ExerciseSlot {
@@ -45,7 +66,7 @@ export function clearLoadTargets(slot: ExerciseSlot): ExerciseSlot {
 export function applyLoadTargets(slots: ExerciseSlot[], context: LoadContext): ExerciseSlot[] {
   return slots.map((slot) => {
     const exercise = getExercise(slot.exerciseId);
-    const loadedSlot = applyTarget(slot, findLoadTarget(slot, exercise, context));
+    const loadedSlot = applyTarget(slot, findHeldLoadTarget(slot, exercise, context));
     const progressesByDose = exercise.progression === 'reps' || exercise.progression === 'seconds';
     return progressesByDose
       ? applyTarget(loadedSlot, findDoseTarget(slot, exercise, context))

@@ -2,7 +2,7 @@ import { getExercise, isGymLift } from '@/domain/programme/catalogue';
 import type { ExerciseSlot, SetLog } from '@/types/records';
 
 import { findTopLoad } from './assessResult';
-import { roundToStep, type LoadScale } from './loadSteps';
+import { getStepKg, roundLoad, roundToStep, type LoadScale } from './loadSteps';
 import { createProgressionReason } from './reasons';
 import type { LiftResult, LoadTarget } from './types';
 
@@ -33,11 +33,11 @@ export function continueSearch(target: LoadTarget, { slot, sets }: LiftResult): 
 export function findNextSearchLoad(kg: number, rpe: number | null, scale: LoadScale): number {
   if (!isBelowWorkingEffort({ rpe })) return kg;
   const [fraction, minStepCount] = rpe === WORKING_RPE - 1 ? [0.05, 1] : [0.15, 2];
-  const increaseKg = Math.max(
-    minStepCount * scale.stepKg,
-    roundToStep(kg * fraction, scale.stepKg),
-  );
-  return Math.min(scale.maxKg, kg + increaseKg);
+  const stepKg = getStepKg(kg, scale);
+  const nextKg = kg + Math.max(minStepCount * stepKg, roundToStep(kg * fraction, stepKg));
+  // Fine steps can land between two coarse ones, such as on an 11 kg dumbbell.
+  const hasLeftFineSteps = getStepKg(nextKg, scale) !== stepKg;
+  return Math.min(scale.maxKg, hasLeftFineSteps ? roundLoad(nextKg, scale) : nextKg);
 }
 
 /** Returns true when `set` is the last of a main lift whose working load is still to be found. */

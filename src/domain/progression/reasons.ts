@@ -2,6 +2,7 @@ import { createReasonFactory } from '@/domain/coaching/createReasonFactory';
 import type { Reason } from '@/types/records';
 
 const OVERRIDE_KEY = 'load';
+const HOLD_OVERRIDE_KEY = 'loadHold';
 
 export const progressionReasonDefinitions = {
   'progression.findLoad': { ruleId: 'progression.firstLoad' },
@@ -19,6 +20,7 @@ export const progressionReasonDefinitions = {
   'progression.overCap': { ruleId: 'progression.effortCap', overrideKey: OVERRIDE_KEY },
   'progression.lightestLoad': { ruleId: 'progression.loadSteps' },
   'progression.layoff': { ruleId: 'progression.layoff', overrideKey: OVERRIDE_KEY },
+  'progression.heldForRamp': { ruleId: 'planning.ramp', overrideKey: HOLD_OVERRIDE_KEY },
   'progression.keptLight': { ruleId: 'progression.lightSessions' },
   'progression.backpackLimit': { ruleId: 'progression.backpack' },
   'progression.moreReps': { ruleId: 'progression.repsAndSeconds', overrideKey: OVERRIDE_KEY },
@@ -39,6 +41,11 @@ export function getLoadOverrideKey(exerciseId: string): string {
   return `${OVERRIDE_KEY}:${exerciseId}`;
 }
 
+/** Returns the key that lets the load of `exerciseId` rise during a ramp. */
+export function getHoldOverrideKey(exerciseId: string): string {
+  return `${HOLD_OVERRIDE_KEY}:${exerciseId}`;
+}
+
 export function createProgressionReason(
   code: ProgressionReasonCode,
   exerciseId: string,
@@ -46,7 +53,9 @@ export function createProgressionReason(
 ): Reason {
   // i18next reads `context` to select the sentence for an empty backpack.
   const reason = createReason(code, values.lastKg === 0 ? { ...values, context: 'empty' } : values);
-  return reason.overrideKey ? { ...reason, overrideKey: getLoadOverrideKey(exerciseId) } : reason;
+  return reason.overrideKey
+    ? { ...reason, overrideKey: `${reason.overrideKey}:${exerciseId}` }
+    : reason;
 }
 
 export function isProgressionReason(reason: Reason): boolean {

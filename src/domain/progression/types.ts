@@ -41,6 +41,8 @@ export interface LoadContext extends OneRmContext {
   template: SessionTemplate;
   /** The override keys of the session's decision. */
   overrides: string[];
+  /** True while the player builds back up after time off, when no load rises. */
+  isRamping: boolean;
 }
 
 /** A slot whose implement takes a load. */

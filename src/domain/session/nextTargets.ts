@@ -2,14 +2,17 @@ import { findExercise } from '@/domain/programme/catalogue';
 import { applyLoadTargets, clearLoadTargets } from '@/domain/progression/applyLoadTargets';
 import { findLatestClassResult, getSessionClass } from '@/domain/progression/liftHistory';
 import { isProgressionReason } from '@/domain/progression/reasons';
-import type { OneRmContext } from '@/domain/progression/types';
+import type { LoadContext } from '@/domain/progression/types';
 import type { ExerciseSlot, Session } from '@/types/records';
 
 /**
  * Returns the lifts of `session` as they will be next time, with progression's reasons alone.
  * A lift that has been trained again since is left out, because its target no longer follows from `session`.
  */
-export function findNextTargets(session: Session, context: OneRmContext): ExerciseSlot[] {
+export function findNextTargets(
+  session: Session,
+  context: Omit<LoadContext, 'template' | 'overrides'>,
+): ExerciseSlot[] {
   const sessionClass = getSessionClass(session.template);
   const lifts = session.slots.filter((slot) => {
     const latest = findLatestClassResult(context.history, slot.exerciseId, sessionClass);

@@ -117,3 +117,14 @@ describe('suggestSetValues', () => {
     );
   });
 });
+
+test.each([
+  ['4', 1, '5'],
+  ['10', 1, '12'],
+  ['12', -1, '10'],
+  ['10', -1, '9'],
+] as const)('steps a %s kg dumbbell in direction %i to %s kg', (text, direction, expectedText) => {
+  const [field] = listEntryFields(createSlot({ exerciseId: 'dumbbellCurl' }), 'strengthA');
+
+  expect(field && stepEntryValue(text, field, direction)).toBe(expectedText);
+});

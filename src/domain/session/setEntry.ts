@@ -1,7 +1,7 @@
 import { getExercise } from '@/domain/programme/catalogue';
 import type { Measure } from '@/domain/programme/types';
 import { findNextSearchLoad, isFindingLoad } from '@/domain/progression/firstLoad';
-import { getLoadScale, type LoadScale } from '@/domain/progression/loadSteps';
+import { getLoadScale, getStepKg, type LoadScale } from '@/domain/progression/loadSteps';
 import type { ExerciseSlot, SessionTemplate, SetLog } from '@/types/records';
 import { parseDecimal } from '@/utils/parseDecimal';
 
@@ -17,6 +17,7 @@ export type SetEntry = Record<EntryFieldName, string>;
 export interface EntryField {
   name: EntryFieldName;
   step: number;
+  fineStepLimitKg?: LoadScale['fineStepLimitKg'];
   max: number;
   isInteger: boolean;
 }
@@ -44,7 +45,11 @@ export function listEntryFields(slot: ExerciseSlot, template: SessionTemplate): 
       : MEASURE_FIELDS[getExercise(slot.exerciseId).measure];
   const scale = getEntryScale(slot, template);
   if (!scale) return [measureField];
-  return [{ name: 'kg', step: scale.stepKg, max: scale.maxKg, isInteger: false }, measureField];
+  const { stepKg, fineStepLimitKg, maxKg } = scale;
+  return [
+    { name: 'kg', step: stepKg, fineStepLimitKg, max: maxKg, isInteger: false },
+    measureField,
+  ];
 }
 
 /** Returns null for text that is not a possible value of `field`. */
@@ -76,9 +81,15 @@ export function toSetEntry({ kg, reps, seconds, metres }: SetValues): SetEntry {
 
 /** Moves `text` to the next multiple of the field's step in `direction`, within its range. */
 export function stepEntryValue(text: string, field: EntryField, direction: 1 | -1): string {
-  const stepCount = (parseDecimal(text) ?? 0) / field.step;
+  const value = parseDecimal(text) ?? 0;
+  const step = getStepKg(
+    value,
+    { stepKg: field.step, fineStepLimitKg: field.fineStepLimitKg },
+    direction,
+  );
+  const stepCount = value / step;
   const nextStepCount = direction === 1 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
-  return String(Math.min(field.max, Math.max(0, nextStepCount * field.step)));
+  return String(Math.min(field.max, Math.max(0, nextStepCount * step)));
 }
 
 export function getTargetValues(slot: ExerciseSlot): SetValues {
