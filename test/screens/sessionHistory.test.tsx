@@ -25,6 +25,23 @@ describe('summary', () => {
     expect(screen.getByText('Last time felt easy at 100 kg, so +5 kg.')).toBeOnTheScreen();
   });
 
+  test('Override keeps the next target at the load just lifted', async () => {
+    await openSummary(createTraining({ date: TODAY }));
+
+    await pressButton('Override');
+
+    expect(await screen.findByText('Your call: 100 kg, the same as last time.')).toBeOnTheScreen();
+  });
+
+  test('Undo restores an overridden target', async () => {
+    await openSummary(createTraining({ date: TODAY }));
+    await pressButton('Override');
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+
+    expect(await screen.findByText('105 kg')).toBeOnTheScreen();
+  });
+
   test('announces a record over a set from an earlier season', async () => {
     await openSummary(createTraining(), [
       createTraining({ date: '2025-10-06', slot: { targetKg: 95 } }),

@@ -4,6 +4,7 @@ import type { ExerciseSlot } from '@/types/records';
 
 import { findBackpackTarget } from './backpackTarget';
 import { findDoseTarget } from './doseTarget';
+import { isStale } from './effortRule';
 import { getLoadScale } from './loadSteps';
 import {
   createProgressionReason,
@@ -12,7 +13,7 @@ import {
   isProgressionReason,
 } from './reasons';
 import type { LoadContext, Target } from './types';
-import { findFixedLoadTarget, findWeightTarget } from './weightTarget';
+import { findFixedLoadTarget, findSchemeResult, findWeightTarget } from './weightTarget';
 
 function findLoadTarget(slot: ExerciseSlot, exercise: Exercise, context: LoadContext): Target {
   const scale = getLoadScale(exercise.implement);
@@ -41,6 +42,15 @@ function findHeldLoadTarget(slot: ExerciseSlot, exercise: Exercise, context: Loa
   };
 }
 
+/** Returns the override keys set in the summary of the session that `slot` follows on from. */
+function listCarriedOverrides(slot: ExerciseSlot, context: LoadContext): string[] {
+  const result = findSchemeResult({ slot }, context);
+  if (!result || isStale(result, context)) return [];
+  return result.slot.reasons
+    .filter(({ code }) => code === 'progression.nextOverridden')
+    .map(({ values }) => String(values.overrideKey));
+}
+
 function applyTarget(slot: ExerciseSlot, { reason, ...fields }: Target): ExerciseSlot {
   return { ...slot, ...fields, reasons: reason ? [...slot.reasons, reason] : slot.reasons };
 }
@@ -66,7 +76,11 @@ export function clearLoadTargets(slot: ExerciseSlot): ExerciseSlot {
 export function applyLoadTargets(slots: ExerciseSlot[], context: LoadContext): ExerciseSlot[] {
   return slots.map((slot) => {
     const exercise = getExercise(slot.exerciseId);
-    const loadedSlot = applyTarget(slot, findHeldLoadTarget(slot, exercise, context));
+    const overrides = [...context.overrides, ...listCarriedOverrides(slot, context)];
+    const loadedSlot = applyTarget(
+      slot,
+      findHeldLoadTarget(slot, exercise, { ...context, overrides }),
+    );
     const progressesByDose = exercise.progression === 'reps' || exercise.progression === 'seconds';
     return progressesByDose
       ? applyTarget(loadedSlot, findDoseTarget(slot, exercise, context))

@@ -29,6 +29,7 @@ export const progressionReasonDefinitions = {
   'progression.moreSeconds': { ruleId: 'progression.repsAndSeconds', overrideKey: OVERRIDE_KEY },
   'progression.fewerSeconds': { ruleId: 'progression.repsAndSeconds', overrideKey: OVERRIDE_KEY },
   'progression.sameSeconds': { ruleId: 'progression.repsAndSeconds', overrideKey: OVERRIDE_KEY },
+  'progression.nextOverridden': { ruleId: 'progression.effort' },
   'progression.overridden': { ruleId: 'progression.effort' },
 };
 

@@ -37,7 +37,10 @@ function findSeed({ slot, exercise, scale }: Lift, context: LoadContext): Seed |
 }
 
 /** Returns the result that `slot` follows on from: the latest in the same class of session and rep scheme. */
-function findSchemeResult({ slot }: Lift, context: LoadContext): LiftResult | null {
+export function findSchemeResult(
+  { slot }: Pick<Lift, 'slot'>,
+  context: LoadContext,
+): LiftResult | null {
   const sessionClass = getSessionClass(context.template);
   const result = findLatestResult(
     context.history,

@@ -1,7 +1,7 @@
 import { findExercise } from '@/domain/programme/catalogue';
 import { applyLoadTargets, clearLoadTargets } from '@/domain/progression/applyLoadTargets';
 import { findLatestClassResult, getSessionClass } from '@/domain/progression/liftHistory';
-import { isProgressionReason } from '@/domain/progression/reasons';
+import { createProgressionReason, isProgressionReason } from '@/domain/progression/reasons';
 import type { LoadContext } from '@/domain/progression/types';
 import type { ExerciseSlot, Session } from '@/types/records';
 
@@ -24,4 +24,16 @@ export function findNextTargets(
   return applyLoadTargets(lifts.map(clearLoadTargets), loadContext)
     .map((slot) => ({ ...slot, reasons: slot.reasons.filter(isProgressionReason) }))
     .filter((slot) => slot.targetKg !== null);
+}
+
+/** Stores `overrideKey` on the slot `slotId`, so that it reaches whichever session next has that lift. */
+export function overrideNextTarget(session: Session, slotId: string, overrideKey: string): Session {
+  const slots = session.slots.map((slot) => {
+    if (slot.id !== slotId) return slot;
+    const reason = createProgressionReason('progression.nextOverridden', slot.exerciseId, {
+      overrideKey,
+    });
+    return { ...slot, reasons: [...slot.reasons, reason] };
+  });
+  return { ...session, slots };
 }

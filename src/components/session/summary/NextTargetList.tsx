@@ -6,13 +6,31 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ReasonLine } from '@/components/ui/ReasonLine';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import type { ExerciseSlot } from '@/types/records';
+import { overrideNextTarget } from '@/domain/session/nextTargets';
+import { useRecordActions } from '@/hooks/useRecords';
+import { showToast } from '@/store/toastStore';
+import type { ExerciseSlot, Session } from '@/types/records';
 import { getExerciseName } from '@/utils/exerciseText';
 import { formatKg } from '@/utils/format';
 
-/** Each lift's next load, with its reason. It is overridden in the session that it belongs to. */
-export function NextTargetList({ targets }: { targets: ExerciseSlot[] }): ReactElement | null {
-  const { t } = useTranslation('session');
+interface NextTargetListProps {
+  session: Session;
+  targets: ExerciseSlot[];
+}
+
+/** Each lift's next load, with its reason and Override. */
+export function NextTargetList({ session, targets }: NextTargetListProps): ReactElement | null {
+  const { t } = useTranslation(['session', 'week']);
+  const { saveRecord } = useRecordActions();
+
+  function overrideTarget(slotId: string, overrideKey: string): void {
+    saveRecord('sessions', overrideNextTarget(session, slotId, overrideKey));
+    showToast({
+      message: t('week:overrides.applied'),
+      onUndo: () => saveRecord('sessions', session),
+    });
+  }
+
   if (targets.length === 0) return null;
   return (
     <>
@@ -27,7 +45,12 @@ export function NextTargetList({ targets }: { targets: ExerciseSlot[] }): ReactE
               <Text variant="figureMedium">{formatKg(targetKg ?? 0)}</Text>
             </View>
             {reasons.map((reason) => (
-              <ReasonLine key={reason.code} reason={reason} variant="plain" />
+              <ReasonLine
+                key={reason.code}
+                reason={reason}
+                variant="plain"
+                onOverride={(overrideKey) => overrideTarget(id, overrideKey)}
+              />
             ))}
           </View>
         ))}

@@ -53,7 +53,7 @@ export function SummaryScreen({ summary }: { summary: SessionSummary }): ReactEl
       <FigureTiles tiles={tiles} />
       <SyncStatusLine isHiddenWhenHealthy />
       <RecordsCard records={records} />
-      <NextTargetList targets={nextTargets} />
+      <NextTargetList session={session} targets={nextTargets} />
       <LoggedSetList session={session} sets={sets} />
       <DeleteSessionButton session={session} sets={sets} />
     </Screen>
