@@ -191,6 +191,26 @@ describe('safety and access', () => {
     expect(screen.getByText('Not cleared')).toBeOnTheScreen();
   });
 
+  test('a symptom check opened from Today ends on Safety', async () => {
+    const app = await openToday({
+      records: { headInjuryEvents: [createHeadInjuryEvent('opened', 0, { time: '07:00' })] },
+    });
+
+    await pressButton(/Symptom check/);
+    await pressButton('None of these');
+    await pressButton('No symptoms');
+
+    expect(app.getPathname()).toBe('/safety');
+  });
+
+  test('a player who has had no trial is offered one', async () => {
+    const app = await openToday({ account: { entitlement: null, hasUsedTrial: false } });
+
+    await pressButton('Try it free');
+
+    expect(app.getPathname()).toBe('/paywall');
+  });
+
   test('a head cold offers the recovery version', async () => {
     await openToday({
       records: {

@@ -14,13 +14,19 @@ export function DailyPrompt(): ReactElement {
   const { currentCase, timestamp } = useHeadInjury();
   if (!currentCase || getNextAction(currentCase, timestamp) !== 'check') return <CheckInPrompt />;
 
+  function openSymptomCheck(): void {
+    // The check returns to the screen beneath it, and only Safety shows its result.
+    router.navigate('/safety');
+    router.push('/head-injury/check');
+  }
+
   const { stage } = currentCase;
   return (
     <PromptCard
       icon="medkit"
       title={t('headInjury.check.label')}
       message={t('headInjury.summary.active', { stage, name: t(`stages.${stage}.name`) })}
-      onPress={() => router.push('/head-injury/check')}
+      onPress={openSymptomCheck}
     />
   );
 }
