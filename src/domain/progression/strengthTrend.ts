@@ -2,7 +2,13 @@ import { addDays } from '@/domain/calendar';
 import { findExercise } from '@/domain/programme/catalogue';
 import type { CalendarDate } from '@/types/records';
 
-import { estimateResultOneRm, findCurrentOneRm, toOneRmFigure, type OneRmFigure } from './oneRm';
+import {
+  ESTIMATE_WINDOW_DAYS,
+  estimateResultOneRm,
+  findCurrentOneRm,
+  type OneRmFigure,
+  toOneRmFigure,
+} from './oneRm';
 import type { LiftHistory, OneRmContext } from './types';
 
 export interface OneRmSeries {
