@@ -4,19 +4,18 @@ import { playCue } from '@/services/cues';
 import { createFakeMotionSensor, type FakeMotionSensorOptions } from '@dev/motionSensor.fake';
 import { createFakeNotifications } from '@dev/notifications.fake';
 import { createCheckInHistory } from '@test/factories/readiness';
-import {
-  createCheckIn,
-  createFixture,
-  createSaturdayFixtures,
-  createSession,
-  TODAY,
-} from '@test/factories/records';
+import { createCheckIn, createFixture, createSession, TODAY } from '@test/factories/records';
 import { createHeadInjuryEvent, createPainReport } from '@test/factories/safety';
-import { advanceTime, confirmPickerValue, renderApp, syncApp } from '@test/support/renderApp';
+import { pressButton } from '@test/support/pressControls';
+import {
+  advanceTime,
+  type AppOptions,
+  confirmPickerValue,
+  renderAppWithGames,
+  syncApp,
+} from '@test/support/renderApp';
 
 jest.mock('@/services/cues');
-
-type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 
 const AMBER_CHECK_IN = createCheckIn({
   sleep: 2,
@@ -26,20 +25,12 @@ const AMBER_CHECK_IN = createCheckIn({
   lowSignals: ['sleep', 'energy'],
 });
 
-function openCheckIn({ records, ...options }: AppOptions = {}) {
-  return renderApp({
-    url: '/check-in',
-    records: { extraFixtures: createSaturdayFixtures(), ...records },
-    ...options,
-  });
+function openCheckIn(options: AppOptions = {}) {
+  return renderAppWithGames({ url: '/check-in', ...options });
 }
 
 function openJumps(sensorOptions: FakeMotionSensorOptions) {
   return openCheckIn({ services: { motionSensor: createFakeMotionSensor(sensorOptions) } });
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Advances in short steps, because each phase of a jump starts in an effect of the one before. */

@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { hideToast, showToast } from '@/store/toastStore';
+import { pressButton } from '@test/support/pressControls';
 import { advanceTime } from '@test/support/renderApp';
 
 const REASON = {
@@ -39,7 +40,7 @@ test('a loading button ignores a second press', async () => {
   const onPress = jest.fn();
   await renderPart(<Button label="Save" isLoading onPress={onPress} />);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(onPress).not.toHaveBeenCalled();
 });
@@ -47,7 +48,7 @@ test('a loading button ignores a second press', async () => {
 test('the back button opens the home screen after a cold deep link', async () => {
   await renderPart(<ScreenHeader navigation="back" title="Rule" />);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(await screen.findByText('Home')).toBeOnTheScreen();
 });
@@ -67,7 +68,7 @@ test("Override passes the reason's key", async () => {
   const onOverride = jest.fn();
   await renderPart(<ReasonLine reason={REASON} onOverride={onOverride} />);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Override' }));
+  await pressButton('Override');
 
   expect(onOverride).toHaveBeenCalledWith('window');
 });
@@ -97,7 +98,7 @@ test("a toast's Undo calls its handler", async () => {
   showToast({ message: 'Set removed.', onUndo });
   await renderPart(<ToastHost />);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   expect(onUndo).toHaveBeenCalledTimes(1);
 });

@@ -7,7 +7,8 @@ import type { components } from '@/types/api.generated';
 import type { InMemoryApi } from '@dev/inMemoryApi/InMemoryApi';
 import { createSaturdayFixtures, TODAY } from '@test/factories/records';
 import { createPainReport } from '@test/factories/safety';
-import { createTraining } from '@test/factories/training';
+import { createTraining, toRecords } from '@test/factories/training';
+import { pressButton } from '@test/support/pressControls';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
@@ -38,11 +39,7 @@ function mockVideoPlayer() {
 }
 
 function createRecords(dates: string[]) {
-  const trainings = dates.map((date) => createTraining({ date, sets: [{}] }));
-  return {
-    sessions: trainings.map(({ session }) => session),
-    sets: trainings.flatMap(({ sets }) => sets),
-  };
+  return toRecords(dates.map((date) => createTraining({ date, sets: [{}] })));
 }
 
 describe('exercise detail', () => {
@@ -98,7 +95,7 @@ describe('exercise detail', () => {
     const dates = ['2025-11-03', '2026-09-21', '2026-09-28', '2026-10-05'];
     await renderApp({ url: SQUAT_URL, records: createRecords(dates) });
 
-    await fireEvent.press(await screen.findByRole('button', { name: 'Show earlier sessions' }));
+    await pressButton('Show earlier sessions');
 
     expect(screen.getByText('3 Nov 2025')).toBeOnTheScreen();
   });
@@ -187,7 +184,7 @@ describe('coaching rules, signed out', () => {
     jest.mocked(openURL).mockResolvedValue(true);
     await renderApp({ url: '/rules/programme.calfStrength', isSignedIn: false });
 
-    await fireEvent.press(await screen.findByRole('button', { name: /^Open Calf muscle strain/ }));
+    await pressButton(/^Open Calf muscle strain/);
 
     expect(openURL).toHaveBeenCalledWith('https://doi.org/10.1136/bjsports-2016-097177');
   });
@@ -196,7 +193,7 @@ describe('coaching rules, signed out', () => {
     jest.mocked(openURL).mockRejectedValue(new Error('No handler for https.'));
     await renderApp({ url: '/rules/programme.calfStrength', isSignedIn: false });
 
-    await fireEvent.press(await screen.findByRole('button', { name: /^Open Calf muscle strain/ }));
+    await pressButton(/^Open Calf muscle strain/);
     await advanceTime(0);
 
     expect(screen.getByText(/Couldn't open the link/)).toBeOnTheScreen();
@@ -211,7 +208,7 @@ describe('coaching rules, signed out', () => {
   test('leads from an unknown rule to the list', async () => {
     const app = await renderApp({ url: '/rules/planning.unknown', isSignedIn: false });
 
-    await fireEvent.press(await screen.findByRole('button', { name: 'All coaching rules' }));
+    await pressButton('All coaching rules');
 
     expect(app.getPathname()).toBe('/rules');
   });

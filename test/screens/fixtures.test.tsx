@@ -7,7 +7,13 @@ import { createFixture, createTeam } from '@test/factories/records';
 import { createCaseEvents } from '@test/factories/safety';
 import { createMixedFixtures } from '@test/factories/teams';
 import { pressButton } from '@test/support/pressControls';
-import { advanceTime, confirmPickerValue, renderApp, syncApp } from '@test/support/renderApp';
+import {
+  advanceTime,
+  type App,
+  confirmPickerValue,
+  renderApp,
+  syncApp,
+} from '@test/support/renderApp';
 
 const HOLT = createFixture();
 const MEMBER_TEAM = createTeam();
@@ -17,7 +23,7 @@ function renderFixtures(team: Team, fixtures: Fixture[] = [HOLT], url = '/fixtur
   return renderApp({ url, teams: [{ team, fixtures }], prepareApi: addTeamRoutes });
 }
 
-function listServerFixtures({ api }: Awaited<ReturnType<typeof renderApp>>) {
+function listServerFixtures({ api }: App) {
   return [...api.teams.values()].flatMap(({ fixtures }) => [...fixtures.values()]);
 }
 

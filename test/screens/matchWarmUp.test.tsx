@@ -1,16 +1,20 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { playCue } from '@/services/cues';
 import type { Fixture } from '@/types/records';
 import { createAccount, createFixture, createProfile } from '@test/factories/records';
 import { createHeadInjuryEvent, createPainReport } from '@test/factories/safety';
-import { advanceTime, confirmPickerValue, renderApp } from '@test/support/renderApp';
+import { pressButton } from '@test/support/pressControls';
+import {
+  advanceTime,
+  type AppOptions,
+  confirmPickerValue,
+  renderApp,
+} from '@test/support/renderApp';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('@/services/cues', () => ({ playCue: jest.fn() }));
-
-type AppOptions = Parameters<typeof renderApp>[0];
 
 const EXPIRED_ACCOUNT = createAccount({
   entitlement: { product: 'yearly', status: 'expired', expiresAt: '2026-10-01T08:00:00Z' },
@@ -30,7 +34,7 @@ function openWarmUp(
 }
 
 async function chooseKickoff(fieldName: RegExp, time: string) {
-  await fireEvent.press(await screen.findByRole('button', { name: fieldName }));
+  await pressButton(fieldName);
   await confirmPickerValue(time);
 }
 

@@ -4,16 +4,12 @@ import type { OnboardingStep } from '@/domain/account/onboarding';
 import { useAuthStore } from '@/store/authStore';
 import { IN_MEMORY_PASSCODE } from '@dev/inMemoryApi/addAccountRoutes';
 import { createProfile } from '@test/factories/records';
+import { pressButton, pressRadio } from '@test/support/pressControls';
 import { advanceTime, confirmPickerValue, renderApp, syncApp } from '@test/support/renderApp';
 
 const NEW_ACCOUNT = { firstName: null, dateOfBirth: null, country: null };
 const NO_RECORDS = { profile: [], seasons: [] };
 const AGED_14 = '2012-03-14';
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
 
 async function requestPasscode(email = 'sam@example.com') {
   await fireEvent.changeText(await screen.findByLabelText('Email address'), email);
@@ -25,7 +21,7 @@ async function submitAboutStep(dateOfBirth: string) {
   await pressButton(/^Date of birth/);
   await confirmPickerValue(dateOfBirth);
   await pressButton(/^Where you play/);
-  await fireEvent.press(screen.getByRole('radio', { name: 'Wales' }));
+  await pressRadio('Wales');
   await pressButton('Continue');
 }
 
@@ -191,7 +187,7 @@ describe('profile steps', () => {
   test('hides the lineout role from a back', async () => {
     await renderStep('position');
 
-    await fireEvent.press(screen.getByRole('radio', { name: 'Centres' }));
+    await pressRadio('Centres');
 
     expect(screen.queryByText('Lineout role')).toBeNull();
   });

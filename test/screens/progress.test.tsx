@@ -3,33 +3,25 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { createProgressRecords } from '@test/factories/progress';
 import { createCheckInHistory } from '@test/factories/readiness';
 import { createCheckIn, createFixture } from '@test/factories/records';
-import { createTraining } from '@test/factories/training';
-import { renderApp } from '@test/support/renderApp';
-
-type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
+import { createTraining, toRecords } from '@test/factories/training';
+import { pressButton, pressRadio } from '@test/support/pressControls';
+import { type AppOptions, renderApp } from '@test/support/renderApp';
 
 const TRAININGS = [
   createTraining({ date: '2026-03-02', sets: [{ kg: 90, reps: 1 }] }),
   createTraining({ date: '2026-08-31', sets: [{ kg: 100, reps: 1 }] }),
   createTraining({ date: '2026-10-05', sets: [{ kg: 110, reps: 1 }] }),
 ];
-const SQUAT_RECORDS = {
-  sessions: TRAININGS.map(({ session }) => session),
-  sets: TRAININGS.flatMap(({ sets }) => sets),
-};
+const SQUAT_RECORDS = toRecords(TRAININGS);
 
 function openProgress(records: AppOptions['records'] = {}, options: AppOptions = {}) {
   return renderApp({ url: '/progress', records, ...options });
 }
 
-async function selectOption(name: string) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
 test('a new player is led to enter their maxes', async () => {
   const app = await openProgress();
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Enter your maxes' }));
+  await pressButton('Enter your maxes');
 
   expect(app.getPathname()).toBe('/one-rep-maxes');
 });
@@ -70,7 +62,7 @@ test('a record opens the session that set it', async () => {
 test('the recent sessions lead to the whole history', async () => {
   const app = await openProgress(SQUAT_RECORDS);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'All sessions' }));
+  await pressButton('All sessions');
 
   expect(app.getPathname()).toBe('/history');
 });
@@ -78,7 +70,7 @@ test('the recent sessions lead to the whole history', async () => {
 test('another lift can be charted', async () => {
   await openProgress(createProgressRecords(2));
 
-  await selectOption('Bench press');
+  await pressRadio('Bench press');
 
   expect(screen.getByRole('adjustable', { name: /^Bench press one-rep max/ })).toBeOnTheScreen();
 });
@@ -92,7 +84,7 @@ test('readiness counts the check-ins while the normal is building', async () => 
 test('a rating chart counts the days below the normal', async () => {
   await openProgress({ checkIns: [...createCheckInHistory(7), createCheckIn({ sleep: 1 })] });
 
-  await selectOption('Sleep');
+  await pressRadio('Sleep');
 
   expect(
     screen.getByRole('adjustable', { name: 'Sleep: 8 check-ins, 1 below your normal' }),
@@ -105,7 +97,7 @@ test('a jump on a match day is given with the match and its change from the norm
     extraFixtures: [createFixture({ date: '2026-10-12' })],
   });
 
-  await selectOption('Jump');
+  await pressRadio('Jump');
 
   expect(screen.getByRole('adjustable', { name: /^Jump/ })).toHaveAccessibilityValue({
     text: 'Mon 12 Oct · match, 33 cm (−3)',

@@ -4,8 +4,8 @@ import { Profiler } from 'react';
 import { planWeek } from '@/domain/planning/planWeek';
 import { useSessionDrag } from '@/hooks/useSessionDrag';
 import { createPlanInput, getSession } from '@test/factories/planning';
-import { createSaturdayFixtures, TODAY } from '@test/factories/records';
-import { advanceTime, renderApp, syncApp } from '@test/support/renderApp';
+import { TODAY } from '@test/factories/records';
+import { advanceTime, renderAppWithGames, syncApp } from '@test/support/renderApp';
 
 const ROW_HEIGHT = 60;
 const mockReportRender = jest.fn();
@@ -42,10 +42,6 @@ jest.mock('@/components/ui/ScreenHeader', () =>
 );
 jest.mock('@/components/week/WeekDays', () => mockProfileComponent('@/components/week/WeekDays'));
 
-function openApp(options: Parameters<typeof renderApp>[0] = {}) {
-  return renderApp({ records: { extraFixtures: createSaturdayFixtures() }, ...options });
-}
-
 function pressControl(role: 'button' | 'tab', name: string | RegExp) {
   return fireEvent.press(screen.getByRole(role, { name }));
 }
@@ -60,7 +56,7 @@ async function listRenders(action: () => Promise<unknown>): Promise<string[]> {
 describe('a session', () => {
   /** Leaves every profiled tab mounted beneath the session. */
   async function openFirstSet() {
-    await openApp();
+    await renderAppWithGames();
     for (const tab of ['Progress', 'Week', 'Today']) await pressControl('tab', tab);
     await pressControl('button', 'Start session');
     await pressControl('button', 'Skip warm-up');
@@ -96,7 +92,7 @@ describe('a session', () => {
 });
 
 test('a tick of the match warm-up re-renders only its ring', async () => {
-  await openApp({ url: '/match-warm-up', now: '2026-10-17T14:25:05' });
+  await renderAppWithGames({ url: '/match-warm-up', now: '2026-10-17T14:25:05' });
   await advanceTime(5000);
 
   expect(await listRenders(() => advanceTime(1000))).toEqual(['CountdownRing']);

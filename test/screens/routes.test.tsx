@@ -8,9 +8,8 @@ import { createFixture, createSaturdayFixtures, createTeam, TODAY } from '@test/
 import { createCaseEvents, createIllnessReport, createPainReport } from '@test/factories/safety';
 import { createStartedSession, createTraining, toRecords } from '@test/factories/training';
 import { loadNativeStyles } from '@test/support/loadNativeStyles';
-import { advanceTime, renderApp } from '@test/support/renderApp';
+import { advanceTime, type AppOptions, renderApp } from '@test/support/renderApp';
 
-type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 type HostElement = ReturnType<typeof screen.getByRole>;
 
 const stylesByClassName = loadNativeStyles();

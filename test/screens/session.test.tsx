@@ -18,20 +18,22 @@ import {
   createTraining,
   toRecords,
 } from '@test/factories/training';
-import { advanceTime, renderApp, syncApp } from '@test/support/renderApp';
+import { pressButton, pressRadio } from '@test/support/pressControls';
+import {
+  advanceTime,
+  type App,
+  type AppOptions,
+  renderApp,
+  syncApp,
+} from '@test/support/renderApp';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => undefined),
 }));
 
-type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
-type App = Awaited<ReturnType<typeof renderApp>>;
-
 const lastWeek = createTraining();
 
-const pressButton = (name: string | RegExp) =>
-  fireEvent.press(screen.getByRole('button', { name }));
 const getWeightField = () => screen.getByLabelText('Weight in kg');
 
 async function logSet(rpe = 7) {
@@ -237,7 +239,7 @@ describe('logging', () => {
     const app = await openSession({ loggedSetCount: 1 });
 
     await pressButton(/Set 1/);
-    await fireEvent.press(screen.getByRole('radio', { name: 'Effort 3' }));
+    await pressRadio('Effort 3');
     await pressButton('Save');
 
     expect(await listNewSets(app)).toMatchObject([{ setNumber: 1, rpe: 3 }]);
@@ -412,7 +414,7 @@ describe('changing the session', () => {
     const { api } = await openFirstSet();
 
     await pressButton('Swap Back squat');
-    await fireEvent.press(screen.getByRole('radio', { name: 'For good' }));
+    await pressRadio('For good');
     await pressButton(/Front squat/);
     await syncApp();
 

@@ -2,10 +2,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createProfile, TODAY } from '@test/factories/records';
 import { createTraining, toRecords, type Training } from '@test/factories/training';
+import { pressButton, pressRadio } from '@test/support/pressControls';
 import { renderApp, syncApp } from '@test/support/renderApp';
-
-const pressButton = (name: string | RegExp) =>
-  fireEvent.press(screen.getByRole('button', { name }));
 
 async function openSummary(training: Training, earlier: Training[] = []) {
   const app = await renderApp({
@@ -37,7 +35,7 @@ describe('summary', () => {
     await openSummary(createTraining({ date: TODAY }));
     await pressButton('Override');
 
-    await fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+    await pressButton('Undo');
 
     expect(await screen.findByText('105 kg')).toBeOnTheScreen();
   });
@@ -54,7 +52,7 @@ describe('summary', () => {
     await openSummary(createTraining());
 
     await pressButton(/Set 3/);
-    await fireEvent.press(screen.getByRole('radio', { name: 'Effort 10' }));
+    await pressRadio('Effort 10');
     await pressButton('Save');
 
     expect(await screen.findByText('95 kg')).toBeOnTheScreen();
@@ -93,7 +91,7 @@ describe('history', () => {
       records: toRecords([createTraining({ date: '2025-10-06' })]),
     });
 
-    await fireEvent.press(await screen.findByRole('button', { name: /3 sets · 1,500 kg/ }));
+    await pressButton(/3 sets · 1,500 kg/);
 
     expect(await screen.findByText('6 Oct 2025')).toBeOnTheScreen();
   });
@@ -101,7 +99,7 @@ describe('history', () => {
 
 describe('one-rep maxes', () => {
   async function enterSquat(kg: string) {
-    await fireEvent.press(await screen.findByRole('button', { name: /Back squat/ }));
+    await pressButton(/Back squat/);
     await fireEvent.changeText(screen.getByLabelText('Weight'), kg);
   }
 

@@ -4,7 +4,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { unavailableBilling } from '@/services/billing';
 import { usePreferencesStore } from '@/store/preferencesStore';
 import { addEntitlementRoutes } from '@dev/inMemoryApi/addEntitlementRoutes';
-import { advanceTime, renderApp, syncApp } from '@test/support/renderApp';
+import { pressButton, pressRadio } from '@test/support/pressControls';
+import { type AppOptions, renderApp, syncApp } from '@test/support/renderApp';
 
 const EXPIRED_TRIAL = {
   product: 'yearly',
@@ -17,12 +18,7 @@ const PENDING_MINOR = {
   parentEmail: 'parent@example.com',
 } as const;
 
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-  await advanceTime(0);
-}
-
-function renderPaywall(options: Parameters<typeof renderApp>[0] = {}) {
+function renderPaywall(options: AppOptions = {}) {
   return renderApp({
     url: '/week',
     account: { entitlement: null, hasUsedTrial: false },
@@ -52,7 +48,7 @@ describe('paywall', () => {
 
   test('opens the plan after a purchase', async () => {
     const { api } = await renderPaywall();
-    await fireEvent.press(await screen.findByRole('radio', { name: /Monthly/ }));
+    await pressRadio(/Monthly/);
 
     await pressButton('Subscribe');
 
@@ -150,7 +146,7 @@ describe('settings', () => {
   test('saves a new session length at once', async () => {
     const { api } = await renderApp({ url: '/settings/training' });
 
-    await fireEvent.press(screen.getByRole('radio', { name: '45 min' }));
+    await pressRadio('45 min');
     await syncApp();
 
     expect(api.listRecords('profile')).toEqual([expect.objectContaining({ sessionMinutes: 45 })]);
@@ -159,7 +155,7 @@ describe('settings', () => {
   test('stores the chosen theme', async () => {
     await renderApp({ url: '/settings' });
 
-    await fireEvent.press(screen.getByRole('radio', { name: 'Light' }));
+    await pressRadio('Light');
 
     expect(usePreferencesStore.getState().theme).toBe('light');
   });
@@ -197,7 +193,7 @@ describe('settings', () => {
     const app = await renderApp({ url: '/settings/position' });
     await syncApp();
     app.api.isOffline = true;
-    await fireEvent.press(screen.getByRole('radio', { name: 'Centres' }));
+    await pressRadio('Centres');
     await app.restart('/settings');
 
     await pressButton('Sign out');

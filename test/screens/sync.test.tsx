@@ -7,6 +7,7 @@ import { signIn, signOut } from '@/services/authentication';
 import { useAuthStore } from '@/store/authStore';
 import { createFixture, createSetLog } from '@test/factories/records';
 import { createCaseEvents } from '@test/factories/safety';
+import { pressButton } from '@test/support/pressControls';
 import { advanceTime, renderApp, syncApp } from '@test/support/renderApp';
 
 async function queueSets(setCount: number) {
@@ -54,7 +55,7 @@ test('removes a rejected record once the discard is confirmed', async () => {
   await queueSets(1);
   await syncApp();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await pressButton('Discard');
   await fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
 
   expect(await screen.findByText('All backed up')).toBeOnTheScreen();
@@ -76,7 +77,7 @@ test('syncs shortly after a write', async () => {
   const records = { extraFixtures: [createFixture({ id: 'game' })] };
   const { api } = await renderApp({ url: '/fixtures', records });
 
-  await fireEvent.press(screen.getByRole('button', { name: /Mark as missing/ }));
+  await pressButton(/Mark as missing/);
   await advanceTime(500);
 
   expect(api.listRecords('availability')).toMatchObject([{ id: 'game', status: 'missing' }]);
@@ -123,7 +124,7 @@ describe('a stored row that cannot be read', () => {
     const app = await launchWithCorruptRow();
     await app.repairRow();
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
     await advanceTime(0);
 
     expect(app.getPathname()).toBe('/');
@@ -132,7 +133,7 @@ describe('a stored row that cannot be read', () => {
   test('leaves the safety guidance in reach', async () => {
     const app = await launchWithCorruptRow();
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Hurt? Get safety advice now' }));
+    await pressButton('Hurt? Get safety advice now');
 
     expect(app.getPathname()).toBe('/guidance');
   });
@@ -140,8 +141,8 @@ describe('a stored row that cannot be read', () => {
   test('can be replaced from the backup', async () => {
     const app = await launchWithCorruptRow();
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Start again from my backup' }));
-    await fireEvent.press(screen.getByRole('button', { name: 'Clear and sign out' }));
+    await pressButton('Start again from my backup');
+    await pressButton('Clear and sign out');
     await advanceTime(0);
     await act(() => signIn(app.services, 'new-token', app.api.account));
     await syncApp();

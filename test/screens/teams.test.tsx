@@ -4,12 +4,12 @@ import { usePendingCodeStore } from '@/store/pendingCodeStore';
 import type { Team } from '@/types/records';
 import { addTeamRoutes, IN_MEMORY_PARTNER_CODE } from '@dev/inMemoryApi/addTeamRoutes';
 import { createFixture, createSeason, createTeam } from '@test/factories/records';
-import { pressButton } from '@test/support/pressControls';
-import { confirmPickerValue, renderApp, syncApp } from '@test/support/renderApp';
+import { pressButton, pressCheckbox, pressRadio } from '@test/support/pressControls';
+import { type AppOptions, confirmPickerValue, renderApp, syncApp } from '@test/support/renderApp';
 
 const RIVERSIDE = { team: createTeam(), fixtures: [createFixture()] };
 
-function renderWithDirectory(options: Parameters<typeof renderApp>[0] = {}) {
+function renderWithDirectory(options: AppOptions = {}) {
   return renderApp({
     url: '/teams/find',
     prepareApi: (api) => addTeamRoutes(api, [RIVERSIDE]),
@@ -23,7 +23,7 @@ function renderTeam(overrides: Partial<Team>) {
 }
 
 async function submitCode(code: string) {
-  await fireEvent.press(await screen.findByRole('radio', { name: 'I have a code' }));
+  await pressRadio('I have a code');
   await fireEvent.changeText(screen.getByLabelText('Invite or club code'), code);
   await pressButton('Join team');
 }
@@ -186,7 +186,7 @@ describe('season settings', () => {
   test('saves a new training night', async () => {
     const { api } = await renderApp({ url: '/settings/season' });
 
-    await fireEvent.press(screen.getByRole('checkbox', { name: 'Club training nights, Friday' }));
+    await pressCheckbox('Club training nights, Friday');
     await pressButton('Save season');
     await syncApp();
 

@@ -1,10 +1,9 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createPlanInput, createWeekSummary } from '@test/factories/planning';
 import {
   createCheckIn,
   createFixture,
-  createSaturdayFixtures,
   createSeason,
   createSession,
   createTeam,
@@ -14,24 +13,12 @@ import {
   createIllnessReport,
   createPainReport,
 } from '@test/factories/safety';
-import { advanceTime, renderApp, syncApp } from '@test/support/renderApp';
-
-type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
-
-function openToday({ records, ...options }: AppOptions = {}) {
-  return renderApp({
-    ...options,
-    records: { extraFixtures: createSaturdayFixtures(), ...records },
-  });
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from '@test/support/pressControls';
+import { advanceTime, renderApp, renderAppWithGames, syncApp } from '@test/support/renderApp';
 
 describe('each kind of day', () => {
   test('a session day lists the main lifts and starts the session', async () => {
-    const app = await openToday();
+    const app = await renderAppWithGames();
     expect(screen.getByText('Back squat')).toBeOnTheScreen();
 
     await pressButton('Start session');
@@ -40,25 +27,31 @@ describe('each kind of day', () => {
   });
 
   test('a club night names its time', async () => {
-    await openToday({ now: '2026-10-13T08:00:00', records: { sessions: [createSession()] } });
+    await renderAppWithGames({
+      now: '2026-10-13T08:00:00',
+      records: { sessions: [createSession()] },
+    });
 
     expect(screen.getByText('Today at 19:00')).toBeOnTheScreen();
   });
 
   test('a session on a club night is for the morning', async () => {
-    await openToday({ now: '2026-10-15T08:00:00', records: { sessions: [createSession()] } });
+    await renderAppWithGames({
+      now: '2026-10-15T08:00:00',
+      records: { sessions: [createSession()] },
+    });
 
     expect(screen.getByText('Morning · 2 days before the game')).toBeOnTheScreen();
   });
 
   test('the day before a game is a rest day', async () => {
-    await openToday({ now: '2026-10-16T08:00:00' });
+    await renderAppWithGames({ now: '2026-10-16T08:00:00' });
 
     expect(screen.getByText(/^Game tomorrow/)).toBeOnTheScreen();
   });
 
   test('match day opens the match warm-up', async () => {
-    const app = await openToday({ now: '2026-10-17T08:00:00' });
+    const app = await renderAppWithGames({ now: '2026-10-17T08:00:00' });
 
     await pressButton('Match warm-up');
 
@@ -66,7 +59,7 @@ describe('each kind of day', () => {
   });
 
   test('after kick-off, match day leads to Safety', async () => {
-    const app = await openToday({ now: '2026-10-17T17:00:00' });
+    const app = await renderAppWithGames({ now: '2026-10-17T17:00:00' });
 
     await pressButton('Took a knock?');
 
@@ -74,31 +67,34 @@ describe('each kind of day', () => {
   });
 
   test('a club night links to the next session', async () => {
-    await openToday({ now: '2026-10-13T08:00:00', records: { sessions: [createSession()] } });
+    await renderAppWithGames({
+      now: '2026-10-13T08:00:00',
+      records: { sessions: [createSession()] },
+    });
 
     expect(screen.getByText('Next: Power primer on Thursday')).toBeOnTheScreen();
   });
 
   test('a finished session shows as done', async () => {
-    await openToday({ records: { sessions: [createSession()] } });
+    await renderAppWithGames({ records: { sessions: [createSession()] } });
 
     expect(screen.getByText('Done today')).toBeOnTheScreen();
   });
 
   test('a break says when it ends', async () => {
-    await openToday({ now: '2026-12-21T08:00:00' });
+    await renderAppWithGames({ now: '2026-12-21T08:00:00' });
 
     expect(screen.getByText('Season break until Sun 3 Jan')).toBeOnTheScreen();
   });
 
   test('pre-season counts down to the season', async () => {
-    await openToday({ now: '2026-08-31T08:00:00' });
+    await renderAppWithGames({ now: '2026-08-31T08:00:00' });
 
     expect(screen.getByText('The season starts in 5 days')).toBeOnTheScreen();
   });
 
   test("after the season it asks for next season's dates", async () => {
-    const app = await openToday({ now: '2027-05-03T08:00:00' });
+    const app = await renderAppWithGames({ now: '2027-05-03T08:00:00' });
 
     await pressButton("Set next season's dates");
 
@@ -106,7 +102,7 @@ describe('each kind of day', () => {
   });
 
   test('with no fixtures it asks for games', async () => {
-    const app = await openToday({ records: { extraFixtures: [] } });
+    const app = await renderAppWithGames({ records: { extraFixtures: [] } });
 
     await pressButton('Add games');
 
@@ -121,7 +117,7 @@ describe('a missed session', () => {
   };
 
   test('can be done today', async () => {
-    await openToday(options);
+    await renderAppWithGames(options);
 
     await pressButton('Do it today');
 
@@ -129,7 +125,7 @@ describe('a missed session', () => {
   });
 
   test('can be skipped', async () => {
-    await openToday(options);
+    await renderAppWithGames(options);
 
     await pressButton('Skip');
 
@@ -141,7 +137,7 @@ describe('a red check-in', () => {
   const records = { checkIns: [createCheckIn({ colour: 'red' })] };
 
   test('moves the session to tomorrow', async () => {
-    await openToday({ records });
+    await renderAppWithGames({ records });
 
     await pressButton('Move to tomorrow');
 
@@ -149,7 +145,7 @@ describe('a red check-in', () => {
   });
 
   test('swaps in the recovery version', async () => {
-    await openToday({ records });
+    await renderAppWithGames({ records });
 
     await pressButton('Recovery version');
 
@@ -157,7 +153,7 @@ describe('a red check-in', () => {
   });
 
   test('does not offer a tomorrow that is the day before a game', async () => {
-    await openToday({
+    await renderAppWithGames({
       now: '2026-10-15T08:00:00',
       records: { checkIns: [createCheckIn({ date: '2026-10-15', colour: 'red' })] },
     });
@@ -169,7 +165,7 @@ describe('a red check-in', () => {
   test.each(['Move to tomorrow', 'Recovery version'])(
     'Override after "%s" restores the session and marks the check-in',
     async (choice) => {
-      const app = await openToday({ records });
+      const app = await renderAppWithGames({ records });
       await pressButton(choice);
 
       await pressButton('Override');
@@ -183,7 +179,7 @@ describe('a red check-in', () => {
 
 describe('safety and access', () => {
   test('a head injury takes the session away and marks the next game', async () => {
-    await openToday({
+    await renderAppWithGames({
       records: { headInjuryEvents: [createHeadInjuryEvent('opened', 0, { time: '07:00' })] },
     });
 
@@ -192,7 +188,7 @@ describe('safety and access', () => {
   });
 
   test('a symptom check opened from Today ends on Safety', async () => {
-    const app = await openToday({
+    const app = await renderAppWithGames({
       records: { headInjuryEvents: [createHeadInjuryEvent('opened', 0, { time: '07:00' })] },
     });
 
@@ -204,7 +200,7 @@ describe('safety and access', () => {
   });
 
   test('a player who has had no trial is offered one', async () => {
-    const app = await openToday({ account: { entitlement: null, hasUsedTrial: false } });
+    const app = await renderAppWithGames({ account: { entitlement: null, hasUsedTrial: false } });
 
     await pressButton('Try it free');
 
@@ -212,7 +208,7 @@ describe('safety and access', () => {
   });
 
   test('a head cold offers the recovery version', async () => {
-    await openToday({
+    await renderAppWithGames({
       records: {
         illnessReports: [
           createIllnessReport({ symptoms: ['runnyNose'], reportedAt: '2026-10-12T06:00:00Z' }),
@@ -226,7 +222,7 @@ describe('safety and access', () => {
   });
 
   test('an unpaid player sees the next game and no exercises', async () => {
-    await openToday({ account: { entitlement: null } });
+    await renderAppWithGames({ account: { entitlement: null } });
 
     expect(screen.getByText('Holt')).toBeOnTheScreen();
     expect(screen.queryByText('Back squat')).toBeNull();
@@ -248,7 +244,7 @@ describe('the summary of the week', () => {
   });
 
   test('is stored for this week and the next', async () => {
-    const app = await openToday();
+    const app = await renderAppWithGames();
 
     await advanceTime(1000);
 
@@ -259,7 +255,7 @@ describe('the summary of the week', () => {
   });
 
   test("is not rewritten in answer to another phone's", async () => {
-    const app = await openToday();
+    const app = await renderAppWithGames();
     await advanceTime(1000);
     const otherSummary = createWeekSummary(
       createPlanInput({ seasons: [createSeason({ unavailableWeekdays: [0] })] }),
@@ -278,7 +274,7 @@ test('a session that pain has left with no exercise says to rest and cannot be s
     createPainReport({ id: area, area, score: 8 }),
   );
 
-  await openToday({ records: { painReports } });
+  await renderAppWithGames({ records: { painReports } });
 
   expect(screen.getByText('Pain rules out every exercise, so rest instead.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start session' })).toBeNull();

@@ -2,13 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { signIn, signOut } from '@/services/authentication';
 import { IN_MEMORY_TOKEN } from '@dev/inMemoryApi/addAccountRoutes';
-import {
-  createCheckIn,
-  createDecision,
-  createSaturdayFixtures,
-  createSession,
-  createSlot,
-} from '@test/factories/records';
+import { createCheckIn, createDecision, createSession, createSlot } from '@test/factories/records';
 import {
   createCaseEvents,
   createHeadInjuryEvent,
@@ -16,9 +10,7 @@ import {
   createPainReport,
 } from '@test/factories/safety';
 import { pressButton } from '@test/support/pressControls';
-import { advanceTime, renderApp, syncApp } from '@test/support/renderApp';
-
-type AppOptions = Parameters<typeof renderApp>[0];
+import { advanceTime, type AppOptions, renderAppWithGames, syncApp } from '@test/support/renderApp';
 
 const PREVIEW_URL = '/plan/2026-10-12:strength:0';
 const SATURDAY = '2026-10-17T14:00:00';
@@ -26,15 +18,8 @@ const STARTED_SESSION = createSession({ id: 'started', finishedAt: null });
 const TRAINING_CONTROLS =
   /Start|Resume|Open session|Do it today|Log set|warm-up|Override|Add prehab|^Move /i;
 
-function renderSeason({ records, ...options }: AppOptions = {}) {
-  return renderApp({
-    ...options,
-    records: { extraFixtures: createSaturdayFixtures(), ...records },
-  });
-}
-
 function renderOpenCase({ records, ...options }: AppOptions = {}) {
-  return renderSeason({
+  return renderAppWithGames({
     ...options,
     records: { headInjuryEvents: createCaseEvents(1), ...records },
   });
@@ -60,7 +45,7 @@ const TRAINING_PATHS: [string, AppOptions][] = [
 
 describe.each(TRAINING_PATHS)('%s', (_path, options) => {
   test('offers training without a lock', async () => {
-    await renderSeason(options);
+    await renderAppWithGames(options);
 
     expect(await screen.findAllByRole('button', { name: TRAINING_CONTROLS })).not.toHaveLength(0);
   });
@@ -79,7 +64,7 @@ describe.each(TRAINING_PATHS)('%s', (_path, options) => {
     ],
     ['a fever', { illnessReports: [createIllnessReport()] }],
   ])('is paused by %s', async (_cause, records) => {
-    await renderSeason({ ...options, records: { ...options.records, ...records } });
+    await renderAppWithGames({ ...options, records: { ...options.records, ...records } });
 
     await expectLock('Training paused');
   });
@@ -120,7 +105,7 @@ test('a notification from before the injury opens the lock', async () => {
 });
 
 test('a case from a second phone stops the session in progress', async () => {
-  const { api } = await renderSeason({
+  const { api } = await renderAppWithGames({
     url: '/session/started',
     records: { sessions: [STARTED_SESSION] },
   });
@@ -145,7 +130,7 @@ test.each(['/week', '/fixtures'])('%s marks rugby as not cleared', async (url) =
 });
 
 test('a case opened offline survives a restart', async () => {
-  const app = await renderSeason({ url: '/head-injury/report' });
+  const app = await renderAppWithGames({ url: '/head-injury/report' });
   app.api.isOffline = true;
 
   await pressButton('Confirm and lock training');
@@ -155,7 +140,7 @@ test('a case opened offline survives a restart', async () => {
 });
 
 test('a case opened offline survives signing out and in', async () => {
-  const app = await renderSeason({ url: '/head-injury/report' });
+  const app = await renderAppWithGames({ url: '/head-injury/report' });
   app.api.isOffline = true;
   await pressButton('Confirm and lock training');
   await advanceTime(0);
@@ -168,7 +153,7 @@ test('a case opened offline survives signing out and in', async () => {
 
 test('symptoms from a second phone lock a closed case again', async () => {
   const headInjuryEvents = [...createCaseEvents(6), createHeadInjuryEvent('doctorCleared', 21)];
-  const { api } = await renderSeason({
+  const { api } = await renderAppWithGames({
     now: '2026-11-02T09:00:00',
     account: {
       entitlement: { product: 'yearly', status: 'active', expiresAt: '2027-10-12T08:00:00Z' },
@@ -187,7 +172,7 @@ test('an illness pause lifts by itself when its time is up', async () => {
   const illnessReports = [
     createIllnessReport({ reportedAt: '2026-10-10T07:00:00Z', endedAt: '2026-10-11T07:01:00Z' }),
   ];
-  await renderSeason({ records: { illnessReports } });
+  await renderAppWithGames({ records: { illnessReports } });
   await screen.findByText('Training resumes Mon 12 Oct at 08:01');
 
   await advanceTime(90_000);
@@ -199,7 +184,7 @@ test('a red flag removes its exercises from the session in progress', async () =
   const slots = [createSlot(), createSlot({ id: 'push', exerciseId: 'benchPress' })];
   const painReports = [createPainReport({ redFlags: ['deformity'] })];
 
-  await renderSeason({
+  await renderAppWithGames({
     url: '/session/started',
     records: { sessions: [{ ...STARTED_SESSION, slots }], painReports },
   });
@@ -211,7 +196,7 @@ test('a red flag removes its exercises from the session in progress', async () =
 test('a red flag replaces the match warm-up', async () => {
   const painReports = [createPainReport({ redFlags: ['deformity'] })];
 
-  await renderSeason({ url: '/match-warm-up', now: SATURDAY, records: { painReports } });
+  await renderAppWithGames({ url: '/match-warm-up', now: SATURDAY, records: { painReports } });
 
   await expectLock("Don't play on it");
 });

@@ -2,33 +2,18 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { createPlanInput, createWeekSummary } from '@test/factories/planning';
-import {
-  createFixture,
-  createSaturdayFixtures,
-  createSeason,
-  createSession,
-  TODAY,
-} from '@test/factories/records';
+import { createFixture, createSeason, createSession, TODAY } from '@test/factories/records';
 import { createHeadInjuryEvent } from '@test/factories/safety';
-import { advanceTime, renderApp } from '@test/support/renderApp';
-
-type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
+import { pressButton, pressRadio } from '@test/support/pressControls';
+import { advanceTime, type AppOptions, renderAppWithGames } from '@test/support/renderApp';
 
 const ROW_HEIGHT = 60;
 const STRENGTH_KEY = `${TODAY}:strength:0`;
 const PREVIEW_URL = `/plan/${STRENGTH_KEY}`;
 const HEAD_INJURY = { headInjuryEvents: [createHeadInjuryEvent('opened', 0, { time: '07:00' })] };
 
-function openApp({ url = '/week', records, ...options }: AppOptions = {}) {
-  return renderApp({
-    ...options,
-    url,
-    records: { extraFixtures: createSaturdayFixtures(), ...records },
-  });
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
+function openWeek(options: AppOptions = {}) {
+  return renderAppWithGames({ url: '/week', ...options });
 }
 
 /** Drags Monday's strength session down by `dayCount` rows and releases it. */
@@ -49,7 +34,7 @@ async function dragStrength(dayCount: number) {
 
 describe('Week', () => {
   test('shows club nights, the game and the sessions on their days', async () => {
-    await openApp();
+    await openWeek();
 
     const thursday = within(screen.getByLabelText('Thursday 15 October'));
     expect(thursday.getByText('Power primer')).toBeOnTheScreen();
@@ -60,7 +45,7 @@ describe('Week', () => {
   });
 
   test('a drag to a legal day moves the session', async () => {
-    await openApp();
+    await openWeek();
 
     await dragStrength(2);
 
@@ -68,7 +53,7 @@ describe('Week', () => {
   });
 
   test('a drag to the day before a game is refused with the reason', async () => {
-    await openApp();
+    await openWeek();
 
     await dragStrength(4);
 
@@ -78,7 +63,7 @@ describe('Week', () => {
   });
 
   test('"Move to…" moves a session without a drag', async () => {
-    await openApp();
+    await openWeek();
     await pressButton('Move Strength to another day');
 
     await pressButton(/^Wednesday 14 October/);
@@ -87,7 +72,7 @@ describe('Week', () => {
   });
 
   test('Undo puts a moved session back', async () => {
-    await openApp();
+    await openWeek();
     await dragStrength(2);
 
     await pressButton('Undo');
@@ -96,7 +81,7 @@ describe('Week', () => {
   });
 
   test('prehab can be added on a free day', async () => {
-    await openApp();
+    await openWeek();
     await pressButton('Add prehab');
 
     await pressButton(/^Wednesday 14 October/);
@@ -105,7 +90,7 @@ describe('Week', () => {
   });
 
   test('Override lifts the cut before a big game', async () => {
-    await openApp({ records: { extraFixtures: [createFixture({ importance: 'big' })] } });
+    await openWeek({ records: { extraFixtures: [createFixture({ importance: 'big' })] } });
 
     await pressButton('Override');
 
@@ -113,7 +98,7 @@ describe('Week', () => {
   });
 
   test('the next week is one tap away', async () => {
-    await openApp();
+    await openWeek();
 
     await pressButton('Next week');
 
@@ -121,7 +106,7 @@ describe('Week', () => {
   });
 
   test("Today's strip opens this week, whichever was open last", async () => {
-    await openApp({ url: '/week?start=2026-10-19' });
+    await openWeek({ url: '/week?start=2026-10-19' });
     await fireEvent.press(screen.getByRole('tab', { name: /Today/ }));
 
     await pressButton(/^This week/);
@@ -135,7 +120,7 @@ describe('Week', () => {
       weekSummaries: [createWeekSummary(createPlanInput())],
     };
 
-    await openApp({
+    await openWeek({
       url: `/week?start=${TODAY}`,
       now: '2027-04-12T08:00:00',
       account: {
@@ -151,27 +136,27 @@ describe('Week', () => {
   test.each(['nonsense', '2026-10-14', '9999-01-04'])(
     'a link with start=%s opens this week',
     async (start) => {
-      await openApp({ url: `/week?start=${start}` });
+      await openWeek({ url: `/week?start=${start}` });
 
       expect(screen.getByText('12–18 Oct')).toBeOnTheScreen();
     },
   );
 
   test('a head injury locks the sessions and marks club nights and the game', async () => {
-    await openApp({ records: HEAD_INJURY });
+    await openWeek({ records: HEAD_INJURY });
 
     expect(screen.getAllByText('Locked')).toHaveLength(3);
     expect(screen.getAllByText('Not cleared')).toHaveLength(3);
   });
 
   test('an unpaid player can open or move no session', async () => {
-    await openApp({ account: { entitlement: null } });
+    await openWeek({ account: { entitlement: null } });
 
     expect(screen.queryByRole('button', { name: /Strength|Power primer/ })).toBeNull();
   });
 
   test('a link to a session shows an unpaid player the paywall and no exercise', async () => {
-    await openApp({ url: PREVIEW_URL, account: { entitlement: null } });
+    await renderAppWithGames({ url: PREVIEW_URL, account: { entitlement: null } });
 
     expect(screen.getByText('Unlock your week')).toBeOnTheScreen();
     expect(screen.queryByText('Back squat')).toBeNull();
@@ -180,15 +165,15 @@ describe('Week', () => {
 
 describe('the session preview', () => {
   test('Home swaps the barbell for a backpack', async () => {
-    await openApp({ url: PREVIEW_URL });
+    await renderAppWithGames({ url: PREVIEW_URL });
 
-    await fireEvent.press(screen.getByRole('radio', { name: 'Home' }));
+    await pressRadio('Home');
 
     expect(screen.getByText('Backpack squat')).toBeOnTheScreen();
   });
 
   test('a skipped session can be put back', async () => {
-    await openApp({ url: PREVIEW_URL });
+    await renderAppWithGames({ url: PREVIEW_URL });
     await pressButton('Skip');
 
     await pressButton('Put it back');
@@ -197,8 +182,8 @@ describe('the session preview', () => {
   });
 
   test('"Undo my changes" restores the length', async () => {
-    await openApp({ url: PREVIEW_URL });
-    await fireEvent.press(screen.getByRole('radio', { name: '45' }));
+    await renderAppWithGames({ url: PREVIEW_URL });
+    await pressRadio('45');
 
     await pressButton('Undo my changes');
 
@@ -206,7 +191,11 @@ describe('the session preview', () => {
   });
 
   test('a link shows the lock, not the exercises or the paywall', async () => {
-    await openApp({ url: PREVIEW_URL, account: { entitlement: null }, records: HEAD_INJURY });
+    await renderAppWithGames({
+      url: PREVIEW_URL,
+      account: { entitlement: null },
+      records: HEAD_INJURY,
+    });
 
     expect(screen.getByText('Training locked')).toBeOnTheScreen();
     expect(screen.queryByText('Back squat')).toBeNull();
@@ -215,7 +204,7 @@ describe('the session preview', () => {
   test.each([`${TODAY}:speed:0`, 'nonsense'])(
     'a link to %s says that it is not in the plan',
     async (key) => {
-      await openApp({ url: `/plan/${key}` });
+      await renderAppWithGames({ url: `/plan/${key}` });
 
       expect(screen.getByText('Not in your plan')).toBeOnTheScreen();
     },
@@ -224,7 +213,7 @@ describe('the session preview', () => {
 
 describe('the season view', () => {
   test('lists each week with its game and sessions', async () => {
-    await openApp({ url: '/season' });
+    await renderAppWithGames({ url: '/season' });
 
     expect(
       await screen.findByRole('button', { name: /^Week of 19 Oct\. Shelford \(H\)\. 2 sessions/ }),
@@ -232,7 +221,7 @@ describe('the season view', () => {
   });
 
   test('shows earlier weeks on request', async () => {
-    await openApp({ url: '/season' });
+    await renderAppWithGames({ url: '/season' });
 
     await pressButton('Show 14 earlier weeks');
 
@@ -246,7 +235,10 @@ describe('the season view', () => {
       seasonEnd: '2026-04-25',
       breaks: [],
     });
-    await openApp({ url: '/season', records: { seasons: [createSeason(), lastSeason] } });
+    await renderAppWithGames({
+      url: '/season',
+      records: { seasons: [createSeason(), lastSeason] },
+    });
 
     await pressButton('Previous season');
 

@@ -18,9 +18,15 @@ import { InMemoryApi } from '@dev/inMemoryApi/InMemoryApi';
 import { createFakeMotionSensor } from '@dev/motionSensor.fake';
 import { createFakeNotifications } from '@dev/notifications.fake';
 import { plainTokenStorage } from '@dev/tokenStorage.fake';
-import { createAccount, createProfile, createSeason, TODAY } from '@test/factories/records';
+import {
+  createAccount,
+  createProfile,
+  createSaturdayFixtures,
+  createSeason,
+  TODAY,
+} from '@test/factories/records';
 
-interface AppOptions {
+export interface AppOptions {
   url?: string;
   /** Local time at launch. The clock then follows Jest's fake timers. */
   now?: string;
@@ -126,4 +132,14 @@ export async function renderApp(options: AppOptions = {}) {
       view = await launch(initialUrl);
     },
   };
+}
+
+export type App = Awaited<ReturnType<typeof renderApp>>;
+
+/** Like `renderApp`, for a player with a game every Saturday. */
+export function renderAppWithGames({ records, ...options }: AppOptions = {}) {
+  return renderApp({
+    ...options,
+    records: { extraFixtures: createSaturdayFixtures(), ...records },
+  });
 }
