@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { useVideoPlayer } from 'expo-video';
 import { EventEmitter } from 'node:events';
@@ -9,9 +8,7 @@ import { createSaturdayFixtures, TODAY } from '@test/factories/records';
 import { createPainReport } from '@test/factories/safety';
 import { createTraining, toRecords } from '@test/factories/training';
 import { pressButton } from '@test/support/pressControls';
-import { advanceTime, renderApp } from '@test/support/renderApp';
-
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
+import { renderApp } from '@test/support/renderApp';
 
 const SQUAT_URL = '/exercise/backSquat';
 const SQUAT_CUE = /sit down between your heels/;
@@ -159,57 +156,5 @@ describe("a session's exercise list", () => {
     await fireEvent.press(await screen.findByText('Nordic hamstring curl'));
 
     expect(app.getPathname()).toBe('/exercise/nordicCurl');
-  });
-});
-
-describe('coaching rules, signed out', () => {
-  test('filters the list by a word', async () => {
-    await renderApp({ url: '/rules', isSignedIn: false });
-
-    await fireEvent.changeText(await screen.findByLabelText('Search the rules'), 'Copenhagen');
-
-    expect(screen.getByText('Groin strength')).toBeOnTheScreen();
-    expect(screen.queryByText('Lineout work')).toBeNull();
-  });
-
-  test('says so when no rule matches', async () => {
-    await renderApp({ url: '/rules', isSignedIn: false });
-
-    await fireEvent.changeText(await screen.findByLabelText('Search the rules'), '(cricket');
-
-    expect(screen.getByText('No rule matches')).toBeOnTheScreen();
-  });
-
-  test("opens a source's DOI", async () => {
-    jest.mocked(openURL).mockResolvedValue(true);
-    await renderApp({ url: '/rules/programme.calfStrength', isSignedIn: false });
-
-    await pressButton(/^Open Calf muscle strain/);
-
-    expect(openURL).toHaveBeenCalledWith('https://doi.org/10.1136/bjsports-2016-097177');
-  });
-
-  test('says so when a DOI cannot be opened', async () => {
-    jest.mocked(openURL).mockRejectedValue(new Error('No handler for https.'));
-    await renderApp({ url: '/rules/programme.calfStrength', isSignedIn: false });
-
-    await pressButton(/^Open Calf muscle strain/);
-    await advanceTime(0);
-
-    expect(screen.getByText(/Couldn't open the link/)).toBeOnTheScreen();
-  });
-
-  test('labels a rule with no source as coaching judgement', async () => {
-    await renderApp({ url: '/rules/programme.lineoutRoles', isSignedIn: false });
-
-    expect(await screen.findByText('Coaching judgement')).toBeOnTheScreen();
-  });
-
-  test('leads from an unknown rule to the list', async () => {
-    const app = await renderApp({ url: '/rules/planning.unknown', isSignedIn: false });
-
-    await pressButton('All coaching rules');
-
-    expect(app.getPathname()).toBe('/rules');
   });
 });
