@@ -5,22 +5,18 @@ import { expect, type Page, test } from '@playwright/test';
 import { createSaturdayFixtures, createSession, createSetLog } from '@test/factories/records';
 
 import {
-  askParent,
+  requestParentApproval,
   completeAboutStep,
   completeProfileSteps,
   createEmailAddress,
   findParentLink,
-  pressButton,
   registerPasskey,
   signInWithPasscode,
   signInWithPasskey,
 } from './support/accounts';
 import { launchApp, openTab } from './support/app';
 import { callApi, createPlayer } from './support/backend';
-
-function getHeading(page: Page, name: string | RegExp) {
-  return page.getByRole('heading', { name });
-}
+import { getHeading, pressButton } from './support/controls';
 
 function getStrengthSession(page: Page) {
   return page.getByRole('button', { name: /Strength/ }).first();
@@ -80,7 +76,7 @@ test("acceptance 10: a 14-year-old's plan unlocks when a parent approves", async
   await launchApp(page);
   await signInWithPasscode(page, account.email);
   await completeAboutStep(page, '2012-03-14');
-  await askParent(page, parentEmail);
+  await requestParentApproval(page, parentEmail);
   await pressButton(page, 'Carry on setting up');
   await completeProfileSteps(page);
   await pressButton(page, 'Skip for now');

@@ -2,9 +2,9 @@ import { expect, test } from '@playwright/test';
 
 import { createFixture } from '@test/factories/records';
 
-import { pressButton } from './support/accounts';
-import { launchApp } from './support/app';
+import { createSecondPhone, launchApp } from './support/app';
 import { putRecords } from './support/backend';
+import { pressButton, pressRadio } from './support/controls';
 import { chooseFile, CLUB_CALENDAR, pasteFixtures } from './support/fixtureImport';
 import { createMember, createOrganisedTeam, getFixtureRow } from './support/teams';
 
@@ -32,7 +32,7 @@ test("an organiser picks a team from the club's calendar and shifts its times", 
   await launchApp(page, { player: organiser, path: '/fixtures/import' });
 
   await chooseFile(page, 'club.ics', CLUB_CALENDAR);
-  await page.getByRole('radio', { name: 'Otters' }).click();
+  await pressRadio(page, 'Otters');
   await pressButton(page, 'Continue');
   await pressButton(page, 'Use the kick-off times');
   await page.getByRole('button', { name: 'Kick-offs 2 h later' }).waitFor();
@@ -49,7 +49,7 @@ test('a teammate is still missing a game that an import moves', async ({ page, b
   await putRecords(member, {
     availability: [{ id: holt.id, status: 'missing', importance: null }],
   });
-  const memberPage = await (await browser.newContext()).newPage();
+  const memberPage = await createSecondPhone(browser);
   await launchApp(memberPage, { player: member, path: '/fixtures' });
   await launchApp(page, { player: organiser, path: '/fixtures/import' });
 

@@ -8,21 +8,21 @@ import {
   completeAboutStep,
   completeProfileSteps,
   createEmailAddress,
-  pressButton,
   signInWithPasscode,
 } from './support/accounts';
-import { launchApp, openTab, pickValue, restartAppAt } from './support/app';
-import { finishEarly, startSession } from './support/session';
+import { createSecondPhone, launchApp, openTab, pickValue, restartAppAt } from './support/app';
+import { pressButton, pressRadio } from './support/controls';
+import { finishSessionEarly, startSession } from './support/session';
 import { createOrganisedTeam } from './support/teams';
 import { getDayRow } from './support/week';
 
 async function completeProfileWithSquatMax(page: Page) {
-  await page.getByRole('radio', { name: 'Front row' }).click();
-  await page.getByRole('radio', { name: 'Lifter' }).click();
+  await pressRadio(page, 'Front row');
+  await pressRadio(page, 'Lifter');
   await pressButton(page, 'Continue');
-  await page.getByRole('radio', { name: '75 min' }).click();
+  await pressRadio(page, '75 min');
   await pressButton(page, 'Continue');
-  await page.getByRole('radio', { name: /^Tested/ }).click();
+  await pressRadio(page, /^Tested/);
   await page.getByRole('textbox', { name: 'Back squat' }).fill('130');
   await pressButton(page, 'Continue');
 }
@@ -107,7 +107,7 @@ test('a new player gets a plan, logs a session, and finds it after a restart and
       await expect(page.getByRole('heading', { name: `Set ${setNumber}` })).toBeVisible();
       await page.getByRole('button', { name: 'Log set at effort 8' }).click();
     }
-    await finishEarly(page);
+    await finishSessionEarly(page);
     await pressButton(page, 'Done');
     await expect(page.getByText('Done today')).toBeVisible();
   });
@@ -118,7 +118,7 @@ test('a new player gets a plan, logs a session, and finds it after a restart and
   });
 
   await test.step('the session reaches a second phone', async () => {
-    const secondPhone = await (await browser.newContext()).newPage();
+    const secondPhone = await createSecondPhone(browser);
     await launchApp(secondPhone);
     await signInWithPasscode(secondPhone, email);
     await expectLoggedSquats(secondPhone);
@@ -135,7 +135,7 @@ test('a new player with an invite code reaches a plan around the team fixtures',
   await signInWithPasscode(page, createEmailAddress());
   await completeAboutStep(page, '2001-03-14');
   await completeProfileSteps(page);
-  await page.getByRole('radio', { name: 'I have a code' }).click();
+  await pressRadio(page, 'I have a code');
   await page.getByLabel('Invite or club code').fill(team.inviteCode);
   await pressButton(page, 'Join team');
   await pressButton(page, 'Build my plan');

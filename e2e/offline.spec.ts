@@ -1,11 +1,10 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { createSaturdayFixtures } from '@test/factories/records';
-
 import { launchApp, openTab, setOffline } from './support/app';
-import { createPlayer, listRecords } from './support/backend';
+import { createPlayerWithGames, listRecords } from './support/backend';
 import { setRatings } from './support/checkIn';
-import { pressButton, reportHeadInjury, tickCheckbox } from './support/safety';
+import { pressButton, pressCheckbox, pressRadio } from './support/controls';
+import { reportHeadInjury } from './support/safety';
 
 async function completeCheckIn(page: Page) {
   await pressButton(page, /Morning check-in/);
@@ -17,18 +16,18 @@ async function completeCheckIn(page: Page) {
 
 async function reportKneePain(page: Page) {
   await pressButton(page, 'Report pain');
-  await page.getByRole('radio', { name: 'Knee' }).click();
+  await pressRadio(page, 'Knee');
   await pressButton(page, 'Continue');
-  await page.getByRole('radio', { name: '2 out of 10' }).click();
+  await pressRadio(page, '2 out of 10');
   await pressButton(page, 'Continue');
-  await tickCheckbox(page, 'It locks or gives way');
+  await pressCheckbox(page, 'It locks or gives way');
   await pressButton(page, 'Save and get advice');
   await pressButton(page, 'Done');
 }
 
 async function reportFever(page: Page) {
   await pressButton(page, "I'm unwell");
-  await tickCheckbox(page, 'Fever or chills');
+  await pressCheckbox(page, 'Fever or chills');
   await pressButton(page, 'Save and get advice');
   await pressButton(page, 'Done');
 }
@@ -37,7 +36,7 @@ test('a morning with no network works from a cold start, and uploads on reconnec
   page,
 }) => {
   test.slow();
-  const player = await createPlayer({ records: { extraFixtures: createSaturdayFixtures() } });
+  const player = await createPlayerWithGames();
   await launchApp(page, { player, path: '/fixtures' });
   await setOffline(page, true);
 

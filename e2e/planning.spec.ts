@@ -1,15 +1,14 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { createProfile, createSaturdayFixtures } from '@test/factories/records';
+import { createProfile } from '@test/factories/records';
 
-import { launchApp, openTab } from './support/app';
-import { createPlayer, listRecords, type Records } from './support/backend';
-import { getCentre, getDayRow, liftSession, swipe } from './support/week';
+import { createSecondPhone, launchApp, openTab } from './support/app';
+import { createPlayerWithGames, listRecords, type Records } from './support/backend';
+import { pressRadio } from './support/controls';
+import { getCentre, getDayRow, startSessionDrag, swipeVertically } from './support/week';
 
 async function openWeek(page: Page, records: Records = {}) {
-  const player = await createPlayer({
-    records: { extraFixtures: createSaturdayFixtures(), ...records },
-  });
+  const player = await createPlayerWithGames(records);
   await launchApp(page, { player });
   await openTab(page, 'Week');
   await expect(getDayRow(page, 'Monday')).toContainText('Strength');
@@ -32,7 +31,7 @@ test('acceptance 3: dragging strength onto the Friday before a game is refused w
 }) => {
   await openWeek(page);
 
-  await liftSession(page, 'Strength', getDayRow(page, 'Friday'));
+  await startSessionDrag(page, 'Strength', getDayRow(page, 'Friday'));
   await page.mouse.up();
 
   await expect(getDayRow(page, 'Friday')).toContainText(
@@ -49,7 +48,7 @@ test('acceptance 6: 45 minutes keeps Nordic curls and neck work and trims the re
   await expect(page.getByRole('link', { name: /^Overhead press/ })).toBeVisible();
 
   await page.goto('/settings/training');
-  await page.getByRole('radio', { name: /45/ }).click();
+  await pressRadio(page, /45/);
   await page.goto('/week');
   await page.getByRole('button', { name: /^Strength, Monday/ }).click();
 
@@ -63,7 +62,7 @@ test('acceptance 6: 45 minutes keeps Nordic curls and neck work and trims the re
 test('a drag lights the legal days', async ({ page }) => {
   await openWeek(page);
 
-  await liftSession(page, 'Strength', getDayRow(page, 'Friday'));
+  await startSessionDrag(page, 'Strength', getDayRow(page, 'Friday'));
 
   await expect(page.getByTestId('legal-day')).toHaveCount(2);
   await expect(getDayRow(page, 'Wednesday').getByTestId('legal-day')).toBeVisible();
@@ -72,7 +71,7 @@ test('a drag lights the legal days', async ({ page }) => {
 test('a drag to a legal day moves the session and reaches the server', async ({ page }) => {
   const player = await openWeek(page);
 
-  await liftSession(page, 'Strength', getDayRow(page, 'Wednesday'));
+  await startSessionDrag(page, 'Strength', getDayRow(page, 'Wednesday'));
   await page.mouse.up();
 
   await expect(getDayRow(page, 'Wednesday')).toContainText('Strength');
@@ -101,7 +100,7 @@ test('a finger drags a session by its handle without scrolling the week', async 
   const start = await getCentre(page.getByRole('button', { name: 'Move Strength to another day' }));
   const end = await getCentre(getDayRow(page, 'Wednesday'));
 
-  await swipe(page, start, end.y);
+  await swipeVertically(page, start, end.y);
 
   await expect(getDayRow(page, 'Wednesday')).toContainText('Strength');
 });
@@ -111,7 +110,7 @@ test('a finger that swipes over a card scrolls the week', async ({ page }) => {
   await openWeek(page);
   const start = await getCentre(page.getByRole('button', { name: /^Power primer, Thursday/ }));
 
-  await swipe(page, start, start.y - 200);
+  await swipeVertically(page, start, start.y - 200);
 
   await expect(page.getByRole('button', { name: 'Next week' })).not.toBeInViewport();
 });
@@ -139,10 +138,10 @@ test('a week in the season view opens in Week', async ({ page }) => {
 
 test('two phones settle on one summary of the week', async ({ page, browser }) => {
   const player = await openWeek(page);
-  const secondPage = await (await browser.newContext()).newPage();
+  const secondPage = await createSecondPhone(browser);
   await launchApp(secondPage, { player, path: '/week' });
 
-  await liftSession(page, 'Strength', getDayRow(page, 'Wednesday'));
+  await startSessionDrag(page, 'Strength', getDayRow(page, 'Wednesday'));
   await page.mouse.up();
 
   await expect(getDayRow(secondPage, 'Wednesday')).toContainText('Strength');

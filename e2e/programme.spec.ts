@@ -1,13 +1,13 @@
 import { expect, test } from '@playwright/test';
 
-import { createFixture, createSaturdayFixtures } from '@test/factories/records';
+import { createFixture } from '@test/factories/records';
 
 import { launchApp, pickValue } from './support/app';
-import { createPlayer } from './support/backend';
+import { createPlayer, createPlayerWithGames } from './support/backend';
 import { blockClipDownloads, uploadClip } from './support/clips';
 
 test("a session's exercise leads to its cues, its rule and the rule's source", async ({ page }) => {
-  const player = await createPlayer({ records: { extraFixtures: createSaturdayFixtures() } });
+  const player = await createPlayerWithGames();
   await launchApp(page, { player, path: '/plan/2026-10-12:strength:0' });
 
   await page.getByRole('link', { name: /^Nordic hamstring curl/ }).click();

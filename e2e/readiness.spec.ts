@@ -2,12 +2,13 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { createProgressRecords } from '@test/factories/progress';
 import { createCheckInHistory } from '@test/factories/readiness';
-import { createSaturdayFixtures } from '@test/factories/records';
 
 import { launchApp, openTab, restartAppAt } from './support/app';
-import { createPlayer, listRecords } from './support/backend';
+import { createPlayer, createPlayerWithGames, listRecords } from './support/backend';
 import { JUMP_TEST_TIMEOUT_MILLISECONDS, setRatings } from './support/checkIn';
+import { getButton } from './support/controls';
 import { START_TIME } from './support/environment';
+import { swipeVertically } from './support/week';
 
 const WORST_RATINGS = { sleep: 1, soreness: 1, energy: 1, mood: 1 };
 
@@ -19,16 +20,10 @@ async function startCheckIn(page: Page) {
     energy: [3, 3, 2, 3, 4, 3, 3][index],
     jumpsCm: [34 + (index % 3)],
   }));
-  const player = await createPlayer({
-    records: { extraFixtures: createSaturdayFixtures(), checkIns },
-  });
+  const player = await createPlayerWithGames({ checkIns });
   await launchApp(page, { player });
   await page.getByRole('button', { name: /Morning check-in/ }).click();
   return player;
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
 }
 
 async function submitRatings(page: Page, ratings: Parameters<typeof setRatings>[1]) {
@@ -139,15 +134,9 @@ test.describe('a chart on Progress', () => {
   test('leaves a vertical drag to the scroll view', async ({ page }) => {
     const chart = await openSquatChart(page);
     const { x, y, width, height } = await chart.boundingBox();
-    const browserSession = await page.context().newCDPSession(page);
+    const start = { x: x + width / 2, y: y + height / 2 };
 
-    for (let step = 0; step <= 10; step += 1) {
-      await browserSession.send('Input.dispatchTouchEvent', {
-        type: step === 0 ? 'touchStart' : 'touchMove',
-        touchPoints: [{ x: x + width / 2, y: y + height / 2 - 15 * step }],
-      });
-    }
-    await browserSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await swipeVertically(page, start, start.y - 150);
 
     await expect.poll(async () => (await chart.boundingBox()).y).toBeLessThan(y - 100);
     await expect(chart).toHaveAttribute('aria-valuetext', /^8 Oct 2026/);

@@ -3,15 +3,12 @@ import { expect, type Page, test } from '@playwright/test';
 import { createSaturdayFixtures } from '@test/factories/records';
 import { createCaseEvents, getCaseInstant } from '@test/factories/safety';
 
-import { launchApp, openTab, restartAppAt, setOffline } from './support/app';
+import { createSecondPhone, launchApp, openTab, restartAppAt, setOffline } from './support/app';
 import { createPlayer, listRecords } from './support/backend';
-import { completeClearCheck, pressButton, reportHeadInjury, tickCheckbox } from './support/safety';
+import { getVisibleText, pressButton, pressCheckbox, pressRadio } from './support/controls';
+import { completeClearCheck, reportHeadInjury } from './support/safety';
 
 const SEASON_RECORDS = { extraFixtures: createSaturdayFixtures() };
-
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
-}
 
 async function expectLock(page: Page) {
   await expect(page.getByRole('heading', { name: 'Training locked' }).first()).toBeVisible();
@@ -51,7 +48,7 @@ test('a case opened offline stops a second phone’s session once it syncs', asy
   browser,
 }) => {
   const player = await createPlayer({ records: SEASON_RECORDS });
-  const secondPhone = await (await browser.newContext()).newPage();
+  const secondPhone = await createSecondPhone(browser);
   await launchApp(secondPhone, { player });
   await pressButton(secondPhone, 'Start session');
   await launchApp(page, { player, path: '/safety' });
@@ -77,7 +74,7 @@ test('a doctor’s clearance unlocks the plan at 60% of its sets', async ({ page
 
   await pressButton(page, 'Open return timeline');
   await pressButton(page, 'A doctor has cleared me');
-  await tickCheckbox(page, 'A doctor has examined me');
+  await pressCheckbox(page, 'A doctor has examined me');
   await pressButton(page, 'Confirm and close case');
   await pressButton(page, 'Back');
   await openTab(page, 'Today');
@@ -101,9 +98,9 @@ test('a red flag removes the area’s exercises until the pain is resolved', asy
   await bodyMap.click({ position: { x: width / 2 + height * 0.065, y: height * 0.72 } });
   await expect(page.getByRole('radio', { name: 'Knee' })).toBeChecked();
   await pressButton(page, 'Continue');
-  await page.getByRole('radio', { name: '2 out of 10' }).click();
+  await pressRadio(page, '2 out of 10');
   await pressButton(page, 'Continue');
-  await tickCheckbox(page, 'It locks or gives way');
+  await pressCheckbox(page, 'It locks or gives way');
   await pressButton(page, 'Save and get advice');
   await pressButton(page, 'Done');
   await openTab(page, 'Today');

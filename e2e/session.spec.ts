@@ -1,12 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { createSaturdayFixtures } from '@test/factories/records';
-
-import { launchApp, setOffline } from './support/app';
-import { createPlayer, listRecords } from './support/backend';
-import { finishEarly, startSession } from './support/session';
-
-const createProp = () => createPlayer({ records: { extraFixtures: createSaturdayFixtures() } });
+import { createSecondPhone, launchApp, setOffline } from './support/app';
+import { createPlayerWithGames, listRecords } from './support/backend';
+import { finishSessionEarly, startSession } from './support/session';
 
 /** Logs set `setNumber` as 5 reps of 100 kg at RPE 7. */
 async function logSquat(page: Page, setNumber: number) {
@@ -19,11 +15,11 @@ async function logSquat(page: Page, setNumber: number) {
 test('acceptance 7: three sets of five squats at 100 kg and RPE 7 make the next target 105 kg', async ({
   page,
 }) => {
-  await launchApp(page, { player: await createProp() });
+  await launchApp(page, { player: await createPlayerWithGames() });
   await startSession(page);
 
   for (const setNumber of [1, 2, 3]) await logSquat(page, setNumber);
-  await finishEarly(page);
+  await finishSessionEarly(page);
   await expect(page.getByText('105 kg', { exact: true })).toBeVisible();
 
   // Strength A and B alternate, so the squat's next session is in a fortnight.
@@ -32,7 +28,7 @@ test('acceptance 7: three sets of five squats at 100 kg and RPE 7 make the next 
 });
 
 test('a session resumes at the same set and rest after the app is killed', async ({ page }) => {
-  await launchApp(page, { player: await createProp() });
+  await launchApp(page, { player: await createPlayerWithGames() });
   await startSession(page);
   for (const setNumber of [1, 2]) await logSquat(page, setNumber);
   await expect(page.getByRole('heading', { name: 'Set 3' })).toBeVisible();
@@ -49,8 +45,8 @@ test('acceptance 12: a session finished in airplane mode reaches a second phone 
   page,
   browser,
 }) => {
-  const player = await createProp();
-  const secondPhone = await (await browser.newContext()).newPage();
+  const player = await createPlayerWithGames();
+  const secondPhone = await createSecondPhone(browser);
   await launchApp(secondPhone, { player, path: '/history' });
   await launchApp(page, { player });
   await expect(page.getByRole('button', { name: 'Start session' })).toBeVisible();
@@ -58,7 +54,7 @@ test('acceptance 12: a session finished in airplane mode reaches a second phone 
   await setOffline(page, true);
   await startSession(page);
   for (const setNumber of [1, 2, 3]) await logSquat(page, setNumber);
-  await finishEarly(page);
+  await finishSessionEarly(page);
   expect(await listRecords(player, 'sets')).toEqual([]);
   await expect(secondPhone.getByText('No sessions yet')).toBeVisible();
 
@@ -70,7 +66,7 @@ test('acceptance 12: a session finished in airplane mode reaches a second phone 
 
 test('102.5 × 10 is fully visible on a 320 px phone with 200% text', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await launchApp(page, { player: await createProp() });
+  await launchApp(page, { player: await createPlayerWithGames() });
   await startSession(page);
 
   for (const [label, text] of [

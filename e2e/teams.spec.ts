@@ -7,12 +7,17 @@ import {
   completeAboutStep,
   completeProfileSteps,
   createEmailAddress,
-  pressButton,
   signInWithPasscode,
 } from './support/accounts';
-import { launchApp, openTab, pickValue, setOffline } from './support/app';
+import { createSecondPhone, launchApp, openTab, pickValue, setOffline } from './support/app';
 import { callApi, createPlayer, listRecords } from './support/backend';
-import { createMember, createOrganisedTeam, getFixtureRow, makePartner } from './support/teams';
+import { pressButton, pressRadio } from './support/controls';
+import {
+  createMember,
+  createOrganisedTeam,
+  getFixtureRow,
+  createPartnerLink,
+} from './support/teams';
 
 test("acceptance 11: a teammate's code loads the fixtures, and a missed game stops constraining the week", async ({
   page,
@@ -23,7 +28,7 @@ test("acceptance 11: a teammate's code loads the fixtures, and a missed game sto
   const friday = page.getByRole('group', { name: 'Friday 16 October' });
 
   await pressButton(page, 'Find your team');
-  await page.getByRole('radio', { name: 'I have a code' }).click();
+  await pressRadio(page, 'I have a code');
   await page.getByLabel('Invite or club code').fill([...team.inviteCode.toLowerCase()].join(' '));
   await pressButton(page, 'Join team');
   await expect(getFixtureRow(page, 'Holt')).toBeVisible();
@@ -44,7 +49,7 @@ test("a teammate's open app shows a postponement, and says what changed in the p
   browser,
 }) => {
   const { team, organiser } = await createOrganisedTeam({ fixtures: createSaturdayFixtures() });
-  const teammatePage = await (await browser.newContext()).newPage();
+  const teammatePage = await createSecondPhone(browser);
   await launchApp(teammatePage, { player: await createMember(team), path: '/fixtures' });
   await expect(getFixtureRow(teammatePage, 'Holt')).toBeVisible();
   await launchApp(page, { player: organiser, path: '/fixtures' });
@@ -119,7 +124,7 @@ test('an extra game added offline survives a restart and uploads on reconnection
 
 test('a club link survives sign-up and a restart, and starts the free month', async ({ page }) => {
   const { team } = await createOrganisedTeam({ fixtures: createSaturdayFixtures() });
-  await launchApp(page, { path: makePartner(team.clubId) });
+  await launchApp(page, { path: createPartnerLink(team.clubId) });
 
   await pressButton(page, 'Continue');
   await signInWithPasscode(page, createEmailAddress());

@@ -1,27 +1,22 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { createSaturdayFixtures } from '@test/factories/records';
 
 import {
-  askParent,
+  requestParentApproval,
   completeAboutStep,
   createEmailAddress,
   enterEmailedPasscode,
   fillAboutStep,
   findParentLink,
-  pressButton,
   registerPasskey,
   requestPasscode,
   signInWithPasscode,
 } from '../support/accounts';
 import { launchApp, openTab, setOffline } from '../support/app';
 import { createPlayer } from '../support/backend';
-import { captureScreen } from '../support/captureScreen';
-
-async function captureAtHeading(page: Page, heading: string | RegExp, name: string) {
-  await expect(page.getByRole('heading', { name: heading }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
+import { captureAtHeading, captureScreen } from '../support/captureScreen';
+import { pressButton, pressRadio } from '../support/controls';
 
 test('sign-in', async ({ page }) => {
   await launchApp(page);
@@ -54,7 +49,7 @@ test('onboarding', async ({ page }) => {
   await pressButton(page, 'Continue');
   await captureScreen(page, 'onboarding-confirm-age');
   await pressButton(page, "Yes, that's right");
-  await page.getByRole('radio', { name: 'Second row' }).click();
+  await pressRadio(page, 'Second row');
   await captureScreen(page, 'onboarding-position');
   await pressButton(page, 'Continue');
   await captureAtHeading(page, 'How you train', 'onboarding-training');
@@ -84,7 +79,7 @@ test("parent's approval", async ({ page }) => {
   });
   await captureAtHeading(page, 'Ask a parent', 'approval-form');
   const parentEmail = createEmailAddress();
-  await askParent(page, parentEmail);
+  await requestParentApproval(page, parentEmail);
   await captureScreen(page, 'approval-pending');
   await openTab(page, 'Today');
   await captureScreen(page, 'today-awaiting-approval');

@@ -2,10 +2,10 @@ import { test } from '@playwright/test';
 
 import { createMixedFixtures } from '@test/factories/teams';
 
-import { pressButton } from '../support/accounts';
 import { launchApp, setOffline } from '../support/app';
 import { createPlayer } from '../support/backend';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton, pressRadio } from '../support/controls';
 import { chooseFile, CLUB_CALENDAR, pasteFixtures } from '../support/fixtureImport';
 import { createOrganisedTeam } from '../support/teams';
 
@@ -18,7 +18,7 @@ test('a first import', async ({ page }) => {
   await captureScreen(page, 'import-source');
 
   await chooseFile(page, 'club.ics', CLUB_CALENDAR);
-  await page.getByRole('radio', { name: 'Otters' }).click();
+  await pressRadio(page, 'Otters');
   await captureScreen(page, 'import-teams');
   await pressButton(page, 'Continue');
   await page.getByText('Check the games').waitFor();

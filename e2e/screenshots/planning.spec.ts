@@ -15,8 +15,8 @@ import { createHeadInjuryEvent } from '@test/factories/safety';
 
 import { launchApp, restartAppAt } from '../support/app';
 import { createPlayer, putRecords, type Records } from '../support/backend';
-import { captureScreen } from '../support/captureScreen';
-import { getDayRow, liftSession } from '../support/week';
+import { captureAtText, captureScreen } from '../support/captureScreen';
+import { getDayRow, startSessionDrag } from '../support/week';
 
 const OPPONENTS = ['Holt', 'Ipswich', 'Shelford', 'Braintree', 'Harlow', 'Colchester', 'Diss'];
 const BYE_WEEK_INDEXES = [3, 11, 16, 17, 22, 27];
@@ -38,7 +38,7 @@ const ONE_RMS = Object.entries({ backSquat: 130, benchPress: 100, barbellRow: 90
   }),
 );
 
-async function launch(
+async function launchSeason(
   page: Page,
   records: Records = {},
   options: { path?: string; now?: string } = {},
@@ -50,55 +50,54 @@ async function launch(
   return player;
 }
 
-async function capture(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('Today through a week', async ({ page }) => {
-  await launch(page);
-  await capture(page, 'Start session', 'today-session');
+  await launchSeason(page);
+  await captureAtText(page, 'Start session', 'today-session');
   await restartAppAt(page, '2026-10-13T08:00:00+01:00');
-  await capture(page, 'Do it today', 'today-missed');
+  await captureAtText(page, 'Do it today', 'today-missed');
   await page.getByRole('button', { name: 'Skip' }).click();
   await restartAppAt(page, '2026-10-15T08:00:00+01:00');
-  await capture(page, 'Power primer', 'today-primer');
+  await captureAtText(page, 'Power primer', 'today-primer');
   await restartAppAt(page, '2026-10-17T08:00:00+01:00');
-  await capture(page, 'Match day', 'today-match');
+  await captureAtText(page, 'Match day', 'today-match');
 });
 
 for (const colour of ['amber', 'red'] as const) {
   test(`Today when the check-in is ${colour}`, async ({ page }) => {
-    await launch(page, { checkIns: [createCheckIn({ colour, lowSignals: ['sleep'] })] });
-    await capture(page, /below your normal/, `today-${colour}`);
+    await launchSeason(page, { checkIns: [createCheckIn({ colour, lowSignals: ['sleep'] })] });
+    await captureAtText(page, /below your normal/, `today-${colour}`);
   });
 }
 
 test('Today once the session is done, and the rest day after', async ({ page }) => {
-  await launch(page, { sessions: [createSession()] });
-  await capture(page, 'Done today', 'today-done');
+  await launchSeason(page, { sessions: [createSession()] });
+  await captureAtText(page, 'Done today', 'today-done');
   await restartAppAt(page, '2026-10-14T08:00:00+01:00');
-  await capture(page, 'Rest day', 'today-rest');
+  await captureAtText(page, 'Rest day', 'today-rest');
 });
 
 test('Today with no games', async ({ page }) => {
-  await launch(page, { extraFixtures: [] });
-  await capture(page, 'No games yet', 'today-no-games');
+  await launchSeason(page, { extraFixtures: [] });
+  await captureAtText(page, 'No games yet', 'today-no-games');
 });
 
 test('Today in a break', async ({ page }) => {
-  await launch(page, {
+  await launchSeason(page, {
     seasons: [createSeason({ breaks: [{ start: TODAY, end: '2026-10-25' }] })],
     extraFixtures: [createFixture({ date: '2026-10-31' })],
     checkIns: [createCheckIn()],
   });
-  await capture(page, 'Maintenance', 'today-break');
+  await captureAtText(page, 'Maintenance', 'today-break');
 });
 
 test('Today after the season', async ({ page }) => {
   const seasons = [createSeason({ seasonEnd: '2026-10-04', breaks: [], unavailableWeekdays: [0] })];
-  await launch(page, { seasons, extraFixtures: FIXTURES.slice(0, 4), checkIns: [createCheckIn()] });
-  await capture(page, "That's the season", 'today-season-over');
+  await launchSeason(page, {
+    seasons,
+    extraFixtures: FIXTURES.slice(0, 4),
+    checkIns: [createCheckIn()],
+  });
+  await captureAtText(page, "That's the season", 'today-season-over');
 });
 
 test('Today without a subscription', async ({ page }) => {
@@ -108,11 +107,11 @@ test('Today without a subscription', async ({ page }) => {
       records: { extraFixtures: createSaturdayFixtures() },
     }),
   });
-  await capture(page, /Next game/, 'today-unpaid');
+  await captureAtText(page, /Next game/, 'today-unpaid');
 });
 
 test('Today and Week during a head injury', async ({ page }) => {
-  await launch(page, {
+  await launchSeason(page, {
     headInjuryEvents: [
       createHeadInjuryEvent('opened', 0, {
         time: '06:00',
@@ -121,28 +120,28 @@ test('Today and Week during a head injury', async ({ page }) => {
       }),
     ],
   });
-  await capture(page, 'Not cleared', 'today-locked');
+  await captureAtText(page, 'Not cleared', 'today-locked');
   await page.goto('/week');
-  await capture(page, 'Not cleared', 'week-locked');
+  await captureAtText(page, 'Not cleared', 'week-locked');
 });
 
 test('Week, a drag and its refusal', async ({ page }) => {
-  await launch(page, {}, { path: '/week' });
-  await capture(page, 'Power primer', 'week');
-  await liftSession(page, 'Strength', getDayRow(page, 'Wednesday'));
+  await launchSeason(page, {}, { path: '/week' });
+  await captureAtText(page, 'Power primer', 'week');
+  await startSessionDrag(page, 'Strength', getDayRow(page, 'Wednesday'));
   await captureScreen(page, 'week-dragging');
   await page.mouse.up();
   await page.getByRole('button', { name: 'Undo' }).click();
-  await liftSession(page, 'Strength', getDayRow(page, 'Friday'));
+  await startSessionDrag(page, 'Strength', getDayRow(page, 'Friday'));
   await page.mouse.up();
-  await capture(page, /stays on Monday/, 'week-refused');
+  await captureAtText(page, /stays on Monday/, 'week-refused');
   await page.getByRole('button', { name: 'Move Strength to another day' }).click();
-  await capture(page, 'Where it is now', 'week-move-sheet');
+  await captureAtText(page, 'Where it is now', 'week-move-sheet');
 });
 
 test('Week after a game moves', async ({ page }) => {
   const fixture = createFixture({ opponent: 'Old Haberdashers and Merchant Taylors Veterans' });
-  const player = await launch(
+  const player = await launchSeason(
     page,
     { extraFixtures: [fixture], profile: [createProfile({ over35: true })] },
     { path: '/week' },
@@ -151,17 +150,17 @@ test('Week after a game moves', async ({ page }) => {
   await putRecords(player, {
     extraFixtures: [{ ...fixture, date: '2026-10-18', kickoffTime: null }],
   });
-  await capture(page, 'Your plan has changed', 'week-changed');
+  await captureAtText(page, 'Your plan has changed', 'week-changed');
 });
 
 test('session preview', async ({ page }) => {
-  await launch(page, {}, { path: `/plan/${TODAY}:strength:0` });
-  await capture(page, 'Back squat', 'preview');
+  await launchSeason(page, {}, { path: `/plan/${TODAY}:strength:0` });
+  await captureAtText(page, 'Back squat', 'preview');
   await page.goto(`/plan/${TODAY}:speed:0`);
-  await capture(page, 'Not in your plan', 'preview-missing');
+  await captureAtText(page, 'Not in your plan', 'preview-missing');
 });
 
 test('season', async ({ page }) => {
-  await launch(page, {}, { path: '/season' });
-  await capture(page, 'First half', 'season');
+  await launchSeason(page, {}, { path: '/season' });
+  await captureAtText(page, 'First half', 'season');
 });

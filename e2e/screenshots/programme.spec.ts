@@ -2,16 +2,17 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { createFixture, createProfile, createSaturdayFixtures } from '@test/factories/records';
 import { createHeadInjuryEvent, createPainReport } from '@test/factories/safety';
-import { createTraining } from '@test/factories/training';
+import { createTraining, toRecords } from '@test/factories/training';
 
 import { launchApp, restartAppAt } from '../support/app';
 import { createPlayer, putRecords } from '../support/backend';
 import { captureScreen } from '../support/captureScreen';
 import { blockClipDownloads, uploadClip } from '../support/clips';
+import { getVisibleText } from '../support/controls';
 
 /** Scrolls `text` to the middle of the screen and captures the screen. */
-async function captureAt(page: Page, text: string, name: string) {
-  const element = page.getByText(text).filter({ visible: true }).first();
+async function captureScrolledTo(page: Page, text: string, name: string) {
+  const element = getVisibleText(page, text);
   await element.evaluate((node) => node.scrollIntoView({ block: 'center' }));
   await captureScreen(page, name);
 }
@@ -20,19 +21,16 @@ test('exercise detail', async ({ page }) => {
   const trainings = ['2026-09-14', '2026-09-21', '2026-09-28', '2026-10-05'].map((date, index) =>
     createTraining({ date, slot: { targetKg: 92.5 + index * 5 } }),
   );
-  const records = {
-    sessions: trainings.map(({ session }) => session),
-    sets: trainings.flatMap(({ sets }) => sets),
-  };
+  const records = toRecords(trainings);
   await launchApp(page, { player: await createPlayer({ records }), path: '/exercise/backSquat' });
-  await captureAt(page, 'How to do it', 'exercise-top');
-  await captureAt(page, 'Mon 28 Sep', 'exercise-history');
+  await captureScrolledTo(page, 'How to do it', 'exercise-top');
+  await captureScrolledTo(page, 'Mon 28 Sep', 'exercise-history');
 
   await page.goto('/exercise/dumbbellRomanianDeadlift');
-  await captureAt(page, 'Nothing logged yet', 'exercise-no-history');
+  await captureScrolledTo(page, 'Nothing logged yet', 'exercise-no-history');
 
   await page.goto('/exercise/tyreFlip');
-  await captureAt(page, 'Exercise not found', 'exercise-not-found');
+  await captureScrolledTo(page, 'Exercise not found', 'exercise-not-found');
 });
 
 test('exercise clip', async ({ page }) => {
@@ -44,7 +42,7 @@ test('exercise clip', async ({ page }) => {
 
   await blockClipDownloads(page);
   await page.reload();
-  await captureAt(page, "The clip didn't load", 'exercise-clip-failed');
+  await captureScrolledTo(page, "The clip didn't load", 'exercise-clip-failed');
 });
 
 test("a session's exercises", async ({ page }) => {
@@ -56,15 +54,15 @@ test("a session's exercises", async ({ page }) => {
     player: await createPlayer({ records }),
     path: '/plan/2026-10-12:strength:0',
   });
-  await captureAt(page, 'Barbell row', 'slot-list-main');
-  await captureAt(page, 'Band neck hold', 'slot-list-protected');
+  await captureScrolledTo(page, 'Barbell row', 'slot-list-main');
+  await captureScrolledTo(page, 'Band neck hold', 'slot-list-protected');
 });
 
 test('coaching rules', async ({ page }) => {
   await launchApp(page, { path: '/rules' });
-  await captureAt(page, 'Planning your week', 'rules-list');
+  await captureScrolledTo(page, 'Planning your week', 'rules-list');
   await page.getByLabel('Search the rules').fill('cricket');
-  await captureAt(page, 'No rule matches', 'rules-no-results');
+  await captureScrolledTo(page, 'No rule matches', 'rules-no-results');
 
   for (const [title, name] of [
     ['Nordic curls every week', 'rule-sources'],
@@ -76,7 +74,7 @@ test('coaching rules', async ({ page }) => {
     await captureScreen(page, name);
   }
   await page.goto('/rules/unknown');
-  await captureAt(page, 'Rule not found', 'rule-not-found');
+  await captureScrolledTo(page, 'Rule not found', 'rule-not-found');
 });
 
 test('match warm-up', async ({ page }) => {
@@ -86,7 +84,7 @@ test('match warm-up', async ({ page }) => {
   ];
   const player = await createPlayer({ records: { extraFixtures } });
   await launchApp(page, { player, path: '/match-warm-up' });
-  await captureAt(page, 'No game today', 'match-warm-up-no-game');
+  await captureScrolledTo(page, 'No game today', 'match-warm-up-no-game');
 
   for (const [now, text, state] of [
     ['2026-10-17T13:00', 'Warm-up starts in', 'waiting'],
@@ -95,10 +93,10 @@ test('match warm-up', async ({ page }) => {
     ['2026-10-18T10:00', 'When is kick-off?', 'unknown-kickoff'],
   ]) {
     await restartAppAt(page, `${now}:00+01:00`, '/match-warm-up');
-    await captureAt(page, text, `match-warm-up-${state}`);
+    await captureScrolledTo(page, text, `match-warm-up-${state}`);
   }
 
   await putRecords(player, { headInjuryEvents: [createHeadInjuryEvent('opened', 0)] });
   await page.reload();
-  await captureAt(page, 'Training locked', 'match-warm-up-locked');
+  await captureScrolledTo(page, 'Training locked', 'match-warm-up-locked');
 });

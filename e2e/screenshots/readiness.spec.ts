@@ -2,14 +2,15 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { createProgressRecords } from '@test/factories/progress';
 import { createCheckInHistory } from '@test/factories/readiness';
-import { createCheckIn, createSaturdayFixtures } from '@test/factories/records';
+import { createCheckIn } from '@test/factories/records';
 import { createHeadInjuryEvent } from '@test/factories/safety';
 import { createTraining } from '@test/factories/training';
 
 import { launchApp } from '../support/app';
-import { createPlayer, type Records } from '../support/backend';
+import { createPlayerWithGames, type Records } from '../support/backend';
 import { captureScreen } from '../support/captureScreen';
 import { JUMP_TEST_TIMEOUT_MILLISECONDS, setRatings } from '../support/checkIn';
+import { pressRadio } from '../support/controls';
 
 async function openRoute(
   page: Page,
@@ -17,9 +18,7 @@ async function openRoute(
   records: Records = {},
   options: Parameters<typeof launchApp>[1] = {},
 ) {
-  const player = await createPlayer({
-    records: { extraFixtures: createSaturdayFixtures(), ...records },
-  });
+  const player = await createPlayerWithGames(records);
   await launchApp(page, { player, path, ...options });
 }
 
@@ -109,7 +108,7 @@ test('progress with one point', async ({ page }) => {
     sets,
     checkIns: [createCheckIn({ score: null })],
   });
-  await page.getByRole('radio', { name: 'Sleep' }).click();
+  await pressRadio(page, 'Sleep');
   await scrollToText(page, 'This season');
   await captureScreen(page, 'progress-one-point');
 });
@@ -120,7 +119,7 @@ test('progress in mid-season', async ({ page }) => {
   await captureScreen(page, 'progress');
   await scrollToText(page, 'Readiness');
   await captureScreen(page, 'progress-readiness');
-  await page.getByRole('radio', { name: 'Jump' }).click();
+  await pressRadio(page, 'Jump');
   await captureScreen(page, 'progress-jump');
   await scrollToText(page, 'Records');
   await captureScreen(page, 'progress-records');

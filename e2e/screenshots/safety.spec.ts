@@ -1,6 +1,5 @@
-import { expect, type Page, test } from '@playwright/test';
+import { type Page, test } from '@playwright/test';
 
-import { createSaturdayFixtures } from '@test/factories/records';
 import {
   createCaseEvents,
   createHeadInjuryEvent,
@@ -10,14 +9,10 @@ import {
 } from '@test/factories/safety';
 
 import { launchApp, openTab } from '../support/app';
-import { createPlayer } from '../support/backend';
-import { captureScreen } from '../support/captureScreen';
-import { completeClearCheck, pressButton, tickCheckbox } from '../support/safety';
-
-async function captureWithHeading(page: Page, heading: string, name: string) {
-  await expect(page.getByRole('heading', { name: heading }).first()).toBeVisible();
-  await captureScreen(page, `safety-${name}`);
-}
+import { createPlayer, createPlayerWithGames } from '../support/backend';
+import { captureAtHeading, captureScreen } from '../support/captureScreen';
+import { pressButton, pressCheckbox, pressRadio } from '../support/controls';
+import { completeClearCheck } from '../support/safety';
 
 async function captureBottom(page: Page, name: string) {
   await page
@@ -30,45 +25,45 @@ async function captureBottom(page: Page, name: string) {
 
 test('reporting a head injury', async ({ page }) => {
   await launchApp(page, {
-    player: await createPlayer({ records: { extraFixtures: createSaturdayFixtures() } }),
+    player: await createPlayerWithGames(),
     path: '/safety',
   });
-  await captureWithHeading(page, 'Knock to the head?', 'tab');
+  await captureAtHeading(page, 'Knock to the head?', 'safety-tab');
   await pressButton(page, 'Possible head injury');
-  await captureWithHeading(page, 'Possible head injury', 'head-report');
+  await captureAtHeading(page, 'Possible head injury', 'safety-head-report');
   await pressButton(page, 'Confirm and lock training');
-  await captureWithHeading(page, 'Emergency signs', 'head-emergency');
+  await captureAtHeading(page, 'Emergency signs', 'safety-head-emergency');
   await pressButton(page, 'Next');
-  await captureWithHeading(page, 'Urgent care', 'head-urgent');
+  await captureAtHeading(page, 'Urgent care', 'safety-head-urgent');
   await pressButton(page, 'Next');
-  await captureWithHeading(page, 'The first 24 hours', 'head-first-day');
+  await captureAtHeading(page, 'The first 24 hours', 'safety-head-first-day');
   await pressButton(page, 'See my return timeline');
   await completeClearCheck(page);
-  await captureWithHeading(page, 'Relative rest', 'head-waiting');
+  await captureAtHeading(page, 'Relative rest', 'safety-head-waiting');
   await openTab(page, 'Today');
-  await captureWithHeading(page, 'Training locked', 'today-locked');
+  await captureAtHeading(page, 'Training locked', 'safety-today-locked');
   await openTab(page, 'Week');
-  await captureWithHeading(page, 'Training locked', 'week-locked');
+  await captureAtHeading(page, 'Training locked', 'safety-week-locked');
 });
 
 test('a symptom check at stage 3', async ({ page }) => {
   const player = await createPlayer({ records: { headInjuryEvents: createCaseEvents(3) } });
   await launchApp(page, { player, path: '/safety', now: getCaseInstant(4, '12:00').toISOString() });
-  await captureWithHeading(page, 'Light exercise', 'head-stage');
+  await captureAtHeading(page, 'Light exercise', 'safety-head-stage');
   await captureBottom(page, 'head-stage');
   await pressButton(page, "Today's symptom check");
-  await tickCheckbox(page, 'A fit or seizure');
-  await captureWithHeading(page, 'Any of these?', 'check-emergency');
-  await tickCheckbox(page, 'A fit or seizure');
+  await pressCheckbox(page, 'A fit or seizure');
+  await captureAtHeading(page, 'Any of these?', 'safety-check-emergency');
+  await pressCheckbox(page, 'A fit or seizure');
   await pressButton(page, 'None of these');
-  await tickCheckbox(page, 'Dizzy or light-headed');
-  await captureWithHeading(page, 'How is your head?', 'check-symptoms');
+  await pressCheckbox(page, 'Dizzy or light-headed');
+  await captureAtHeading(page, 'How is your head?', 'safety-check-symptoms');
   await pressButton(page, 'Save symptoms');
-  await captureWithHeading(page, 'Daily life', 'head-setback');
+  await captureAtHeading(page, 'Daily life', 'safety-head-setback');
   await pressButton(page, /Summary for your doctor/);
-  await captureWithHeading(page, 'Case summary', 'head-summary');
+  await captureAtHeading(page, 'Case summary', 'safety-head-summary');
   await page.goto('/head-injury/ruled-out');
-  await captureWithHeading(page, 'You had symptoms today', 'closure-refused');
+  await captureAtHeading(page, 'You had symptoms today', 'safety-closure-refused');
 });
 
 test('a clearance at stage 6', async ({ page }) => {
@@ -81,26 +76,26 @@ test('a clearance at stage 6', async ({ page }) => {
   });
   await pressButton(page, 'A doctor has cleared me');
   await pressButton(page, 'Confirm and close case');
-  await captureWithHeading(page, 'Cleared by a doctor?', 'clearance');
-  await tickCheckbox(page, 'A doctor has examined me');
+  await captureAtHeading(page, 'Cleared by a doctor?', 'safety-clearance');
+  await pressCheckbox(page, 'A doctor has examined me');
   await pressButton(page, 'Confirm and close case');
-  await captureWithHeading(page, 'Case summary', 'head-closed');
+  await captureAtHeading(page, 'Case summary', 'safety-head-closed');
   await page.goto('/head-injury/check');
-  await captureWithHeading(page, 'No open head injury', 'no-case');
+  await captureAtHeading(page, 'No open head injury', 'safety-no-case');
 });
 
 test('reporting pain', async ({ page }) => {
   await launchApp(page, { player: await createPlayer(), path: '/pain/report' });
-  await page.getByRole('radio', { name: 'Knee' }).click();
-  await captureWithHeading(page, 'Where does it hurt?', 'pain-area');
+  await pressRadio(page, 'Knee');
+  await captureAtHeading(page, 'Where does it hurt?', 'safety-pain-area');
   await pressButton(page, 'Continue');
-  await page.getByRole('radio', { name: '6 out of 10' }).click();
-  await captureWithHeading(page, 'How bad is it?', 'pain-score');
+  await pressRadio(page, '6 out of 10');
+  await captureAtHeading(page, 'How bad is it?', 'safety-pain-score');
   await pressButton(page, 'Continue');
-  await tickCheckbox(page, 'It locks or gives way');
-  await captureWithHeading(page, 'Any of these?', 'pain-red-flags');
+  await pressCheckbox(page, 'It locks or gives way');
+  await captureAtHeading(page, 'Any of these?', 'safety-pain-red-flags');
   await pressButton(page, 'Save and get advice');
-  await captureWithHeading(page, 'Seek medical help', 'pain-same-day');
+  await captureAtHeading(page, 'Seek medical help', 'safety-pain-same-day');
 });
 
 test('open reports', async ({ page }) => {
@@ -110,11 +105,11 @@ test('open reports', async ({ page }) => {
   await launchApp(page, {
     player: await createPlayer({ records: { painReports, illnessReports } }),
   });
-  await captureWithHeading(page, 'Shoulder: how is it?', 'pain-follow-up');
+  await captureAtHeading(page, 'Shoulder: how is it?', 'safety-pain-follow-up');
   await openTab(page, 'Safety');
-  await captureWithHeading(page, 'Open reports', 'tab-reports');
+  await captureAtHeading(page, 'Open reports', 'safety-tab-reports');
   await pressButton(page, /Shoulder, 5 out of 10/);
-  await captureWithHeading(page, 'Train around it', 'pain-moderate');
+  await captureAtHeading(page, 'Train around it', 'safety-pain-moderate');
 });
 
 test('a pain emergency', async ({ page }) => {
@@ -123,7 +118,7 @@ test('a pain emergency', async ({ page }) => {
     player: await createPlayer({ records: { painReports } }),
     path: '/pain/pain',
   });
-  await captureWithHeading(page, 'Get help now', 'pain-emergency');
+  await captureAtHeading(page, 'Get help now', 'safety-pain-emergency');
 });
 
 test('the match warm-up under a red flag', async ({ page }) => {
@@ -132,27 +127,27 @@ test('the match warm-up under a red flag', async ({ page }) => {
     player: await createPlayer({ records: { painReports } }),
     path: '/match-warm-up',
   });
-  await captureWithHeading(page, "Don't play on it", 'pain-no-play');
+  await captureAtHeading(page, "Don't play on it", 'safety-pain-no-play');
 });
 
 test('reporting an illness', async ({ page }) => {
   await launchApp(page, { player: await createPlayer(), path: '/illness/report' });
-  await tickCheckbox(page, 'Fever or chills');
-  await captureWithHeading(page, 'What have you got?', 'illness-report');
+  await pressCheckbox(page, 'Fever or chills');
+  await captureAtHeading(page, 'What have you got?', 'safety-illness-report');
   await pressButton(page, 'Save and get advice');
-  await captureWithHeading(page, "Rest, don't train", 'illness-advice');
+  await captureAtHeading(page, "Rest, don't train", 'safety-illness-advice');
   await pressButton(page, 'My symptoms have ended');
   await pressButton(page, "Yes, they've ended");
-  await captureWithHeading(page, 'Nearly there', 'illness-return');
+  await captureAtHeading(page, 'Nearly there', 'safety-illness-return');
 });
 
 test('guidance while signed out', async ({ page }) => {
   await launchApp(page, { path: '/guidance' });
-  await captureWithHeading(page, 'Head injury', 'guidance');
+  await captureAtHeading(page, 'Head injury', 'safety-guidance');
   await pressButton(page, /Return to rugby/);
-  await captureWithHeading(page, 'Return to rugby', 'guidance-stages');
+  await captureAtHeading(page, 'Return to rugby', 'safety-guidance-stages');
   await page.goto('/guidance/pain-and-illness');
-  await captureWithHeading(page, 'Pain and illness', 'guidance-pain');
+  await captureAtHeading(page, 'Pain and illness', 'safety-guidance-pain');
   await page.goto('/guidance/support');
-  await captureWithHeading(page, 'Support lines', 'guidance-support');
+  await captureAtHeading(page, 'Support lines', 'safety-guidance-support');
 });

@@ -14,8 +14,9 @@ import {
 } from '@test/factories/training';
 
 import { launchApp, restartAppAt } from '../support/app';
-import { createPlayer, type Records } from '../support/backend';
+import { createPlayer, createPlayerWithGames, type Records } from '../support/backend';
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/controls';
 
 const LAST_LOADS_KG: Record<string, number> = {
   backSquat: 100,
@@ -57,19 +58,21 @@ async function openSession(
   await launchApp(page, { player, path: `/session/${session.id}` });
 }
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().click();
+/** Of two matches, the last is the one in the open sheet. */
+async function pressLastButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).last().click();
+}
 
 test('warm-up and main lift', async ({ page }) => {
   await openSession(page, 0);
   await expect(page.getByRole('button', { name: 'Start warm-up' })).toBeVisible();
   await captureScreen(page, 'session-warm-up');
 
-  await pressButton(page, 'Skip warm-up');
+  await pressLastButton(page, 'Skip warm-up');
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(page, 'session-first-set');
 
-  await pressButton(page, /effort 7/);
+  await pressLastButton(page, /effort 7/);
   await expect(page.getByRole('button', { name: 'Skip rest' })).toBeVisible();
   await captureScreen(page, 'session-rest');
 
@@ -78,10 +81,10 @@ test('warm-up and main lift', async ({ page }) => {
   await captureScreen(page, 'session-long-figures');
 
   await page.getByLabel('Weight in kg').fill('1050');
-  await pressButton(page, /effort 7/);
+  await pressLastButton(page, /effort 7/);
   await captureScreen(page, 'session-invalid');
 
-  await pressButton(page, /Set 1/);
+  await pressLastButton(page, /Set 1/);
   await captureScreen(page, 'session-edit-set');
 });
 
@@ -90,23 +93,23 @@ test('superset and sheets', async ({ page }) => {
   await expect(page.getByText(/Superset · round/)).toBeVisible();
   await captureScreen(page, 'session-superset');
 
-  await pressButton(page, /^Swap/);
+  await pressLastButton(page, /^Swap/);
   await captureScreen(page, 'session-swap');
 
-  await pressButton(page, 'Close');
-  await pressButton(page, /All exercises/);
+  await pressLastButton(page, 'Close');
+  await pressLastButton(page, /All exercises/);
   await captureScreen(page, 'session-overview');
 
   await page.getByText('Discard session').scrollIntoViewIfNeeded();
   await captureScreen(page, 'session-options');
 
-  await pressButton(page, /neck/i);
+  await pressLastButton(page, /neck/i);
   await captureScreen(page, 'session-hold');
 
-  await pressButton(page, /^Start .* timer/);
+  await pressLastButton(page, /^Start .* timer/);
   await captureScreen(page, 'session-hold-running');
 
-  await pressButton(page, 'Leave the session running');
+  await pressLastButton(page, 'Leave the session running');
   await expect(page.getByRole('button', { name: 'Resume session' })).toBeVisible();
   await captureScreen(page, 'session-today-in-progress');
 });
@@ -116,7 +119,7 @@ test('last set and summary', async ({ page }) => {
   await expect(page.getByText("That's the lot")).toBeVisible();
   await captureScreen(page, 'session-all-done');
 
-  await pressButton(page, 'Finish session');
+  await pressLastButton(page, 'Finish session');
   await expect(page.getByText('Next time')).toBeVisible();
   await captureScreen(page, 'summary');
 
@@ -142,7 +145,7 @@ test('pain during a session', async ({ page }) => {
   await expect(page.getByText('Changed for your pain')).toBeVisible();
   await captureScreen(page, 'session-pain');
 
-  await pressButton(page, 'Changed for your pain');
+  await pressLastButton(page, 'Changed for your pain');
   await captureScreen(page, 'session-pain-reasons');
 });
 
@@ -152,7 +155,7 @@ test('session left on an earlier day', async ({ page }) => {
     planKey: `${LAST_WEEK}:power:0`,
     startedAt: '2026-10-08T06:46:00Z',
   });
-  await pressButton(page, 'Leave the session running');
+  await pressLastButton(page, 'Leave the session running');
   await expect(page.getByText(/Left unfinished/)).toBeVisible();
   await captureScreen(page, 'session-today-unfinished');
 
@@ -162,15 +165,15 @@ test('session left on an earlier day', async ({ page }) => {
 });
 
 test('first session with no one-rep max', async ({ page }) => {
-  const player = await createPlayer({ records: { extraFixtures: createSaturdayFixtures() } });
+  const player = await createPlayerWithGames();
   await launchApp(page, { player });
-  await pressButton(page, 'Start session');
-  await pressButton(page, 'Skip warm-up');
-  await pressButton(page, /effort 1–5/);
+  await pressLastButton(page, 'Start session');
+  await pressLastButton(page, 'Skip warm-up');
+  await pressLastButton(page, /effort 1–5/);
   await captureScreen(page, 'session-find-load');
 
-  await pressButton(page, /All exercises/);
-  await pressButton(page, /Switch to home/);
+  await pressLastButton(page, /All exercises/);
+  await pressLastButton(page, /Switch to home/);
   await captureScreen(page, 'session-home');
 });
 
@@ -198,7 +201,7 @@ test('history and one-rep maxes', async ({ page }) => {
   await expect(page.getByText('172.5 kg')).toBeVisible();
   await captureScreen(page, 'one-rep-maxes');
 
-  await pressButton(page, /Back squat/);
+  await pressLastButton(page, /Back squat/);
   await page.getByLabel('Reps').fill('3');
   await captureScreen(page, 'one-rep-max-sheet');
 });

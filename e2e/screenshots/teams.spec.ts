@@ -3,12 +3,17 @@ import { expect, test } from '@playwright/test';
 import { createFixture } from '@test/factories/records';
 import { createMixedFixtures } from '@test/factories/teams';
 
-import { pressButton } from '../support/accounts';
 import { launchApp, pickValue, setOffline } from '../support/app';
 import { callApi, createPlayer, putRecords } from '../support/backend';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
-import { createMember, createOrganisedTeam, getFixtureRow, makePartner } from '../support/teams';
+import {
+  createMember,
+  createOrganisedTeam,
+  getFixtureRow,
+  createPartnerLink,
+} from '../support/teams';
 
 test("an organiser's fixtures", async ({ page }) => {
   const { organiser } = await createOrganisedTeam({
@@ -95,7 +100,7 @@ test('finding a team', async ({ page }) => {
     clubName: 'Harbourside RFC',
     fixtures: createMixedFixtures(),
   });
-  const clubPath = makePartner(team.clubId);
+  const clubPath = createPartnerLink(team.clubId);
   await launchApp(page, { player: await createPlayer(), path: '/fixtures' });
   await page.getByText('No games to come').waitFor();
   await captureScreen(page, 'fixtures-empty');

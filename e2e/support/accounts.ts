@@ -4,13 +4,10 @@ import { expect, type Page } from '@playwright/test';
 
 import { pickValue } from './app';
 import { listMail } from './backend';
+import { pressButton, pressRadio } from './controls';
 
 export function createEmailAddress(): string {
   return `${randomUUID().slice(0, 8)}@example.com`;
-}
-
-export async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 async function findInLatestMail(address: string, pattern: RegExp): Promise<string> {
@@ -42,7 +39,7 @@ export async function fillAboutStep(page: Page, dateOfBirth: string) {
   await page.getByRole('textbox', { name: 'First name' }).fill('Sam');
   await pickValue(page, 'Date of birth', dateOfBirth);
   await page.getByRole('button', { name: /^Where you play/ }).click();
-  await page.getByRole('radio', { name: 'England' }).click();
+  await pressRadio(page, 'England');
 }
 
 export async function completeAboutStep(page: Page, dateOfBirth: string) {
@@ -53,14 +50,14 @@ export async function completeAboutStep(page: Page, dateOfBirth: string) {
 
 /** Chooses the front row and accepts the defaults of the training and strength steps. */
 export async function completeProfileSteps(page: Page) {
-  await page.getByRole('radio', { name: 'Front row' }).click();
+  await pressRadio(page, 'Front row');
   for (const title of ['Your position', 'How you train', 'Your strength']) {
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
     await pressButton(page, 'Continue');
   }
 }
 
-export async function askParent(page: Page, parentEmail: string) {
+export async function requestParentApproval(page: Page, parentEmail: string) {
   await page.getByRole('textbox', { name: "Parent's email address" }).fill(parentEmail);
   await pressButton(page, 'Ask for approval');
   await expect(page.getByRole('heading', { name: 'Awaiting approval' })).toBeVisible();

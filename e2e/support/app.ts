@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { type Browser, expect, type Page } from '@playwright/test';
 
 import type { DevSettings } from '@dev/devSettings';
 
@@ -25,7 +25,12 @@ async function routeNetwork(page: Page) {
   );
 }
 
-/** Launches the app on a phone with empty storage. For a second phone, pass a page of a new context. */
+/** Returns a page whose storage is separate from the test's own. */
+export async function createSecondPhone(browser: Browser): Promise<Page> {
+  return (await browser.newContext()).newPage();
+}
+
+/** Launches the app on a phone with empty storage. */
 export async function launchApp(
   page: Page,
   { player, path = '/', now = START_TIME, ...settings }: LaunchOptions = {},

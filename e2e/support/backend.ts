@@ -1,6 +1,6 @@
 import { type CollectionName, getPartition, SINGLE_PARTITION } from '@/store/player/collections';
 import type { Account, Collections } from '@/types/records';
-import { createProfile, createSeason } from '@test/factories/records';
+import { createProfile, createSaturdayFixtures, createSeason } from '@test/factories/records';
 
 import { API_URL } from './environment';
 
@@ -64,6 +64,11 @@ export async function createPlayer({ records, ...options }: PlayerOptions = {}):
   const player = await callApi(null, 'POST /dev/players', options);
   await putRecords(player, { profile: [createProfile()], seasons: [createSeason()], ...records });
   return player;
+}
+
+/** Creates a player with a game every Saturday. */
+export function createPlayerWithGames(records: Records = {}): Promise<Player> {
+  return createPlayer({ records: { extraFixtures: createSaturdayFixtures(), ...records } });
 }
 
 /** Returns the outbox's messages to `address`, newest first. */

@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import { getHeading, getVisibleText } from './controls';
 
 const PHONES = [
   { directory: '390', width: 390, height: 844 },
@@ -20,4 +22,14 @@ export async function captureScreen(page: Page, name: string) {
       });
     }
   }
+}
+
+export async function captureAtHeading(page: Page, heading: string | RegExp, name: string) {
+  await expect(getHeading(page, heading).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+export async function captureAtText(page: Page, text: string | RegExp, name: string) {
+  await expect(getVisibleText(page, text)).toBeVisible();
+  await captureScreen(page, name);
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './accounts';
+import { pressButton } from './controls';
 
 /** A club's calendar with two teams, whose events start at the meet time. */
 export const CLUB_CALENDAR = [

@@ -1,12 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function tickCheckbox(page: Page, name: string) {
-  await page.getByRole('checkbox', { name }).click();
-}
+import { pressButton } from './controls';
 
 /** Starts on the Safety tab and ends on its stage card. */
 export async function reportHeadInjury(page: Page) {

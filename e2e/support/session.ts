@@ -6,7 +6,7 @@ export async function startSession(page: Page) {
   await expect(page.getByRole('heading', { name: 'Back squat', exact: true })).toBeVisible();
 }
 
-export async function finishEarly(page: Page) {
+export async function finishSessionEarly(page: Page) {
   await page.getByRole('button', { name: /All exercises/ }).click();
   await page.getByRole('button', { name: 'Finish session' }).click();
   await page.getByRole('button', { name: 'Finish now' }).click();

@@ -41,7 +41,7 @@ export async function createMember(team: Team): Promise<Player> {
 }
 
 /** Runs the operator's command, and returns the path of the club's link. */
-export function makePartner(clubId: string): string {
+export function createPartnerLink(clubId: string): string {
   const link = execFileSync(
     'poetry',
     ['-C', 'backend', 'run', 'flask', '--app', 'dev', 'clubs', 'partner', clubId],

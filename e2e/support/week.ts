@@ -11,7 +11,7 @@ export async function getCentre(locator: Locator) {
 }
 
 /** Drags the session called `name` by its handle over `row`, and keeps the pointer down. */
-export async function liftSession(page: Page, name: string, row: Locator) {
+export async function startSessionDrag(page: Page, name: string, row: Locator) {
   const start = await getCentre(page.getByRole('button', { name: `Move ${name} to another day` }));
   const end = await getCentre(row);
   await page.mouse.move(start.x, start.y);
@@ -20,7 +20,7 @@ export async function liftSession(page: Page, name: string, row: Locator) {
 }
 
 /** Moves a finger, not the mouse, from `start` straight up or down to `endY`. */
-export async function swipe(page: Page, start: { x: number; y: number }, endY: number) {
+export async function swipeVertically(page: Page, start: { x: number; y: number }, endY: number) {
   const session = await page.context().newCDPSession(page);
   const stepCount = 15;
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
