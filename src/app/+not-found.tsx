@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { MessageScreen } from '@/components/ui/MessageScreen';
 
-export default function NotFoundScreen(): ReactElement {
+export default function NotFoundRoute(): ReactElement {
   const { t } = useTranslation('ui', { keyPrefix: 'notFound' });
   const router = useRouter();
   return (

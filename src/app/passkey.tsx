@@ -3,7 +3,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useEffect } from 'react';
 
 /** The redirect target of the passkey pages. The waiting `AuthRequest` reads the result, so this only steps aside. */
-export default function PasskeyRedirectScreen(): null {
+export default function PasskeyRedirectRoute(): null {
   const router = useRouter();
 
   useEffect(() => {

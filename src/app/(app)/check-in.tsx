@@ -6,7 +6,7 @@ import { CheckInResult } from '@/components/checkIn/CheckInResult';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import { useTodayCheckIn } from '@/hooks/useTodayCheckIn';
 
-export default function CheckInScreen(): ReactElement {
+export default function CheckInRoute(): ReactElement {
   const access = usePlanAccess();
   const checkIn = useTodayCheckIn();
   const [isRedoing, setIsRedoing] = useState(false);

@@ -10,7 +10,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useProfile } from '@/hooks/useProfile';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 
-export default function MatchWarmUpScreen(): ReactElement {
+export default function MatchWarmUpRoute(): ReactElement {
   const { t } = useTranslation('matchWarmUp');
   const { lock, painRestrictions } = useSafetyStatus();
   const redFlagArea = painRestrictions.find(({ hasRedFlag }) => hasRedFlag)?.area;

@@ -5,7 +5,7 @@ import { Paywall } from '@/components/subscription/Paywall';
 import { useGoBack } from '@/hooks/useGoBack';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 
-export default function PaywallScreen(): ReactElement {
+export default function PaywallRoute(): ReactElement {
   const goBack = useGoBack();
   // A young player is not asked to pay before a parent has approved.
   if (usePlanAccess() === 'awaitingApproval') return <AwaitingApproval navigation="close" />;

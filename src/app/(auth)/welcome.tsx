@@ -9,7 +9,7 @@ import { MessageScreen } from '@/components/ui/MessageScreen';
 import { Notice } from '@/components/ui/Notice';
 import { useAuthStore } from '@/store/authStore';
 
-export default function WelcomeScreen(): ReactElement {
+export default function WelcomeRoute(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const signOutCause = useAuthStore((state) => state.signOutCause);
   if (signOutCause === 'underAge') return <UnderAgeScreen />;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LinkLanding } from '@/components/teams/LinkLanding';
 
-export default function ClubLinkScreen(): ReactElement {
+export default function ClubLinkRoute(): ReactElement {
   const { code } = useLocalSearchParams<{ code: string }>();
   return <LinkLanding codeText={code} />;
 }

@@ -12,7 +12,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { findRule } from '@/domain/coaching/rules';
 import { getRuleText } from '@/utils/ruleText';
 
-export default function RuleScreen(): ReactElement {
+export default function RuleRoute(): ReactElement {
   const { t } = useTranslation(['coaching', 'common']);
   const { id } = useLocalSearchParams<{ id: string }>();
   const router = useRouter();

@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 
-export default function RulesScreen(): ReactElement {
+export default function RulesRoute(): ReactElement {
   const { t } = useTranslation(['coaching', 'common']);
   return (
     <Screen>

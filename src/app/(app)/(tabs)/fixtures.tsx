@@ -9,7 +9,7 @@ import { type FixturePeriod, selectPeriod } from '@/domain/fixtures/fixtureList'
 import { useFixtureEntries } from '@/hooks/useFixtureEntries';
 import { useToday } from '@/hooks/useToday';
 
-export default function FixturesScreen(): ReactElement {
+export default function FixturesRoute(): ReactElement {
   const today = useToday();
   const entries = useFixtureEntries();
   const [chosenPeriod, setChosenPeriod] = useState<FixturePeriod>('upcoming');

@@ -15,7 +15,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import { useProgress } from '@/hooks/useProgress';
 
-export default function ProgressScreen(): ReactElement {
+export default function ProgressRoute(): ReactElement {
   const { t } = useTranslation('progress');
   const progress = useProgress();
   const access = usePlanAccess();

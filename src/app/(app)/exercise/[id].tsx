@@ -19,7 +19,7 @@ import { findExercise } from '@/domain/programme/catalogue';
 import { useGoBack } from '@/hooks/useGoBack';
 import { getExerciseName } from '@/utils/exerciseText';
 
-export default function ExerciseScreen(): ReactElement {
+export default function ExerciseRoute(): ReactElement {
   const { t } = useTranslation('exerciseDetail');
   const { id } = useLocalSearchParams<{ id: string }>();
   const goBack = useGoBack();

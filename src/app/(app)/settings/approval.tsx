@@ -2,6 +2,6 @@ import type { ReactElement } from 'react';
 
 import { AwaitingApproval } from '@/components/account/AwaitingApproval';
 
-export default function ApprovalScreen(): ReactElement {
+export default function ApprovalRoute(): ReactElement {
   return <AwaitingApproval navigation="back" />;
 }

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextButton } from '@/components/ui/TextButton';
 
-export default function DeleteAccountScreen(): ReactElement {
+export default function DeleteAccountRoute(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'deleteAccount' });
   const router = useRouter();
   return (

@@ -18,7 +18,7 @@ const EXPORT_ROWS = [
   { kind: 'checkIns', icon: 'pulse' },
 ] as const;
 
-export default function ExportScreen(): ReactElement {
+export default function ExportRoute(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'export' });
   const colors = useThemeColors();
   const getErrorMessage = useErrorMessage();

@@ -10,7 +10,7 @@ import { SignOutButton } from '@/components/settings/SignOutButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
-export default function SettingsScreen(): ReactElement {
+export default function SettingsRoute(): ReactElement {
   const { t } = useTranslation('settings');
   return (
     <Screen>

@@ -6,7 +6,7 @@ import { PasskeyList } from '@/components/settings/PasskeyList';
 import { SettingsHeader } from '@/components/settings/SettingsHeader';
 import { Screen } from '@/components/ui/Screen';
 
-export default function PasskeysScreen(): ReactElement {
+export default function PasskeysRoute(): ReactElement {
   const { t } = useTranslation('auth', { keyPrefix: 'passkeys' });
   return (
     <Screen footer={<AddPasskeyButton />}>

@@ -5,7 +5,7 @@ import { PositionFields } from '@/components/account/PositionFields';
 import { SettingsHeader } from '@/components/settings/SettingsHeader';
 import { Screen } from '@/components/ui/Screen';
 
-export default function PositionSettingsScreen(): ReactElement {
+export default function PositionSettingsRoute(): ReactElement {
   const { t } = useTranslation('settings');
   return (
     <Screen>

@@ -11,7 +11,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useGoBack } from '@/hooks/useGoBack';
 import { showToast } from '@/store/toastStore';
 
-export default function ProfileSettingsScreen(): ReactElement {
+export default function ProfileSettingsRoute(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { form, isSaving, saveAccount } = useAccountForm();
   const guard = useDiscardGuard(form.formState.isDirty);

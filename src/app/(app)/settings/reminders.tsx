@@ -5,7 +5,7 @@ import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
-export default function RemindersScreen(): ReactElement {
+export default function RemindersRoute(): ReactElement {
   const { t } = useTranslation('reminders');
   return (
     <Screen>

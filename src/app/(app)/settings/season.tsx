@@ -11,7 +11,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useSeasonToEdit } from '@/hooks/useSeasonToEdit';
 import { showToast } from '@/store/toastStore';
 
-export default function SeasonSettingsScreen(): ReactElement {
+export default function SeasonSettingsRoute(): ReactElement {
   const { t } = useTranslation('teams');
   const goBack = useGoBack();
   const { season: seasonKey } = useLocalSearchParams<{ season?: string }>();

@@ -6,7 +6,7 @@ import { SubscriptionCard } from '@/components/subscription/SubscriptionCard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 
-export default function SubscriptionScreen(): ReactElement {
+export default function SubscriptionRoute(): ReactElement {
   const { t } = useTranslation('subscription');
   return (
     <Screen>

@@ -6,7 +6,7 @@ import { SyncSummaryCard } from '@/components/sync/SyncSummaryCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
-export default function SyncScreen(): ReactElement {
+export default function SyncRoute(): ReactElement {
   const { t } = useTranslation('sync');
   return (
     <Screen>

@@ -6,7 +6,7 @@ import { TrainingFields } from '@/components/account/TrainingFields';
 import { SettingsHeader } from '@/components/settings/SettingsHeader';
 import { Screen } from '@/components/ui/Screen';
 
-export default function TrainingSettingsScreen(): ReactElement {
+export default function TrainingSettingsRoute(): ReactElement {
   const { t } = useTranslation('settings');
   return (
     <Screen>

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useTeams } from '@/hooks/useTeams';
 
-export default function TeamScreen(): ReactElement {
+export default function TeamRoute(): ReactElement {
   const { t } = useTranslation('teams');
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();

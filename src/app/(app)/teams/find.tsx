@@ -6,7 +6,7 @@ import { TeamFinder } from '@/components/teams/TeamFinder';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
-export default function FindTeamScreen(): ReactElement {
+export default function FindTeamRoute(): ReactElement {
   const { t } = useTranslation('teams');
   const router = useRouter();
   const { code } = useLocalSearchParams<{ code?: string }>();

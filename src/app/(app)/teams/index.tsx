@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 
-export default function TeamsScreen(): ReactElement {
+export default function TeamsRoute(): ReactElement {
   const { t } = useTranslation('teams');
   const router = useRouter();
   return (
