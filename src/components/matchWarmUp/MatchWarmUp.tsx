@@ -14,7 +14,7 @@ import { getMatchWarmUp, MATCH_WARM_UP_LEAD_MINUTES } from '@/domain/programme/m
 import { useWarmUpMatch } from '@/hooks/useWarmUpMatch';
 import type { Profile } from '@/types/records';
 
-import { PainNotice } from './PainNotice';
+import { MatchPainNotice } from './MatchPainNotice';
 import { TimedWarmUp } from './TimedWarmUp';
 import { WarmUpTimeline } from './WarmUpTimeline';
 
@@ -63,7 +63,7 @@ export function MatchWarmUp({ profile }: { profile: Profile }): ReactElement {
         label={match ? t('matchLabel', { opponent: match.opponent }) : t('label')}
         title={t('title')}
       />
-      {match ? <PainNotice /> : <NoMatchCard nextMatch={nextMatch} />}
+      {match ? <MatchPainNotice /> : <NoMatchCard nextMatch={nextMatch} />}
       {match && !kickoffTime && (
         <EmptyState
           icon="time"

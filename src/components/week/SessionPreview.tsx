@@ -17,7 +17,7 @@ import type { Reason } from '@/types/records';
 import { formatMinutes } from '@/utils/format';
 
 import { SessionActions } from './SessionActions';
-import { SessionOptions } from './SessionOptions';
+import { PlannedSessionOptions } from './PlannedSessionOptions';
 import { SessionPreviewFooter } from './SessionPreviewFooter';
 import { SessionPreviewHeader } from './SessionPreviewHeader';
 import { SessionReasons } from './SessionReasons';
@@ -54,7 +54,7 @@ export function SessionPreview({ week, session }: SessionPreviewProps): ReactEle
         <ReasonLine reason={session.placement} icon="calendar" />
         {isStillToDo && <SessionReasons session={session} />}
       </View>
-      {isStillToDo && <SessionOptions session={session} />}
+      {isStillToDo && <PlannedSessionOptions session={session} />}
       {isStillToDo && <SessionActions week={week} session={session} />}
       {warmUpMinutes > 0 && (
         <View className="mt-2">

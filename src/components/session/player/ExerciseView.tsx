@@ -4,7 +4,7 @@ import type { ViewProps } from 'react-native';
 import type { SessionPlayer } from '@/hooks/useSessionPlayer';
 import type { ExerciseSlot } from '@/types/records';
 
-import { ExerciseCues } from './ExerciseCues';
+import { CompactCues } from './CompactCues';
 import { ExerciseHeading } from './ExerciseHeading';
 import { GroupStrip } from './GroupStrip';
 import { RampSets } from './RampSets';
@@ -36,7 +36,7 @@ export function ExerciseView({
       <SlotReasons player={player} slot={slot} />
       {currentPosition?.setNumber === 1 && <RampSets sessionId={started.session.id} slot={slot} />}
       <SetList player={player} slot={slot} onCurrentSetLayout={onCurrentSetLayout} />
-      <ExerciseCues exerciseId={slot.exerciseId} />
+      <CompactCues exerciseId={slot.exerciseId} />
       {isSwapOpen && <SwapSheet player={player} slot={slot} onClose={() => setIsSwapOpen(false)} />}
     </>
   );

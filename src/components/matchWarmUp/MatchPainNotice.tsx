@@ -6,7 +6,7 @@ import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 import { formatBodyAreas } from '@/utils/exerciseText';
 
 /** A match loads every area, so an open pain report warns about the game, not about single steps. */
-export function PainNotice(): ReactElement | null {
+export function MatchPainNotice(): ReactElement | null {
   const { t } = useTranslation('matchWarmUp');
   const { painRestrictions } = useSafetyStatus();
   if (painRestrictions.length === 0) return null;

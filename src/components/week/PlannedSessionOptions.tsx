@@ -12,7 +12,7 @@ const LOCATIONS: TrainingLocation[] = ['gym', 'home'];
 const FIXED_LENGTH_TEMPLATES: SessionTemplate[] = ['powerPrimer', 'recovery', 'prehab'];
 
 /** Changes where and for how long this one session is done. */
-export function SessionOptions({ session }: { session: PlannedSession }): ReactElement {
+export function PlannedSessionOptions({ session }: { session: PlannedSession }): ReactElement {
   const { t } = useTranslation(['week', 'common']);
   const { setEquipment, setMinutes } = usePlanActions();
   return (

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { getExerciseCues } from '@/utils/exerciseText';
 
 /** The coach's cues, to read during a rest without leaving the session. */
-export function ExerciseCues({ exerciseId }: { exerciseId: string }): ReactElement {
+export function CompactCues({ exerciseId }: { exerciseId: string }): ReactElement {
   const { t } = useTranslation('session');
   return (
     <View className="gap-1.5 px-1">
