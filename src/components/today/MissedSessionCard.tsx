@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { SESSION_ICONS } from '@/components/week/sessionIcons';
 import { findCatchUpDay } from '@/domain/planning/moves';
 import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
-import { usePlanCommands } from '@/hooks/usePlanCommands';
 import { useToday } from '@/hooks/useToday';
+import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
 import { getSessionTitle } from '@/utils/sessionText';
 
 import { DayCard } from './DayCard';
@@ -20,7 +20,7 @@ interface MissedSessionCardProps {
 export function MissedSessionCard({ week, session }: MissedSessionCardProps): ReactElement {
   const { t } = useTranslation(['today', 'week']);
   const today = useToday();
-  const { move, skip } = usePlanCommands();
+  const { moveSession, skipSession } = useUndoablePlanActions();
   const catchUpDay = findCatchUpDay(week, session);
   const catchUpDate = catchUpDay?.date;
   const offerKey = catchUpDay?.clubNight ? 'missed.catchUpOnClubNight' : 'missed.catchUp';
@@ -43,7 +43,7 @@ export function MissedSessionCard({ week, session }: MissedSessionCardProps): Re
             }
             size="small"
             className="grow"
-            onPress={() => move(session, catchUpDate)}
+            onPress={() => moveSession(session, catchUpDate)}
           />
         )}
         <Button
@@ -51,7 +51,7 @@ export function MissedSessionCard({ week, session }: MissedSessionCardProps): Re
           variant="secondary"
           size="small"
           className="grow"
-          onPress={() => skip(session)}
+          onPress={() => skipSession(session)}
         />
       </View>
     </DayCard>

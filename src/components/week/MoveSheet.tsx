@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
-import { usePlanCommands } from '@/hooks/usePlanCommands';
+import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
 import { getSessionTitle } from '@/utils/sessionText';
 
 import { DayPickerSheet } from './DayPickerSheet';
@@ -16,14 +16,14 @@ interface MoveSheetProps {
 /** "Move to…": the way to move a session without dragging. */
 export function MoveSheet({ week, session, onClose }: MoveSheetProps): ReactElement {
   const { t } = useTranslation('week');
-  const { move } = usePlanCommands();
+  const { moveSession } = useUndoablePlanActions();
   return (
     <DayPickerSheet
       week={week}
       subject={session}
       title={t('move.title')}
       label={getSessionTitle(session.template)}
-      onSelect={(date) => move(session, date)}
+      onSelect={(date) => moveSession(session, date)}
       onClose={onClose}
     />
   );

@@ -7,7 +7,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { isPrehabDecision } from '@/domain/planning/decisions';
 import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
 import { useGoBack } from '@/hooks/useGoBack';
-import { usePlanCommands } from '@/hooks/usePlanCommands';
+import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
 
 import { MoveSheet } from './MoveSheet';
 
@@ -20,7 +20,7 @@ interface SessionActionsProps {
 export function SessionActions({ week, session }: SessionActionsProps): ReactElement {
   const { t } = useTranslation('week');
   const goBack = useGoBack('/week');
-  const { skip, reset, removePrehab } = usePlanCommands();
+  const { skipSession, resetSession, removePrehab } = useUndoablePlanActions();
   const [isMoving, setIsMoving] = useState(false);
   const isAddedPrehab = session.decision !== null && isPrehabDecision(session.decision);
 
@@ -48,7 +48,7 @@ export function SessionActions({ week, session }: SessionActionsProps): ReactEle
           variant="secondary"
           size="small"
           className="grow"
-          onPress={isAddedPrehab ? handleRemove : () => skip(session)}
+          onPress={isAddedPrehab ? handleRemove : () => skipSession(session)}
         />
       </View>
       {session.decision && !isAddedPrehab && (
@@ -57,7 +57,7 @@ export function SessionActions({ week, session }: SessionActionsProps): ReactEle
           icon="arrow-undo"
           size="small"
           className="-mb-2"
-          onPress={() => reset(session)}
+          onPress={() => resetSession(session)}
         />
       )}
       {isMoving && <MoveSheet week={week} session={session} onClose={() => setIsMoving(false)} />}

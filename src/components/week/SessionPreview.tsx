@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
 import { getSessionWarmUp, sumStepSeconds } from '@/domain/programme/warmUp';
-import { usePlanCommands } from '@/hooks/usePlanCommands';
+import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
 import type { Reason } from '@/types/records';
 import { formatMinutes } from '@/utils/format';
 
@@ -29,7 +29,7 @@ interface SessionPreviewProps {
 
 export function SessionPreview({ week, session }: SessionPreviewProps): ReactElement {
   const { t } = useTranslation('week');
-  const { overrideSession } = usePlanCommands();
+  const { overrideSession } = useUndoablePlanActions();
   const { status } = session;
   const isStillToDo = status === 'planned' || status === 'missed';
   const warmUpMinutes = sumStepSeconds(getSessionWarmUp(session.template)) / 60;

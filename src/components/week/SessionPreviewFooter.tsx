@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { findMoveRefusal } from '@/domain/planning/moves';
 import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
 import { usePlanActions } from '@/hooks/usePlanActions';
-import { usePlanCommands } from '@/hooks/usePlanCommands';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 import { useToday } from '@/hooks/useToday';
+import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
 
 import { getSessionHref } from './getSessionHref';
 
@@ -27,7 +27,7 @@ export function SessionPreviewFooter({
   const router = useRouter();
   const today = useToday();
   const { lock } = useSafetyStatus();
-  const { move } = usePlanCommands();
+  const { moveSession } = useUndoablePlanActions();
   const { unskipSession } = usePlanActions();
 
   if (session.sessionId !== null) {
@@ -46,6 +46,10 @@ export function SessionPreviewFooter({
   const day = week.days.find(({ date }) => date === today);
   if (!day || !session.isMovable || findMoveRefusal(week, session, day)) return null;
   return (
-    <Button label={t('preview.moveToToday')} icon="today" onPress={() => move(session, today)} />
+    <Button
+      label={t('preview.moveToToday')}
+      icon="today"
+      onPress={() => moveSession(session, today)}
+    />
   );
 }

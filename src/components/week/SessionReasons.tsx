@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ReasonLine } from '@/components/ui/ReasonLine';
 import type { PlannedSession } from '@/domain/planning/types';
 import { usePlanActions } from '@/hooks/usePlanActions';
-import { usePlanCommands } from '@/hooks/usePlanCommands';
 import { useRedDay } from '@/hooks/useRedDay';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 import { useToday } from '@/hooks/useToday';
+import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
 import type { Reason } from '@/types/records';
 
 interface SessionReasonsProps {
@@ -24,7 +24,7 @@ export function SessionReasons({
   const isToday = session.date === useToday();
   const { recoveryOffer } = useSafetyStatus();
   const { setRecovery } = usePlanActions();
-  const { overrideSession } = usePlanCommands();
+  const { overrideSession } = useUndoablePlanActions();
   const { isRed, restoreSession } = useRedDay();
 
   const leaveRecovery =

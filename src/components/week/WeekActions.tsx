@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { NEW_PREHAB } from '@/domain/planning/moves';
 import type { WeekPlan } from '@/domain/planning/types';
-import { usePlanCommands } from '@/hooks/usePlanCommands';
+import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
 
 import { DayPickerSheet } from './DayPickerSheet';
 
@@ -18,7 +18,7 @@ interface WeekActionsProps {
 export function WeekActions({ week, canAddPrehab }: WeekActionsProps): ReactElement {
   const { t } = useTranslation('week');
   const router = useRouter();
-  const { addPrehab } = usePlanCommands();
+  const { addPrehab } = useUndoablePlanActions();
   const [isAddingPrehab, setIsAddingPrehab] = useState(false);
 
   return (

@@ -6,10 +6,10 @@ import { findMoveRefusal } from '@/domain/planning/moves';
 import type { DayPlan, PlannedSession, WeekPlan } from '@/domain/planning/types';
 import type { EdgeScroll } from '@/hooks/useEdgeScroll';
 import { usePlanActions } from '@/hooks/usePlanActions';
-import { usePlanCommands } from '@/hooks/usePlanCommands';
 import { useSafetyStatus } from '@/hooks/useSafetyStatus';
 import { useSessionDrag } from '@/hooks/useSessionDrag';
 import { useToday } from '@/hooks/useToday';
+import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
 import { playHaptic } from '@/services/haptics';
 
 import { DayRow } from './DayRow';
@@ -30,7 +30,7 @@ export function WeekDays({ week, edgeScroll }: WeekDaysProps): ReactElement {
   const router = useRouter();
   const today = useToday();
   const hasHeadInjury = useSafetyStatus().lock?.kind === 'headInjury';
-  const { move } = usePlanCommands();
+  const { moveSession } = useUndoablePlanActions();
   const { overrideWeek } = usePlanActions();
   const [refusedDrop, setRefusedDrop] = useState<{ key: string; weekday: number } | null>(null);
   const [sheetKey, setSheetKey] = useState<string | null>(null);
@@ -42,7 +42,7 @@ export function WeekDays({ week, edgeScroll }: WeekDaysProps): ReactElement {
     const isRefused = findMoveRefusal(week, session, day) !== null;
     playHaptic(isRefused ? 'warning' : 'success');
     setRefusedDrop(isRefused ? { key: session.key, weekday } : null);
-    if (!isRefused) move(session, day.date);
+    if (!isRefused) moveSession(session, day.date);
   });
   const draggedSession = drag.current?.session;
 

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ReasonLine } from '@/components/ui/ReasonLine';
 import type { WeekPlan } from '@/domain/planning/types';
 import { usePlanActions } from '@/hooks/usePlanActions';
-import { usePlanCommands } from '@/hooks/usePlanCommands';
+import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
 
 const RULE_ICONS: Record<string, IconName> = {
   'planning.bigGame': 'star',
@@ -18,7 +18,7 @@ const RULE_ICONS: Record<string, IconName> = {
 
 export function WeekReasons({ week }: { week: WeekPlan }): ReactElement | null {
   const { t } = useTranslation('week');
-  const { overrideWeek } = usePlanCommands();
+  const { overrideWeek } = useUndoablePlanActions();
   const { resetWeekOverrides } = usePlanActions();
   if (week.reasons.length === 0 && week.overrides.length === 0) return null;
 

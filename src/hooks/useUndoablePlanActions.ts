@@ -7,10 +7,10 @@ import { getSessionTitle } from '@/utils/sessionText';
 
 import { usePlanActions } from './usePlanActions';
 
-interface PlanCommands {
-  move(session: PlannedSession, date: CalendarDate): void;
-  skip(session: PlannedSession): void;
-  reset(session: PlannedSession): void;
+interface UndoablePlanActions {
+  moveSession(session: PlannedSession, date: CalendarDate): void;
+  skipSession(session: PlannedSession): void;
+  resetSession(session: PlannedSession): void;
   addPrehab(weekStart: CalendarDate, date: CalendarDate): void;
   removePrehab(session: PlannedSession): void;
   overrideSession(session: PlannedSession, overrideKey: string): void;
@@ -18,7 +18,7 @@ interface PlanCommands {
 }
 
 /** Returns the plan actions that confirm themselves in a toast with Undo. */
-export function usePlanCommands(): PlanCommands {
+export function useUndoablePlanActions(): UndoablePlanActions {
   const { t } = useTranslation('week');
   const actions = usePlanActions();
   const getName = ({ template }: PlannedSession) => getSessionTitle(template);
@@ -29,12 +29,12 @@ export function usePlanCommands(): PlanCommands {
         message: t('move.moved', { name: getName(session), date }),
         onUndo: actions.moveSession(session, date),
       }),
-    skip: (session) =>
+    skipSession: (session) =>
       showToast({
         message: t('skip.done', { name: getName(session) }),
         onUndo: actions.skipSession(session),
       }),
-    reset: (session) =>
+    resetSession: (session) =>
       showToast({ message: t('preview.resetDone'), onUndo: actions.resetSession(session) }),
     addPrehab: (weekStart, date) =>
       showToast({
