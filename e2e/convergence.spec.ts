@@ -12,7 +12,7 @@ import { API_URL } from './support/environment';
 
 const SCHEDULE_COUNT = Number(process.env.CONVERGENCE_SCHEDULES ?? 40);
 const SEED = Number(process.env.CONVERGENCE_SEED ?? 80);
-const DAY_MILLISECONDS = 86_400_000;
+const DAY_MS = 86_400_000;
 // January is older than the months that start-up loads.
 const DATES = ['2026-01-12', '2026-09-28', '2026-10-12'];
 
@@ -50,7 +50,7 @@ const actionArbitrary = fc.oneof(
   fc.record({ kind: fc.constant('restart') }),
   fc.record({
     kind: fc.constant('skewClock'),
-    milliseconds: fc.integer({ min: -200 * DAY_MILLISECONDS, max: 200 * DAY_MILLISECONDS }),
+    milliseconds: fc.integer({ min: -200 * DAY_MS, max: 200 * DAY_MS }),
   }),
 );
 const scheduleArbitrary = fc.array(fc.record({ phoneIndex: fc.nat(1), action: actionArbitrary }), {

@@ -9,7 +9,7 @@ import { toCalendarDate, toTimeOfDay } from '@/domain/calendar';
 import type { Clock } from '@/services/clock';
 import { loadDevSettings, saveDevSettings } from '../devSettings';
 
-const HOUR_MILLISECONDS = 3_600_000;
+const HOUR_MS = 3_600_000;
 const STEPS = [
   { label: '+1 h', hours: 1 },
   { label: '+1 day', hours: 24 },
@@ -23,7 +23,7 @@ async function setClockOffset(clockOffsetMilliseconds: number): Promise<void> {
 
 async function advanceClock(hours: number): Promise<void> {
   const { clockOffsetMilliseconds } = await loadDevSettings();
-  await setClockOffset(clockOffsetMilliseconds + hours * HOUR_MILLISECONDS);
+  await setClockOffset(clockOffsetMilliseconds + hours * HOUR_MS);
 }
 
 export function ClockSection({ clock }: { clock: Clock }): ReactElement {

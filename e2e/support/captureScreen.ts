@@ -7,7 +7,7 @@ const PHONES = [
   { directory: '320', width: 320, height: 568 },
 ];
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
-const LAYOUT_DELAY_MILLISECONDS = 300;
+const LAYOUT_DELAY_MS = 300;
 
 /** Saves the current screen as `<width>/<name>.<theme>.png`, for both phone sizes and both themes. */
 export async function captureScreen(page: Page, name: string) {
@@ -15,7 +15,7 @@ export async function captureScreen(page: Page, name: string) {
     await page.setViewportSize({ width, height });
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_DELAY_MILLISECONDS);
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${directory}/${name}.${colorScheme}.png`,
         caret: 'hide',

@@ -5,7 +5,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 /** Within this distance of the window's top or bottom, a dragging finger scrolls. It clears the tab bar. */
 const EDGE_HEIGHT = 140;
 const STEP_DISTANCE = 8;
-const STEP_MILLISECONDS = 16;
+const STEP_MS = 16;
 
 export interface EdgeScroll {
   /** Spread these on the `Screen` that scrolls. */
@@ -34,7 +34,7 @@ export function useEdgeScroll(): EdgeScroll {
     timer.current = setInterval(() => {
       const y = Math.max(0, offset.get() + nextDirection * STEP_DISTANCE);
       scrollRef.current?.scrollTo({ y, animated: false });
-    }, STEP_MILLISECONDS);
+    }, STEP_MS);
   }
 
   useEffect(() => () => clearInterval(timer.current), []);
@@ -42,7 +42,7 @@ export function useEdgeScroll(): EdgeScroll {
   return {
     screenProps: {
       scrollRef,
-      scrollEventThrottle: STEP_MILLISECONDS,
+      scrollEventThrottle: STEP_MS,
       onScroll: (event) => offset.set(event.nativeEvent.contentOffset.y),
     },
     offset,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-export const MAXIMUM_NAME_LENGTH = 120;
+export const MAX_NAME_LENGTH = 120;
 /** The server refuses these. A paste from a spreadsheet can bring a tab or a line break. */
 const CONTROL_CHARACTER = /[\u0000-\u001f\u007f-\u009f\u2028\u2029]/;
 
@@ -16,10 +16,7 @@ export function useNameRules(requiredMessage?: string): NameRules {
       const name = String(text).trim();
       if (name === '') return requiredMessage ?? true;
       if (CONTROL_CHARACTER.test(name)) return t('errors.nameHasHiddenCharacter');
-      return (
-        name.length <= MAXIMUM_NAME_LENGTH ||
-        t('errors.nameTooLong', { limit: MAXIMUM_NAME_LENGTH })
-      );
+      return name.length <= MAX_NAME_LENGTH || t('errors.nameTooLong', { limit: MAX_NAME_LENGTH });
     },
   };
 }

@@ -7,7 +7,7 @@ import { useAccount } from './useAccount';
 import { useClockValue } from './useClockValue';
 import { useRecords } from './useRecords';
 
-const REFRESH_INTERVAL_MILLISECONDS = 30_000;
+const REFRESH_INTERVAL_MS = 30_000;
 
 /** Returns what the plan must obey. The result keeps its identity until its content changes. */
 export function useSafetyStatus(): SafetyStatus {
@@ -22,7 +22,7 @@ export function useSafetyStatus(): SafetyStatus {
       JSON.stringify(
         getSafetyStatus({ headInjuryEvents, painReports, illnessReports, dateOfBirth, now }),
       ),
-    REFRESH_INTERVAL_MILLISECONDS,
+    REFRESH_INTERVAL_MS,
   );
   return useMemo(() => JSON.parse(statusJson) as SafetyStatus, [statusJson]);
 }

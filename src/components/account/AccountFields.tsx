@@ -9,7 +9,7 @@ import { FormError } from '@/components/ui/form/FormError';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
-import { MAXIMUM_NAME_LENGTH } from '@/hooks/useNameRules';
+import { MAX_NAME_LENGTH } from '@/hooks/useNameRules';
 import { useToday } from '@/hooks/useToday';
 import type { AccountUpdate } from '@/services/api/account';
 import { formatDate } from '@/utils/formatDate';
@@ -35,7 +35,7 @@ export function AccountFields({ control }: { control: Control<AccountUpdate> }):
         autoComplete="given-name"
         autoCapitalize="words"
         autoCorrect={false}
-        maxLength={MAXIMUM_NAME_LENGTH}
+        maxLength={MAX_NAME_LENGTH}
       />
       {dateOfBirth === null ? (
         <FormDateField

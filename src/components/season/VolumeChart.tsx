@@ -14,7 +14,7 @@ import { getVolumeClassName, VOLUME_CLASS_NAMES } from './volumeStyles';
 const CHART_HEIGHT = 104;
 const MATCH_MINUTES = 80;
 const MATCH_CLASS_NAME = 'bg-text/70';
-const MINIMUM_BAR_HEIGHT = 3;
+const MIN_BAR_HEIGHT = 3;
 const AXIS_LABEL_COUNT = 4;
 
 interface VolumeChartProps {
@@ -66,7 +66,7 @@ export function VolumeChart({ weeks, currentWeekStart }: VolumeChartProps): Reac
                 'rounded-[2px]',
                 getVolumeClassName(week, currentWeekStart),
               )}
-              style={{ height: Math.max(MINIMUM_BAR_HEIGHT, week.minutes * heightPerMinute) }}
+              style={{ height: Math.max(MIN_BAR_HEIGHT, week.minutes * heightPerMinute) }}
             />
           </View>
         ))}

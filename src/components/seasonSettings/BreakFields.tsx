@@ -10,7 +10,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { type SeasonSettings, suggestBreak } from '@/domain/seasons/seasonDefaults';
 import { useToday } from '@/hooks/useToday';
 
-const MAXIMUM_BREAK_COUNT = 12;
+const MAX_BREAK_COUNT = 12;
 
 export function BreakFields({ form }: { form: UseFormReturn<SeasonSettings> }): ReactElement {
   const { t } = useTranslation(['teams', 'common']);
@@ -49,7 +49,7 @@ export function BreakFields({ form }: { form: UseFormReturn<SeasonSettings> }): 
           />
         </View>
       ))}
-      {fields.length < MAXIMUM_BREAK_COUNT && (
+      {fields.length < MAX_BREAK_COUNT && (
         <Button
           label={t('season.addBreak')}
           icon="add"

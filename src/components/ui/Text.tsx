@@ -33,7 +33,7 @@ const VARIANT_STYLES = StyleSheet.create({
 });
 
 /** Text follows the system's scale up to this size, past which one word outgrows a 320 px screen. */
-const MAXIMUM_SCALED_FONT_SIZE = 46;
+const MAX_SCALED_FONT_SIZE = 46;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_STYLES;
@@ -46,7 +46,7 @@ export function Text({ variant = 'body', tone, style, ...props }: TextProps): Re
   const color = colors[TONE_TOKENS[tone ?? (variant === 'label' ? 'muted' : 'default')]];
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.max(1, MAXIMUM_SCALED_FONT_SIZE / variantStyle.fontSize)}
+      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / variantStyle.fontSize)}
       style={[variantStyle, { color }, style]}
       {...props}
     />

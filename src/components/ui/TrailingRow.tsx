@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 /** About one long word of body text, at the default text size. */
-const MINIMUM_TEXT_WIDTH = 84;
+const MIN_TEXT_WIDTH = 84;
 
 interface TrailingRowProps {
   /** A figure, chip or control. */
@@ -18,7 +18,7 @@ export function TrailingRow({ trailing, children, className }: TrailingRowProps)
   const { fontScale } = useWindowDimensions();
   return (
     <View className={joinClassNames('flex-row flex-wrap items-center gap-x-3', className)}>
-      <View className="shrink grow" style={{ flexBasis: MINIMUM_TEXT_WIDTH * fontScale }}>
+      <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
         {children}
       </View>
       {trailing}

@@ -22,11 +22,11 @@ import { getSessionTitle } from '@/utils/sessionText';
 
 import { SessionCard } from './SessionCard';
 
-const HOLD_MILLISECONDS = 300;
+const LONG_PRESS_MS = 300;
 /** Less than a scroll view's own threshold, so that the handle wins the touch. */
 const HANDLE_ACTIVATION_DISTANCE = 3;
 /** The release that ends a drag can also arrive as a press, which must open nothing. */
-const PRESS_GUARD_MILLISECONDS = 150;
+const PRESS_GUARD_MS = 150;
 const RETURN_TIMING = { duration: 160 };
 /** The lifted card shrinks, to show the outline of the day beneath it. */
 const LIFTED_SCALE = 0.94;
@@ -66,7 +66,7 @@ export function DraggableSession({
 
   function handleRelease(distance: number, isCancelled: boolean): void {
     edgeScroll.stop();
-    setTimeout(() => (wasDragged.current = false), PRESS_GUARD_MILLISECONDS);
+    setTimeout(() => (wasDragged.current = false), PRESS_GUARD_MS);
     if (isCancelled) drag.cancel();
     else drag.drop(session, cardHeight.current / 2 + distance);
   }
@@ -103,7 +103,7 @@ export function DraggableSession({
     scheduleOnRN(handleRelease, distance, event.canceled);
   };
   const bodyGesture = usePanGesture({
-    activateAfterLongPress: HOLD_MILLISECONDS,
+    activateAfterLongPress: LONG_PRESS_MS,
     onActivate,
     onUpdate,
     onDeactivate,

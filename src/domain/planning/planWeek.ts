@@ -9,12 +9,12 @@ import { scheduleWeeks } from './scheduleWeeks';
 import type { PlanInput, WeekPlan, WeekSchedule } from './types';
 
 /** A future week costs every week before it, so the plan stops five years ahead. */
-const MAXIMUM_DAYS_AHEAD = 5 * 365;
+const MAX_DAYS_AHEAD = 5 * 365;
 
 /** Returns true if `text`, which may come from a link, is a Monday that `planWeek` accepts. */
 export function isPlannableWeekStart(text: string, today: CalendarDate): boolean {
   // An unparseable `text` gives NaN, which fails the comparison.
-  return countDaysBetween(today, text) <= MAXIMUM_DAYS_AHEAD && getWeekStart(text) === text;
+  return countDaysBetween(today, text) <= MAX_DAYS_AHEAD && getWeekStart(text) === text;
 }
 
 /** Returns the reasons that concern the whole week, each sentence once. */

@@ -7,7 +7,7 @@ import type { SeasonWeek } from './types';
 
 const FULL_PRESEASON_WEEKS = 6;
 const FINAL_PRESEASON_WEEKS = 2;
-const MINIMUM_EARLY_PRESEASON_WEEKS = 2;
+const MIN_EARLY_PRESEASON_WEEKS = 2;
 
 /**
  * Returns the season that governs the days `start` to `end`: the latest to have begun that is not
@@ -39,7 +39,7 @@ function countWeeksBetween(start: CalendarDate, end: CalendarDate): number {
 
 function getPreseasonPhase(season: Season, weekIndex: number, weekCount: number): Phase {
   const buildingWeekCount = weekCount - FINAL_PRESEASON_WEEKS;
-  if (weekIndex < Math.max(MINIMUM_EARLY_PRESEASON_WEEKS, buildingWeekCount / 2)) {
+  if (weekIndex < Math.max(MIN_EARLY_PRESEASON_WEEKS, buildingWeekCount / 2)) {
     return 'earlyPreseason';
   }
   // A short pre-season builds no base for the heavy triples of the last fortnight.

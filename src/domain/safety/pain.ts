@@ -4,15 +4,15 @@ import type { CalendarDate, Instant, PainReport } from '@/types/records';
 import { getHighestTier, type RedFlagTier } from './redFlags';
 import type { PainRestriction } from './types';
 
-const MINIMUM_SWAP_SCORE = 4;
-const MINIMUM_REMOVAL_SCORE = 7;
+const MIN_SWAP_SCORE = 4;
+const MIN_REMOVAL_SCORE = 7;
 
 type ScoreLevel = 'severe' | 'moderate' | 'mild';
 type PainSeverity = RedFlagTier | ScoreLevel;
 
 export function getScoreLevel(score: number): ScoreLevel {
-  if (score >= MINIMUM_REMOVAL_SCORE) return 'severe';
-  return score >= MINIMUM_SWAP_SCORE ? 'moderate' : 'mild';
+  if (score >= MIN_REMOVAL_SCORE) return 'severe';
+  return score >= MIN_SWAP_SCORE ? 'moderate' : 'mild';
 }
 
 /** Any red flag outranks the score. */

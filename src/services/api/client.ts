@@ -1,9 +1,9 @@
 import { create } from 'axios';
 
-const TIMEOUT_MILLISECONDS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 /** The HTTP client of every API module. Start-up sets its base URL, and sign-in its bearer token. */
-export const apiClient = create({ timeout: TIMEOUT_MILLISECONDS });
+export const apiClient = create({ timeout: TIMEOUT_MS });
 
 export function formatBearerHeader(token: string): string {
   return `Bearer ${token}`;

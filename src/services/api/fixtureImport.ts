@@ -5,7 +5,7 @@ import type { ImportConfirmation, ImportOptions, ImportPreview } from '@/types/f
 import { apiClient } from './client';
 
 /** Long enough to upload 2 MB on a weak mobile connection. */
-const UPLOAD_TIMEOUT_MILLISECONDS = 60_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 export type ImportSource = { file: DocumentPickerAsset } | { text: string };
 
@@ -34,7 +34,7 @@ export async function previewImport(
   const response = await apiClient.postForm<ImportPreview>(
     `/teams/${teamId}/fixture-import/preview`,
     createForm(source, options),
-    { timeout: UPLOAD_TIMEOUT_MILLISECONDS },
+    { timeout: UPLOAD_TIMEOUT_MS },
   );
   return response.data;
 }
@@ -45,6 +45,6 @@ export async function confirmImport(
   confirmation: ImportConfirmation,
 ): Promise<void> {
   await apiClient.post(`/teams/${teamId}/fixture-import`, confirmation, {
-    timeout: UPLOAD_TIMEOUT_MILLISECONDS,
+    timeout: UPLOAD_TIMEOUT_MS,
   });
 }

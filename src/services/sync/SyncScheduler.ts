@@ -4,9 +4,9 @@ import { toApiError } from '@/services/api/errors';
 
 export type SyncStatus = 'idle' | 'syncing' | 'offline' | 'failed';
 
-const WRITE_DELAY_MILLISECONDS = 500;
-const FIRST_RETRY_MILLISECONDS = 2_000;
-const LONGEST_RETRY_MILLISECONDS = 300_000;
+const WRITE_DELAY_MS = 500;
+const MIN_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 300_000;
 
 /** Runs one sync at a time, and retries a failed one with exponential backoff. */
 export class SyncScheduler {
@@ -35,7 +35,7 @@ export class SyncScheduler {
 
   /** Syncs shortly, so that a burst of writes becomes one request. A pending retry stands. */
   syncAfterWrite(): void {
-    if (this.timer === undefined) this.startTimer(WRITE_DELAY_MILLISECONDS);
+    if (this.timer === undefined) this.startTimer(WRITE_DELAY_MS);
   }
 
   stop(): void {
@@ -62,24 +62,21 @@ export class SyncScheduler {
     const { code, status, retryAfterSeconds } = toApiError(error);
     this.state.setState({ status: code === 'unreachable' ? 'offline' : 'failed' });
     this.isRateLimited = status === 429;
-    const backoff = Math.min(
-      FIRST_RETRY_MILLISECONDS * 2 ** this.failureCount,
-      LONGEST_RETRY_MILLISECONDS,
-    );
+    const backoff = Math.min(MIN_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
     this.failureCount += 1;
     // Jitter keeps phones from returning together after an outage.
     const jitteredBackoff = backoff * (0.5 + Math.random() / 2);
     this.startTimer(Math.max(jitteredBackoff, (retryAfterSeconds ?? 0) * 1000));
   }
 
-  private startTimer(delayMilliseconds: number): void {
+  private startTimer(delayMs: number): void {
     this.clearTimer();
     if (this.isStopped) return;
     this.timer = setTimeout(() => {
       this.timer = undefined;
       this.isRateLimited = false;
       void this.syncNow();
-    }, delayMilliseconds);
+    }, delayMs);
   }
 
   private clearTimer(): void {

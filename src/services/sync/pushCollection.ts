@@ -8,9 +8,9 @@ import { compareStamps } from '@/store/player/storedRecord';
 
 import { toStoredRecord } from './toStoredRecord';
 
-const MAXIMUM_BATCH_RECORDS = 500;
+const MAX_BATCH_RECORDS = 500;
 // A character is at most 3 bytes of UTF-8, which keeps a batch under the server's 1 MB limit.
-const MAXIMUM_BATCH_CHARACTERS = 300_000;
+const MAX_BATCH_CHARACTERS = 300_000;
 const REJECTED: Pick<PushResult, 'status' | 'record'> = { status: 'rejected', record: null };
 
 function splitIntoBatches(queued: QueuedRecord[]): QueuedRecord[][] {
@@ -21,8 +21,8 @@ function splitIntoBatches(queued: QueuedRecord[]): QueuedRecord[][] {
     const batch = batches[batches.length - 1];
     if (
       batch &&
-      batch.length < MAXIMUM_BATCH_RECORDS &&
-      characterCount + length <= MAXIMUM_BATCH_CHARACTERS
+      batch.length < MAX_BATCH_RECORDS &&
+      characterCount + length <= MAX_BATCH_CHARACTERS
     ) {
       batch.push(item);
       characterCount += length;

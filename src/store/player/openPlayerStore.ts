@@ -4,7 +4,7 @@ import type { Fixture, Team } from '@/types/records';
 
 import { OlderResultsStore } from './OlderResultsStore';
 import { type KeyValueStorage, PlayerStorage, SYNC_MARK_PREFIX } from './PlayerStorage';
-import { MINIMUM_RECENT_CHECK_INS, selectLoadedRecords } from './recordSelectors';
+import { MIN_RECENT_CHECK_INS, selectLoadedRecords } from './recordSelectors';
 import { RecordStore } from './RecordStore';
 import { RowGroupStore } from './RowGroupStore';
 
@@ -54,7 +54,7 @@ async function loadBaselineCheckIns(records: RecordStore): Promise<void> {
     const newerCheckIns = selectLoadedRecords(records.state.getState(), 'checkIns').filter(
       (checkIn) => checkIn.date > partition,
     );
-    if (newerCheckIns.length >= MINIMUM_RECENT_CHECK_INS) return;
+    if (newerCheckIns.length >= MIN_RECENT_CHECK_INS) return;
     await records.loadPartitions('checkIns', [partition]);
   }
 }

@@ -6,7 +6,7 @@ import type { Partitions, RecordState, RowAddress } from './RecordStore';
 import type { StoredRecord } from './storedRecord';
 
 /** Today's check-in and the 28 of its baseline count as recent, however old they are. */
-export const MINIMUM_RECENT_CHECK_INS = 29;
+export const MIN_RECENT_CHECK_INS = 29;
 
 export interface QueuedRecord extends RowAddress {
   record: StoredRecord;
@@ -68,7 +68,7 @@ export function selectRecentRecords<Name extends CollectionName>(
   firstMonth: string,
 ): Collections[Name][] {
   const partitions = state.collections[name];
-  const minimumCount = name === 'checkIns' ? MINIMUM_RECENT_CHECK_INS : 0;
+  const minimumCount = name === 'checkIns' ? MIN_RECENT_CHECK_INS : 0;
   return getCachedList(recentListCache, name, partitions, () =>
     listNewestRows(partitions, firstMonth, minimumCount),
   ) as Collections[Name][];

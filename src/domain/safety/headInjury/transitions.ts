@@ -4,10 +4,10 @@ import { addHours, isAfter } from '../instants';
 import { FINAL_STAGE, getMinimumDate, getNextStage } from './timelines';
 import type { ClosureKind, HeadInjuryCase, Timestamp } from './types';
 
-const MINIMUM_STAGE_HOURS = 24;
+const MIN_STAGE_HOURS = 24;
 
 export function getStageEnd(injuryCase: HeadInjuryCase): Instant {
-  return addHours(injuryCase.stageStartedAt, MINIMUM_STAGE_HOURS);
+  return addHours(injuryCase.stageStartedAt, MIN_STAGE_HOURS);
 }
 
 export function hasSymptomsSince(injuryCase: HeadInjuryCase, date: CalendarDate): boolean {
