@@ -13,7 +13,7 @@ export default function NotFoundRoute(): ReactElement {
       label={t('label')}
       title={t('title')}
       message={t('message')}
-      isKickWide
+      isFailure
       footer={<Button label={t('action')} onPress={() => router.dismissTo('/')} />}
     />
   );

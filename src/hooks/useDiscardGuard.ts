@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 export interface DiscardGuard {
   /** True while the player is being asked. */
-  isAsking: boolean;
+  isConfirming: boolean;
   confirmDiscard: () => void;
   cancelDiscard: () => void;
   /** Lifts the guard. Call it after a save and before navigating away. */
@@ -17,7 +17,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const disablePrevention = usePreventRemove(isDirty && !isLeaving, setBlockedNavigation);
 
   return {
-    isAsking: blockedNavigation !== null,
+    isConfirming: blockedNavigation !== null,
     confirmDiscard: () => {
       setIsLeaving(true);
       setBlockedNavigation(null);

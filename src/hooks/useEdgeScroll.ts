@@ -14,7 +14,7 @@ export interface EdgeScroll {
   };
   offset: SharedValue<number>;
   /** Scrolls for as long as a finger at `windowY` is in the edge that `translationY` heads for. */
-  followFinger(windowY: number, translationY: number): void;
+  updateFingerPosition(windowY: number, translationY: number): void;
   stop(): void;
 }
 
@@ -46,7 +46,7 @@ export function useEdgeScroll(): EdgeScroll {
       onScroll: (event) => offset.set(event.nativeEvent.contentOffset.y),
     },
     offset,
-    followFinger(windowY, translationY) {
+    updateFingerPosition(windowY, translationY) {
       if (translationY > 0 && windowY > height - EDGE_HEIGHT) setDirection(1);
       else if (translationY < 0 && windowY < EDGE_HEIGHT) setDirection(-1);
       else setDirection(0);

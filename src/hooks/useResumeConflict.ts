@@ -12,9 +12,9 @@ const POLL_INTERVAL_MS = 60_000;
 export function useResumeConflict(session: Session | undefined): Reason | null {
   const day = useTodayPlan()?.day;
   const sets = useRecords('sets').filter((set) => set.sessionId === session?.id);
-  const isLeft = useClockValue(
+  const isSessionAbandoned = useClockValue(
     (now) => session !== undefined && isAbandoned(session, sets, now),
     POLL_INTERVAL_MS,
   );
-  return session && day && isLeft ? findConflict(session.type, day, []) : null;
+  return session && day && isSessionAbandoned ? findConflict(session.type, day, []) : null;
 }

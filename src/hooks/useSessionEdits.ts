@@ -46,7 +46,9 @@ export function useSessionEdits({ started, selectSlot }: SessionPlayer): Session
       const session = edits.swapExercise(started, slot.id, replacement);
       const name = getExerciseName(replacement.id);
       saveSession(session, t(isLasting ? 'swap.doneLasting' : 'swap.doneToday', { name }));
-      selectSlot(session.slots.find((each) => each.exerciseId === replacement.id)?.id ?? null);
+      selectSlot(
+        session.slots.find((candidate) => candidate.exerciseId === replacement.id)?.id ?? null,
+      );
       if (isLasting) saveLastingSwap(slot.exerciseId, replacement.id);
     },
     changeEquipment(equipment) {

@@ -5,7 +5,7 @@ import { addSet } from '@/domain/session/sessionEdits';
 import {
   findNextPosition,
   getRestSeconds,
-  isOpen,
+  isSetOpen,
   listPositions,
   type SetPosition,
 } from '@/domain/session/setOrder';
@@ -42,7 +42,7 @@ export function useSessionPlayer(storedSession: Session): SessionPlayer {
   const { startTimer, stopTimer } = useSessionTimer();
   const [selectedSlotId, selectSlot] = useSessionValue<string>(session.id, 'selectedSlotId');
 
-  const openPositions = listPositions(session.slots, sets).filter(isOpen);
+  const openPositions = listPositions(session.slots, sets).filter(isSetOpen);
   const firstOpenPosition = openPositions[0] ?? null;
   const slot =
     session.slots.find(({ id }) => id === selectedSlotId) ?? firstOpenPosition?.slot ?? null;

@@ -10,15 +10,15 @@ interface SheetDiscardGuard {
 
 /** Asks before a sheet with a changed form closes. */
 export function useSheetDiscardGuard(isDirty: boolean, onClose: () => void): SheetDiscardGuard {
-  const [isAsking, setIsAsking] = useState(false);
-  const stopAsking = (): void => setIsAsking(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeConfirmation = (): void => setIsConfirming(false);
   return {
     guard: {
-      isAsking,
+      isConfirming,
       confirmDiscard: onClose,
-      cancelDiscard: stopAsking,
-      allowLeaving: stopAsking,
+      cancelDiscard: closeConfirmation,
+      allowLeaving: closeConfirmation,
     },
-    requestClose: () => (isDirty ? setIsAsking(true) : onClose()),
+    requestClose: () => (isDirty ? setIsConfirming(true) : onClose()),
   };
 }

@@ -21,7 +21,7 @@ const REASON = {
   overrideKey: 'window',
 };
 
-async function renderPart(element: ReactElement) {
+async function renderComponent(element: ReactElement) {
   const routes = { index: () => <Text>Home</Text>, part: () => element, 'rules/[id]': () => null };
   const view = await renderRouter(routes, { initialUrl: '/part' });
   return { getPathname: () => view.getPathname() };
@@ -38,7 +38,7 @@ beforeEach(hideToast);
 
 test('a loading button ignores a second press', async () => {
   const onPress = jest.fn();
-  await renderPart(<Button label="Save" isLoading onPress={onPress} />);
+  await renderComponent(<Button label="Save" isLoading onPress={onPress} />);
 
   await pressButton('Save');
 
@@ -46,7 +46,7 @@ test('a loading button ignores a second press', async () => {
 });
 
 test('the back button opens the home screen after a cold deep link', async () => {
-  await renderPart(<ScreenHeader navigation="back" title="Rule" />);
+  await renderComponent(<ScreenHeader navigation="back" title="Rule" />);
 
   await pressButton('Back');
 
@@ -56,7 +56,7 @@ test('the back button opens the home screen after a cold deep link', async () =>
 test.each(['0', '51', '2,5', 'five'])(
   'a whole-number field refuses "%s" and names its range',
   async (text) => {
-    await renderPart(<RepsForm />);
+    await renderComponent(<RepsForm />);
 
     await fireEvent.changeText(screen.getByLabelText('Reps'), text);
 
@@ -66,7 +66,7 @@ test.each(['0', '51', '2,5', 'five'])(
 
 test("Override passes the reason's key", async () => {
   const onOverride = jest.fn();
-  await renderPart(<ReasonLine reason={REASON} onOverride={onOverride} />);
+  await renderComponent(<ReasonLine reason={REASON} onOverride={onOverride} />);
 
   await pressButton('Override');
 
@@ -74,13 +74,15 @@ test("Override passes the reason's key", async () => {
 });
 
 test('a reason without an override key has no Override', async () => {
-  await renderPart(<ReasonLine reason={{ ...REASON, overrideKey: null }} onOverride={jest.fn()} />);
+  await renderComponent(
+    <ReasonLine reason={{ ...REASON, overrideKey: null }} onOverride={jest.fn()} />,
+  );
 
   expect(screen.queryByRole('button', { name: 'Override' })).toBeNull();
 });
 
 test('a reason opens its rule', async () => {
-  const { getPathname } = await renderPart(<ReasonLine reason={REASON} />);
+  const { getPathname } = await renderComponent(<ReasonLine reason={REASON} />);
 
   await fireEvent.press(screen.getByRole('link'));
 
@@ -88,7 +90,7 @@ test('a reason opens its rule', async () => {
 });
 
 test('a reason with an unknown code shows a general sentence', async () => {
-  await renderPart(<ReasonLine reason={REASON} />);
+  await renderComponent(<ReasonLine reason={REASON} />);
 
   expect(screen.getByText('Adjusted by a coaching rule.')).toBeOnTheScreen();
 });
@@ -96,7 +98,7 @@ test('a reason with an unknown code shows a general sentence', async () => {
 test("a toast's Undo calls its handler", async () => {
   const onUndo = jest.fn();
   showToast({ message: 'Set removed.', onUndo });
-  await renderPart(<ToastHost />);
+  await renderComponent(<ToastHost />);
 
   await pressButton('Undo');
 
@@ -105,7 +107,7 @@ test("a toast's Undo calls its handler", async () => {
 
 test('a toast hides after its timeout', async () => {
   showToast({ message: 'Saved.' });
-  await renderPart(<ToastHost />);
+  await renderComponent(<ToastHost />);
 
   await advanceTime(3500);
 

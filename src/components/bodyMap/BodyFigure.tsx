@@ -13,7 +13,7 @@ import {
 } from './figure';
 
 const HALF_TRANSFORMS = ['scale(1 1)', 'scale(-1 1)'];
-const UNLIT_OPACITY = 0.28;
+const INACTIVE_OPACITY = 0.28;
 const SECONDARY_OPACITY = 0.26;
 /** An invisible stroke that gives the gaps between regions to the nearest one. */
 const TOUCH_STROKE_WIDTH = 4;
@@ -42,7 +42,7 @@ export function BodyFigure({
     if (highlightedAreas.includes(area)) return { fill: highlightColor, fillOpacity: 1 };
     if (secondaryAreas.includes(area))
       return { fill: highlightColor, fillOpacity: SECONDARY_OPACITY };
-    return { fill: colors.textMuted, fillOpacity: UNLIT_OPACITY };
+    return { fill: colors.textMuted, fillOpacity: INACTIVE_OPACITY };
   }
 
   return (

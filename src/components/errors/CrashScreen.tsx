@@ -23,7 +23,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
         label={t('crash.label')}
         title={t('crash.title')}
         message={t('crash.message')}
-        isKickWide
+        isFailure
         footer={
           <Button label={t('common:actions.retry')} icon="refresh" onPress={() => void retry()} />
         }

@@ -13,24 +13,28 @@ export function UnreadableStorageScreen(): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const { restoreSignIn, eraseUnreadableData } = useAuth();
   const erasure = useMutation({ mutationFn: eraseUnreadableData });
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <MessageScreen
-      isKickWide
+      isFailure
       label={t('common:appName')}
       title={t('storage.unreadableTitle')}
       message={t('storage.unreadableMessage')}
       footer={
         <>
           <Button label={t('common:actions.retry')} onPress={() => void restoreSignIn()} />
-          <TextButton tone="muted" label={t('storage.reset')} onPress={() => setIsAsking(true)} />
+          <TextButton
+            tone="muted"
+            label={t('storage.reset')}
+            onPress={() => setIsConfirming(true)}
+          />
           <SafetyAdviceLink />
         </>
       }
     >
       <ConfirmSheet
-        visible={isAsking}
+        visible={isConfirming}
         isDestructive
         title={t('storage.resetTitle')}
         message={t('storage.resetMessage')}
@@ -38,7 +42,7 @@ export function UnreadableStorageScreen(): ReactElement {
         isLoading={erasure.isPending}
         error={erasure.isError ? t('storage.resetFailed') : undefined}
         onConfirm={() => erasure.mutate()}
-        onCancel={() => setIsAsking(false)}
+        onCancel={() => setIsConfirming(false)}
       />
     </MessageScreen>
   );

@@ -21,22 +21,22 @@ export function ConfirmButton({
   ...sheetProps
 }: ConfirmButtonProps): ReactElement {
   const { t } = useTranslation('safety');
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function handleConfirm(): void {
-    setIsAsking(false);
+    setIsConfirming(false);
     onConfirm();
   }
 
   return (
     <>
-      <Button label={label} variant={variant} onPress={() => setIsAsking(true)} />
+      <Button label={label} variant={variant} onPress={() => setIsConfirming(true)} />
       <ConfirmSheet
         {...sheetProps}
-        visible={isAsking}
+        visible={isConfirming}
         cancelLabel={t('notYet')}
         onConfirm={handleConfirm}
-        onCancel={() => setIsAsking(false)}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

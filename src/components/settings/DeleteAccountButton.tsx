@@ -12,12 +12,17 @@ export function DeleteAccountButton(): ReactElement {
   const { email } = useAccount();
   const getErrorMessage = useErrorMessage();
   const deletion = useDeleteAccount();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button label={t('action')} icon="trash" variant="danger" onPress={() => setIsAsking(true)} />
+      <Button
+        label={t('action')}
+        icon="trash"
+        variant="danger"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
-        visible={isAsking}
+        visible={isConfirming}
         title={t('confirmTitle')}
         message={t('confirmMessage', { email })}
         confirmLabel={t('confirm')}
@@ -25,7 +30,7 @@ export function DeleteAccountButton(): ReactElement {
         isLoading={deletion.isPending}
         error={deletion.isError ? getErrorMessage(deletion.error) : undefined}
         onConfirm={() => deletion.mutate()}
-        onCancel={() => setIsAsking(false)}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

@@ -10,13 +10,13 @@ export function SignOutButton(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'signOut' });
   const { signOut } = useAuth();
   const { unsentCount, rejectedCount, syncNow } = useSync();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const count = unsentCount + rejectedCount;
 
-  function askToSignOut(): void {
+  function requestSignOut(): void {
     // The warning clears by itself if this sync gets through.
     void syncNow();
-    setIsAsking(true);
+    setIsConfirming(true);
   }
 
   return (
@@ -25,17 +25,17 @@ export function SignOutButton(): ReactElement {
         label={t('action')}
         icon="log-out-outline"
         variant="secondary"
-        onPress={askToSignOut}
+        onPress={requestSignOut}
         className="mt-2"
       />
       <ConfirmSheet
-        visible={isAsking}
+        visible={isConfirming}
         title={t('title')}
         message={count > 0 ? t('unsent', { count }) : t('message')}
         confirmLabel={t(count > 0 ? 'confirmUnsent' : 'action')}
         isDestructive={count > 0}
         onConfirm={() => void signOut()}
-        onCancel={() => setIsAsking(false)}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

@@ -29,15 +29,15 @@ export function JoinCodeForm({
   const form = useForm({ defaultValues: { code: initialCode } });
   const onError = useFormErrors(form);
   const joinTeam = useJoinTeamByCode();
-  const lookUpOffer = usePartnerOfferLookup();
+  const offerLookup = usePartnerOfferLookup();
   const code = parseJoinCode(useWatch({ control: form.control, name: 'code' }));
   const kind = code?.kind ?? 'invite';
-  const mutation = kind === 'club' ? lookUpOffer : joinTeam;
+  const mutation = kind === 'club' ? offerLookup : joinTeam;
 
   const submit = form.handleSubmit(() => {
     if (code === null || mutation.isPending) return;
     if (code.kind === 'club') {
-      lookUpOffer.mutate(code.value, { onSuccess: onPartnerOffer, onError });
+      offerLookup.mutate(code.value, { onSuccess: onPartnerOffer, onError });
     } else {
       joinTeam.mutate(code.value, { onSuccess: onJoined, onError });
     }

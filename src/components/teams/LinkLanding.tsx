@@ -37,7 +37,7 @@ export function LinkLanding({ codeText }: { codeText: string }): ReactElement | 
       label={t('common:appName')}
       title={t(`link.${code?.kind ?? 'invalid'}.title`)}
       message={t(`link.${code?.kind ?? 'invalid'}.message`)}
-      isKickWide={code === null}
+      isFailure={code === null}
       footer={<Button label={t('common:actions.continue')} onPress={() => router.dismissTo('/')} />}
     >
       {code && (

@@ -62,7 +62,7 @@ export function NewTeamSheet({
   return (
     <>
       <Sheet
-        visible={!guard.isAsking}
+        visible={!guard.isConfirming}
         label={club?.name}
         title={t(club ? 'create.teamTitle' : 'create.clubTitle')}
         onClose={requestClose}

@@ -33,7 +33,7 @@ export function TeamDetailsSheet({ team, onClose }: TeamDetailsSheetProps): Reac
   return (
     <>
       <Sheet
-        visible={!guard.isAsking}
+        visible={!guard.isConfirming}
         label={team.clubName}
         title={t('team.edit')}
         onClose={requestClose}

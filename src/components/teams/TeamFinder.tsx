@@ -46,7 +46,7 @@ export function TeamFinder({ code, isSkippable = false, onDone }: TeamFinderProp
     openClub(offer.club);
   }
 
-  function finish(team: Team | null): void {
+  function completeSelection(team: Team | null): void {
     if (team) {
       const key = activePartner?.includesFreeMonth ? 'finder.joinedWithMonth' : 'finder.joined';
       playHaptic('success');
@@ -78,19 +78,19 @@ export function TeamFinder({ code, isSkippable = false, onDone }: TeamFinderProp
         <JoinCodeForm
           key={linkCode}
           initialCode={linkCode}
-          onJoined={finish}
+          onJoined={completeSelection}
           onPartnerOffer={openPartnerClub}
         />
       )}
       {isSkippable && (
-        <TextButton label={t('finder.skip')} tone="muted" onPress={() => finish(null)} />
+        <TextButton label={t('finder.skip')} tone="muted" onPress={() => completeSelection(null)} />
       )}
       {sheet?.kind === 'teams' && (
         <ClubTeamsSheet
           club={sheet.club}
           partnerCode={activePartner?.code ?? null}
           includesFreeMonth={activePartner?.includesFreeMonth ?? false}
-          onJoined={finish}
+          onJoined={completeSelection}
           onAddTeam={() => setSheet({ kind: 'newTeam', club: sheet.club, clubName: '' })}
           onClose={() => setSheet(null)}
         />
@@ -100,7 +100,7 @@ export function TeamFinder({ code, isSkippable = false, onDone }: TeamFinderProp
           club={sheet.club}
           initialClubName={sheet.clubName}
           partnerCode={activePartner?.code ?? null}
-          onCreated={finish}
+          onCreated={completeSelection}
           onSelectExisting={openClub}
           onClose={() => setSheet(null)}
         />

@@ -23,16 +23,16 @@ function getMarkerStyle({ day, session, isToday }: DayMarkerProps): MarkerStyle 
   if (day.matches.length > 0) {
     return { icon: 'american-football', tone: 'inverse', className: 'border-text bg-text' };
   }
-  const quietBorder = isToday ? 'border-accent-text' : 'border-surface-raised';
+  const defaultBorder = isToday ? 'border-accent-text' : 'border-surface-raised';
   if (!session) {
     return {
       icon: day.clubNight ? 'lock-closed' : null,
       tone: 'club',
-      className: `${quietBorder} bg-surface-raised`,
+      className: `${defaultBorder} bg-surface-raised`,
     };
   }
 
-  const border = day.clubNight ? 'border-club' : quietBorder;
+  const border = day.clubNight ? 'border-club' : defaultBorder;
   const icon = SESSION_ICONS[session.type];
   if (session.status === 'done')
     return { icon: 'checkmark', tone: 'success', className: `${border} bg-success-soft` };

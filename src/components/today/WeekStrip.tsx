@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { isActive } from '@/domain/planning/scheduleWeeks';
+import { isSessionActive } from '@/domain/planning/scheduleWeeks';
 import type { DayPlan, PlannedSession, WeekPlan } from '@/domain/planning/types';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import { useToday } from '@/hooks/useToday';
@@ -22,7 +22,7 @@ export function WeekStrip({ week }: { week: WeekPlan }): ReactElement {
   const isPlanOpen = usePlanAccess() === 'open';
 
   const findSession = (day: DayPlan): PlannedSession | undefined =>
-    isPlanOpen ? day.sessions.find(isActive) : undefined;
+    isPlanOpen ? day.sessions.find(isSessionActive) : undefined;
 
   function describeDay(day: DayPlan): string {
     const session = findSession(day);

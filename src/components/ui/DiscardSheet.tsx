@@ -13,7 +13,7 @@ export function DiscardSheet({
   const { t } = useTranslation('ui');
   return (
     <ConfirmSheet
-      visible={guard.isAsking}
+      visible={guard.isConfirming}
       title={t('discard.title')}
       message={t('discard.message')}
       confirmLabel={t('discard.confirm')}

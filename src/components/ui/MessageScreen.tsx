@@ -10,7 +10,7 @@ interface MessageScreenProps {
   title: string;
   message: string;
   /** Draws the kick missing the posts, for a screen that reports a failure. */
-  isKickWide?: boolean;
+  isFailure?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -20,13 +20,13 @@ export function MessageScreen({
   label,
   title,
   message,
-  isKickWide,
+  isFailure,
   footer,
   children,
 }: MessageScreenProps): ReactElement {
   return (
     <Screen footer={footer}>
-      <PostsArt isKickWide={isKickWide} />
+      <PostsArt isFailure={isFailure} />
       <View className="gap-1.5 pb-1">
         <Text variant="button" tone="accent" style={{ letterSpacing: 5 }}>
           {label}

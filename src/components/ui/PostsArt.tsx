@@ -10,9 +10,9 @@ const KICKS = {
 };
 
 /** A kick at goal. It fills the free height of its screen, and gives way to the keyboard. */
-export function PostsArt({ isKickWide = false }: { isKickWide?: boolean }): ReactElement {
+export function PostsArt({ isFailure = false }: { isFailure?: boolean }): ReactElement {
   const colors = useThemeColors();
-  const { flightPath, ballTransform } = isKickWide ? KICKS.wide : KICKS.over;
+  const { flightPath, ballTransform } = isFailure ? KICKS.wide : KICKS.over;
   return (
     <View aria-hidden className="-mx-4 min-h-24 grow">
       <View className="absolute inset-0">

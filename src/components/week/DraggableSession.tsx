@@ -29,7 +29,7 @@ const HANDLE_ACTIVATION_DISTANCE = 3;
 const PRESS_GUARD_MS = 150;
 const RETURN_TIMING = { duration: 160 };
 /** The lifted card shrinks, to show the outline of the day beneath it. */
-const LIFTED_SCALE = 0.94;
+const DRAG_SCALE = 0.94;
 
 interface DraggableSessionProps {
   session: PlannedSession;
@@ -50,10 +50,10 @@ export function DraggableSession({
   onChooseDay,
 }: DraggableSessionProps): ReactElement {
   const { t } = useTranslation('week');
-  const { offset: scrollOffset, followFinger } = edgeScroll;
+  const { offset: scrollOffset, updateFingerPosition } = edgeScroll;
   const cardHeight = useRef(0);
   const wasDragged = useRef(false);
-  const isLifted = useSharedValue(false);
+  const isDragging = useSharedValue(false);
   const initialFingerY = useSharedValue(0);
   const fingerDistance = useSharedValue(0);
   const initialScrollOffset = useSharedValue(0);
@@ -74,7 +74,9 @@ export function DraggableSession({
   // The card stays under the finger while the screen scrolls beneath it.
   useAnimatedReaction(
     () =>
-      isLifted.get() ? fingerDistance.get() + scrollOffset.get() - initialScrollOffset.get() : null,
+      isDragging.get()
+        ? fingerDistance.get() + scrollOffset.get() - initialScrollOffset.get()
+        : null,
     (distance) => {
       if (distance === null) return;
       translationY.set(distance);
@@ -88,17 +90,17 @@ export function DraggableSession({
     initialScrollOffset.set(scrollOffset.get());
     initialFingerY.set(event.absoluteY - event.translationY);
     fingerDistance.set(0);
-    isLifted.set(true);
+    isDragging.set(true);
   };
   const onUpdate = (event: PanGestureActiveEvent) => {
     'worklet';
     fingerDistance.set(event.absoluteY - initialFingerY.get());
-    scheduleOnRN(followFinger, event.absoluteY, fingerDistance.get());
+    scheduleOnRN(updateFingerPosition, event.absoluteY, fingerDistance.get());
   };
   const onDeactivate = (event: PanGestureActiveEvent & { canceled: boolean }) => {
     'worklet';
     const distance = fingerDistance.get() + scrollOffset.get() - initialScrollOffset.get();
-    isLifted.set(false);
+    isDragging.set(false);
     translationY.set(withTiming(0, RETURN_TIMING));
     scheduleOnRN(handleRelease, distance, event.canceled);
   };
@@ -117,7 +119,7 @@ export function DraggableSession({
   });
 
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: translationY.get() }, { scale: isLifted.get() ? LIFTED_SCALE : 1 }],
+    transform: [{ translateY: translationY.get() }, { scale: isDragging.get() ? DRAG_SCALE : 1 }],
   }));
 
   return (

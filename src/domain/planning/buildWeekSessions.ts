@@ -7,7 +7,7 @@ import type { Session, TrainingLocation } from '@/types/records';
 
 import type { Ramp } from './ramps';
 import { createPlanningReason, SESSION_OVERRIDE_KEYS } from './reasons';
-import { isActive } from './scheduleWeeks';
+import { isSessionActive } from './scheduleWeeks';
 import type { PlanInput, PlannedSession, ScheduledSession, WeekSchedule } from './types';
 import { countUnprotectedSets, findVolumeCut, removeSets, type VolumeCut } from './volumeCuts';
 
@@ -24,7 +24,7 @@ export interface BuiltWeekSession extends Omit<PlannedSession, 'minutes'> {
 /** A session that was started without sprints can no longer gain them. */
 function canHoldSprints(session: ScheduledSession): boolean {
   const { type, started } = session;
-  if (!started || type === 'speed') return isActive(session);
+  if (!started || type === 'speed') return isSessionActive(session);
   return started.slots.some(({ protectedCategory }) => protectedCategory === 'speed');
 }
 
@@ -123,14 +123,14 @@ function applyVolumeCuts(
   ramps: Ramp[],
 ): BuiltWeekSession[] {
   // Each session passes on what rounding left over, so that the week's total cut is exact.
-  let setsOwed = 0;
+  let pendingCutSetCount = 0;
   return sessions.map((session) => {
     const cut = findVolumeCut(week, ramps, session.date);
     if (!cut || session.type === 'recovery') return session;
 
-    setsOwed += countUnprotectedSets(session.slots) * (1 - cut.factor);
-    const setCount = Math.round(setsOwed);
-    setsOwed -= setCount;
+    pendingCutSetCount += countUnprotectedSets(session.slots) * (1 - cut.factor);
+    const setCount = Math.round(pendingCutSetCount);
+    pendingCutSetCount -= setCount;
     const slots = removeSets(session.slots, setCount, cut.sparesMainLift);
     return { ...session, slots, volumeCut: cut, reasons: [cut.reason, ...session.reasons] };
   });

@@ -15,7 +15,7 @@ const VETERAN = {
   profile: createProfile({ over35: true, sessionMinutes: 45 }),
 };
 
-function withClubNights(...weekdays: number[]) {
+function createClubNightOverrides(...weekdays: number[]) {
   return { seasons: [createSeason({ trainingNights: createClubNights(...weekdays) })] };
 }
 
@@ -37,7 +37,7 @@ describe('example weeks', () => {
   test('a veteran with Friday games lifts on Monday and primes on Wednesday', () => {
     const input = createPlanInput({
       ...VETERAN,
-      ...withClubNights(2),
+      ...createClubNightOverrides(2),
       matches: createWeeklyMatches(4),
     });
 
@@ -55,7 +55,7 @@ describe('example weeks', () => {
   test('a veteran with Friday and Sunday games has one light session on Wednesday', () => {
     const input = createPlanInput({
       ...VETERAN,
-      ...withClubNights(2),
+      ...createClubNightOverrides(2),
       matches: createWeeklyMatches(4, 6),
     });
 
@@ -73,7 +73,7 @@ describe('example weeks', () => {
   test('a 14-year-old with two games each weekend has one light session and two rest days', () => {
     const input = createPlanInput({
       dateOfBirth: '2012-06-01',
-      ...withClubNights(2, 3),
+      ...createClubNightOverrides(2, 3),
       matches: createWeeklyMatches(5, 6),
     });
 
@@ -89,7 +89,10 @@ describe('example weeks', () => {
   });
 
   test('a back-rower with Sunday games lifts on Tuesday and primes on Friday', () => {
-    const input = createPlanInput({ ...withClubNights(2, 4), matches: createWeeklyMatches(6) });
+    const input = createPlanInput({
+      ...createClubNightOverrides(2, 4),
+      matches: createWeeklyMatches(6),
+    });
 
     expect(listTemplates(planWeek(input, TODAY))).toEqual([
       'recovery',
@@ -103,7 +106,10 @@ describe('example weeks', () => {
   });
 
   test('a student with Wednesday and Saturday games has one light session on Monday morning', () => {
-    const input = createPlanInput({ ...withClubNights(0), matches: createWeeklyMatches(2, 5) });
+    const input = createPlanInput({
+      ...createClubNightOverrides(0),
+      matches: createWeeklyMatches(2, 5),
+    });
 
     const week = planWeek(input, TODAY);
 

@@ -2,7 +2,7 @@ import type { Reason, SessionType } from '@/types/records';
 
 import { findConflict } from './constraints';
 import { createPlanningReason } from './reasons';
-import { isActive } from './scheduleWeeks';
+import { isSessionActive } from './scheduleWeeks';
 import type { DayPlan, PlannedSession, WeekPlan } from './types';
 
 /** A session to move, or with a null `key` one to add. */
@@ -17,7 +17,7 @@ export const NEW_PREHAB: MoveSubject = { key: null, type: 'prehab' };
 export function findMoveRefusal(week: WeekPlan, session: MoveSubject, day: DayPlan): Reason | null {
   if (day.isPast) return createPlanningReason('planning.pastDay');
   const otherSessions = week.sessions.filter(
-    (other) => other.key !== session.key && isActive(other),
+    (other) => other.key !== session.key && isSessionActive(other),
   );
   return findConflict(session.type, day, otherSessions);
 }

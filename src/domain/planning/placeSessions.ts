@@ -41,7 +41,7 @@ function listStartedSessions(sessions: Session[], week: PlanningWeek): Session[]
 }
 
 /** Returns `days` with the day of a red `checkIn` unavailable. */
-function closeRedDay(days: PlanningDay[], checkIn: CheckIn | null): PlanningDay[] {
+function markRedDayUnavailable(days: PlanningDay[], checkIn: CheckIn | null): PlanningDay[] {
   if (!isRedCheckIn(checkIn)) return days;
   return days.map((day) => (day.date === checkIn?.date ? { ...day, isUnavailable: true } : day));
 }
@@ -113,7 +113,7 @@ export function placeSessions(
     const scheduledDate = summary?.sessions.find((session) => session.key === key)?.date;
     // A red day keeps its own session but gains no other, for example once that has moved to tomorrow.
     const openDays =
-      summary && scheduledDate !== input.today ? closeRedDay(days, input.checkIn) : days;
+      summary && scheduledDate !== input.today ? markRedDayUnavailable(days, input.checkIn) : days;
     const isScheduled = scheduledDate !== undefined;
     const choice = chooseDay(goal, openDays, placements, { minimumRestDays, isScheduled });
     if (choice.day) addPlacement(key, goal.type, choice.day);

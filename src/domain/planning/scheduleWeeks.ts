@@ -41,7 +41,7 @@ function getStatus({ started, decision, day }: Placement): PlannedSessionStatus 
 }
 
 /** Returns true for a session that has taken or will take its day. */
-export function isActive({ status }: { status: PlannedSessionStatus }): boolean {
+export function isSessionActive({ status }: { status: PlannedSessionStatus }): boolean {
   return status !== 'skipped' && status !== 'missed';
 }
 
@@ -78,7 +78,7 @@ function scheduleWeek(
       status,
       placement: explainPlacement(placement, week),
     };
-    if (isActive(session)) weekHistory = recordStrength(weekHistory, session);
+    if (isSessionActive(session)) weekHistory = recordStrength(weekHistory, session);
     return session;
   });
   return { ...week, sessions, reasons };
@@ -118,7 +118,7 @@ export function scheduleWeeks(
   for (let weekStart = start; weekStart <= lastWeekStart; weekStart = addDays(weekStart, 7)) {
     if (weekStart === currentWeekStart) history = readStrengthHistory(input.sessions, weekStart);
     const schedule = scheduleWeek(input, weekStart, history);
-    history = schedule.sessions.filter(isActive).reduce(recordStrength, history);
+    history = schedule.sessions.filter(isSessionActive).reduce(recordStrength, history);
     if (weekStart >= firstWeekStart) schedules.push(schedule);
   }
   return schedules;

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/types/records';
 
 import { findNextMatch } from './matches';
-import { isActive } from './scheduleWeeks';
+import { isSessionActive } from './scheduleWeeks';
 import type { DayPlan, Match, PlannedSession, WeekPlan } from './types';
 
 export interface TodayPlan {
@@ -32,7 +32,7 @@ export function getTodayPlan(week: WeekPlan, matches: Match[], today: CalendarDa
   return {
     week,
     day,
-    session: day.sessions.find(isActive) ?? day.sessions[0] ?? null,
+    session: day.sessions.find(isSessionActive) ?? day.sessions[0] ?? null,
     missedSession: findMissedSession(week),
     nextSession:
       week.sessions.find(({ date, status }) => date > today && status === 'planned') ?? null,

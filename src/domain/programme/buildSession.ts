@@ -6,7 +6,7 @@ import { TEMPLATES } from './content/templates';
 import type { TemplateEntry } from './content/types';
 import { createSlot } from './createSlot';
 import { isEasedForMatch } from './matchProximity';
-import { createProgrammeReason, OVERRIDE_KEYS } from './reasons';
+import { createProgrammeReason, PROGRAMME_OVERRIDE_KEYS } from './reasons';
 import { selectProtectedCircuit, selectSpeedBlock } from './selectProtectedWork';
 import { trimSlots } from './trimSlots';
 import type { BuiltSession, SessionRequest } from './types';
@@ -80,7 +80,7 @@ function collectReasons(request: SessionRequest, trimmedCount: number): Reason[]
 /** Returns the exercises of one session. It fits `request.minutes` unless the player overrode that. */
 export function buildSession(request: SessionRequest): BuiltSession {
   const candidates = createCandidateSlots(request);
-  const slots = request.overrides.includes(OVERRIDE_KEYS.timeFit)
+  const slots = request.overrides.includes(PROGRAMME_OVERRIDE_KEYS.timeFit)
     ? candidates
     : trimSlots(request.template, candidates, request.minutes);
 

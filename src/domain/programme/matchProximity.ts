@@ -1,4 +1,4 @@
-import { OVERRIDE_KEYS } from './reasons';
+import { PROGRAMME_OVERRIDE_KEYS } from './reasons';
 import type { SessionRequest } from './types';
 
 const NEAR_MATCH_DAY_COUNT = 2;
@@ -8,6 +8,6 @@ export function isEasedForMatch({ daysToNextMatch, overrides }: SessionRequest):
   return (
     daysToNextMatch !== null &&
     daysToNextMatch <= NEAR_MATCH_DAY_COUNT &&
-    !overrides.includes(OVERRIDE_KEYS.nearMatch)
+    !overrides.includes(PROGRAMME_OVERRIDE_KEYS.nearMatch)
   );
 }

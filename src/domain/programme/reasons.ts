@@ -1,13 +1,23 @@
 import { createReasonFactory } from '@/domain/coaching/createReasonFactory';
 
-export const OVERRIDE_KEYS = { timeFit: 'timeFit', nearMatch: 'nearMatch', heavyLift: 'heavyLift' };
+export const PROGRAMME_OVERRIDE_KEYS = {
+  timeFit: 'timeFit',
+  nearMatch: 'nearMatch',
+  heavyLift: 'heavyLift',
+};
 
 export const programmeReasonDefinitions = {
-  'programme.timeFit': { ruleId: 'programme.timeFit', overrideKey: OVERRIDE_KEYS.timeFit },
-  'programme.nearMatch': { ruleId: 'programme.nearMatch', overrideKey: OVERRIDE_KEYS.nearMatch },
+  'programme.timeFit': {
+    ruleId: 'programme.timeFit',
+    overrideKey: PROGRAMME_OVERRIDE_KEYS.timeFit,
+  },
+  'programme.nearMatch': {
+    ruleId: 'programme.nearMatch',
+    overrideKey: PROGRAMME_OVERRIDE_KEYS.nearMatch,
+  },
   'programme.heavyLift': {
     ruleId: 'programme.strengthMaintenance',
-    overrideKey: OVERRIDE_KEYS.heavyLift,
+    overrideKey: PROGRAMME_OVERRIDE_KEYS.heavyLift,
   },
   'programme.speedBlock': { ruleId: 'programme.weeklySpeed' },
   'programme.takesUpperBody': { ruleId: 'programme.weeklySpeed' },

@@ -8,7 +8,7 @@ import { POSITION_PLANS } from './content/positions';
 import { PRESS, ROW, STARTS } from './content/sharedPrescriptions';
 import type { ExerciseDose, Prescription, TemplateEntry, VariablePart } from './content/types';
 import { isEasedForMatch } from './matchProximity';
-import { OVERRIDE_KEYS } from './reasons';
+import { PROGRAMME_OVERRIDE_KEYS } from './reasons';
 import type { SessionRequest } from './types';
 
 /** Dumbbells on one leg suit neither triples nor a percentage of a maximum. */
@@ -64,7 +64,7 @@ export function hasHeavyLift(request: SessionRequest): boolean {
     request.includesHeavyLift &&
     request.equipment === 'gym' &&
     request.age >= ADULT_AGE &&
-    !request.overrides.includes(OVERRIDE_KEYS.heavyLift)
+    !request.overrides.includes(PROGRAMME_OVERRIDE_KEYS.heavyLift)
   );
 }
 

@@ -4,7 +4,7 @@ import type { ExerciseSlot } from '@/types/records';
 
 import { findBackpackTarget } from './backpackTarget';
 import { findDoseTarget } from './doseTarget';
-import { isStale } from './effortRule';
+import { isResultStale } from './effortRule';
 import { getLoadScale } from './loadSteps';
 import {
   createProgressionReason,
@@ -45,7 +45,7 @@ function findHeldLoadTarget(slot: ExerciseSlot, exercise: Exercise, context: Loa
 /** Returns the override keys set in the summary of the session that `slot` follows on from. */
 function listCarriedOverrides(slot: ExerciseSlot, context: LoadContext): string[] {
   const result = findSchemeResult({ slot }, context);
-  if (!result || isStale(result, context)) return [];
+  if (!result || isResultStale(result, context)) return [];
   return result.slot.reasons
     .filter(({ code }) => code === 'progression.nextOverridden')
     .map(({ values }) => String(values.overrideKey));

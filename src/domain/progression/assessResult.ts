@@ -30,7 +30,7 @@ export function findSetFailure(set: SetLog, slot: ExerciseSlot): Failure | null 
 
 /** The worst set decides. Of several failed sets, the lightest is the worst. */
 export function assessResult({ sets, slot }: LiftResult): Assessment {
-  const lightestFirst = [...sets].sort((a, b) => (a.kg ?? 0) - (b.kg ?? 0));
+  const lightestFirst = [...sets].sort((first, second) => (first.kg ?? 0) - (second.kg ?? 0));
   for (const set of lightestFirst) {
     const failure = findSetFailure(set, slot);
     if (failure) return { outcome: 'failed', failure, failedSet: set };

@@ -2,7 +2,7 @@ import type { Exercise } from '@/domain/programme/types';
 import type { ExerciseSlot } from '@/types/records';
 
 import { assessResult } from './assessResult';
-import { isStale } from './effortRule';
+import { isResultStale } from './effortRule';
 import { findLatestResult, getSessionClass } from './liftHistory';
 import { createProgressionReason, getLoadOverrideKey } from './reasons';
 import type { LiftResult, LoadContext, Target } from './types';
@@ -84,6 +84,6 @@ export function findDoseTarget(
     exercise.id,
     (candidate) => candidate.sessionClass === sessionClass && candidate.slot.block === slot.block,
   );
-  if (!result || isStale(result, context)) return {};
+  if (!result || isResultStale(result, context)) return {};
   return progressDose(slot, result, selectDoseRule(exercise));
 }

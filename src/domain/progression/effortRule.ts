@@ -12,7 +12,7 @@ const FAILURE_FRACTION = 0.05;
 const LAYOFF_FRACTION = 0.1;
 const LAYOFF_DAYS = 28;
 
-export function isStale(result: LiftResult, context: LoadContext): boolean {
+export function isResultStale(result: LiftResult, context: LoadContext): boolean {
   return countDaysBetween(result.date, context.today) >= LAYOFF_DAYS;
 }
 
@@ -27,7 +27,7 @@ export function findLayoffTarget(
   context: LoadContext,
 ): LoadTarget | null {
   const latest = findLatestResult(context.history, exercise.id);
-  if (!latest || !isStale(latest, context)) return null;
+  if (!latest || !isResultStale(latest, context)) return null;
 
   const isAlreadyCut = latest.slot.reasons.some(({ code }) => code === 'progression.layoff');
   const targetKg = isAlreadyCut ? kg : decreaseLoad(kg, LAYOFF_FRACTION, scale);

@@ -57,14 +57,18 @@ export function buildLiftHistory({ sessions, sets, oneRms }: TrainingRecords): L
   }
 
   const results = new Map<string, LiftResult[]>();
-  for (const session of [...sessions].sort((a, b) => compareStrings(a.startedAt, b.startedAt))) {
+  for (const session of [...sessions].sort((first, second) =>
+    compareStrings(first.startedAt, second.startedAt),
+  )) {
     for (const result of findSessionResults(session, setsBySession.get(session.id) ?? [])) {
       appendToGroup(results, result.slot.exerciseId, result);
     }
   }
 
   const enteredOneRms = new Map<string, OneRm[]>();
-  for (const oneRm of [...oneRms].sort((a, b) => compareStrings(a.recordedAt, b.recordedAt))) {
+  for (const oneRm of [...oneRms].sort((first, second) =>
+    compareStrings(first.recordedAt, second.recordedAt),
+  )) {
     appendToGroup(enteredOneRms, oneRm.exerciseId, oneRm);
   }
   return { results, enteredOneRms };

@@ -36,7 +36,7 @@ export function findPersonalRecords(history: LiftHistory): PersonalRecord[] {
       const set = findBestSet(results);
       return set ? [{ exerciseId, set }] : [];
     })
-    .sort((a, b) => (b.set.kg ?? 0) - (a.set.kg ?? 0));
+    .sort((first, second) => (second.set.kg ?? 0) - (first.set.kg ?? 0));
 }
 
 /** Returns the sets of a session that beat every earlier one. A lift's first session sets no record. */

@@ -37,7 +37,7 @@ function listOneRmPoints(history: LiftHistory, exerciseId: string): OneRmFigure[
     const figure = toOneRmFigure(entry);
     pointsByDate.set(figure.date, figure);
   }
-  return [...pointsByDate.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
+  return [...pointsByDate.values()].sort((first, second) => (first.date < second.date ? -1 : 1));
 }
 
 /** Returns a series for each lift that has a one-rep max, the most trained first. */
@@ -47,7 +47,7 @@ export function buildOneRmSeries(history: LiftHistory): OneRmSeries[] {
     .filter((exerciseId) => findExercise(exerciseId)?.progression === 'load')
     .map((exerciseId) => ({ exerciseId, points: listOneRmPoints(history, exerciseId) }))
     .filter((series) => series.points.length > 0)
-    .sort((a, b) => b.points.length - a.points.length);
+    .sort((first, second) => second.points.length - first.points.length);
 }
 
 /** The best of the 12 weeks up to `seasonStart`; for a player who joined later, their first figure. */

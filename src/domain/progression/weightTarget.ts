@@ -1,5 +1,10 @@
 import { findTopLoad } from './assessResult';
-import { applyEffortRule, findLayoffTarget, findTopSuccessfulLoad, isStale } from './effortRule';
+import {
+  applyEffortRule,
+  findLayoffTarget,
+  findTopSuccessfulLoad,
+  isResultStale,
+} from './effortRule';
 import { continueSearch } from './firstLoad';
 import { findLatestClassResult, findLatestResult, getSessionClass } from './liftHistory';
 import { roundLoad } from './loadSteps';
@@ -51,7 +56,7 @@ export function findSchemeResult(
   // A scheme that returns after a phase of other work counts as new.
   const isSuperseded =
     result !== null &&
-    isStale(result, context) &&
+    isResultStale(result, context) &&
     result !== findLatestClassResult(context.history, slot.exerciseId, sessionClass);
   return isSuperseded ? null : result;
 }

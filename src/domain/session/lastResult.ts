@@ -17,7 +17,9 @@ export function findLastTimeSet(
   const result =
     findLatestClassResult(history, slot.exerciseId, sessionClass) ??
     findLatestResult(history, slot.exerciseId);
-  const sets = [...(result?.sets ?? [])].sort((a, b) => a.setNumber - b.setNumber);
+  const sets = [...(result?.sets ?? [])].sort(
+    (first, second) => first.setNumber - second.setNumber,
+  );
   return sets.find((set) => set.setNumber === setNumber) ?? sets.at(-1) ?? null;
 }
 
@@ -26,5 +28,5 @@ export function findPreviousSet({ slot, setNumber }: SetPosition, sets: SetLog[]
   const earlierSets = sets.filter(
     (set) => set.slotId === slot.id && set.setNumber < setNumber && !set.skipped,
   );
-  return earlierSets.sort((a, b) => a.setNumber - b.setNumber).at(-1) ?? null;
+  return earlierSets.sort((first, second) => first.setNumber - second.setNumber).at(-1) ?? null;
 }

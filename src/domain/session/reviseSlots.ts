@@ -1,7 +1,7 @@
 import { createProgressionReason } from '@/domain/progression/reasons';
 import type { ExerciseSlot, SetLog } from '@/types/records';
 
-import { isOpen, listSlotPositions } from './setOrder';
+import { isSetOpen, listSlotPositions } from './setOrder';
 
 function findLastSetNumber(slot: ExerciseSlot, sets: SetLog[]): number {
   return Math.max(0, ...sets.filter((set) => set.slotId === slot.id).map((set) => set.setNumber));
@@ -31,7 +31,7 @@ export function reviseUnfinishedSlots(
   sets: SetLog[],
   reviseSlots: (unfinishedSlots: ExerciseSlot[]) => ExerciseSlot[],
 ): ExerciseSlot[] {
-  const unfinishedSlots = slots.filter((slot) => listSlotPositions(slot, sets).some(isOpen));
+  const unfinishedSlots = slots.filter((slot) => listSlotPositions(slot, sets).some(isSetOpen));
   const revisedSlots = reviseSlots(unfinishedSlots);
 
   return slots.flatMap((slot) => {

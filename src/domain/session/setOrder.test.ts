@@ -4,7 +4,7 @@ import {
   countSets,
   findNextPosition,
   getRestSeconds,
-  isOpen,
+  isSetOpen,
   listPositions,
   type SetPosition,
 } from './setOrder';
@@ -46,7 +46,7 @@ test('leaves an exercise with fewer sets out of the later rounds', () => {
 test('resumes at set 3 after 2 of 5 sets', () => {
   const positions = listPositions([{ ...squat, targetSets: 5 }], createLogs('squat 1', 'squat 2'));
 
-  expect(formatPosition(positions.find(isOpen))).toBe('squat 3');
+  expect(formatPosition(positions.find(isSetOpen))).toBe('squat 3');
 });
 
 test('keeps both logs when two phones logged the same set', () => {

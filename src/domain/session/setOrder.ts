@@ -9,7 +9,7 @@ export interface SetPosition {
   log: SetLog | null;
 }
 
-export function findGroup(slots: ExerciseSlot[], slotId: string): ExerciseSlot[] {
+export function findSlotGroup(slots: ExerciseSlot[], slotId: string): ExerciseSlot[] {
   return groupSlots(slots).find((group) => group.some((slot) => slot.id === slotId)) ?? [];
 }
 
@@ -36,7 +36,7 @@ export function listPositions(slots: ExerciseSlot[], sets: SetLog[]): SetPositio
   );
 }
 
-export function isOpen(position: SetPosition): boolean {
+export function isSetOpen(position: SetPosition): boolean {
   return position.log === null;
 }
 
@@ -53,8 +53,10 @@ export function findNextPosition(
   const index = positions.findIndex(
     ({ slot, setNumber }) => slot.id === current.slot.id && setNumber === current.setNumber,
   );
-  const candidates = [...positions.slice(index + 1), ...positions.slice(0, index)].filter(isOpen);
-  const group = findGroup(slots, current.slot.id);
+  const candidates = [...positions.slice(index + 1), ...positions.slice(0, index)].filter(
+    isSetOpen,
+  );
+  const group = findSlotGroup(slots, current.slot.id);
   return candidates.find(({ slot }) => group.includes(slot)) ?? candidates[0] ?? null;
 }
 
@@ -80,7 +82,7 @@ interface SetProgress {
 export function countSets(slots: ExerciseSlot[], sets: SetLog[]): SetProgress {
   const positions = listPositions(slots, sets);
   return {
-    loggedCount: positions.length - positions.filter(isOpen).length,
+    loggedCount: positions.length - positions.filter(isSetOpen).length,
     totalCount: positions.length,
   };
 }

@@ -7,7 +7,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { SessionWithSets } from '@/domain/session/sessionHistory';
-import { countSets, findGroup } from '@/domain/session/setOrder';
+import { countSets, findSlotGroup } from '@/domain/session/setOrder';
 import type { ExerciseSlot } from '@/types/records';
 import { formatSlotSummary, getExerciseName } from '@/utils/exerciseText';
 import { joinDetails } from '@/utils/joinDetails';
@@ -28,7 +28,7 @@ export function ExerciseList({
   const { session, sets } = started;
 
   function describeSlot(slot: ExerciseSlot): string {
-    const isSuperset = findGroup(session.slots, slot.id).length > 1;
+    const isSuperset = findSlotGroup(session.slots, slot.id).length > 1;
     const kind = slot.protectedCategory === null ? isSuperset && t('superset') : t('protected');
     return joinDetails([formatSlotSummary(slot), kind]);
   }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { SessionWithSets } from '@/domain/session/sessionHistory';
-import { findGroup, listPositions, type SetPosition } from '@/domain/session/setOrder';
+import { findSlotGroup, listPositions, type SetPosition } from '@/domain/session/setOrder';
 
 interface GroupStripProps {
   started: SessionWithSets;
@@ -15,7 +15,7 @@ interface GroupStripProps {
 /** Shows how far round a superset or circuit the player is. Nothing for a single exercise. */
 export function GroupStrip({ started, position }: GroupStripProps): ReactElement | null {
   const { t } = useTranslation('session', { keyPrefix: 'player' });
-  const group = findGroup(started.session.slots, position.slot.id);
+  const group = findSlotGroup(started.session.slots, position.slot.id);
   if (group.length < 2) return null;
 
   const positions = listPositions(group, started.sets);
