@@ -1,4 +1,4 @@
-import { calculateAge, getWeekDates, getWeekStart, toCalendarDate } from './calendar';
+import { addDays, calculateAge, getWeekStart, toCalendarDate, WEEKDAYS } from './calendar';
 
 test('dates 00:55 BST on 15 September as 15 September', () => {
   expect(toCalendarDate(new Date('2026-09-14T23:55:00Z'))).toBe('2026-09-15');
@@ -30,7 +30,9 @@ test.each([
     ],
   ],
 ])('gives the week of the clock change on %s seven consecutive dates', (date, expectedDates) => {
-  expect(getWeekDates(getWeekStart(date))).toEqual(expectedDates);
+  const weekStart = getWeekStart(date);
+
+  expect(WEEKDAYS.map((weekday) => addDays(weekStart, weekday))).toEqual(expectedDates);
 });
 
 test.each([

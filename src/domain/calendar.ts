@@ -38,10 +38,6 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
   return addDays(date, -getWeekday(date));
 }
 
-export function getWeekDates(weekStart: CalendarDate): CalendarDate[] {
-  return Array.from({ length: 7 }, (_, weekday) => addDays(weekStart, weekday));
-}
-
 export function getSaturdayOnOrAfter(date: CalendarDate): CalendarDate {
   return addDays(date, (SATURDAY - getWeekday(date) + 7) % 7);
 }
