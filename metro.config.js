@@ -1,8 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const { createMetroConfig } = require('./scripts/createMetroConfig');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './src/global.css',
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+module.exports = createMetroConfig(__dirname);
