@@ -1,3 +1,4 @@
+import { GRAVITY_CM_PER_SECOND_SQUARED } from '@/domain/readiness/detectJump';
 import type { MotionSample } from '@/domain/readiness/types';
 import type { MotionAccess, MotionSensor } from '@/services/motionSensor';
 
@@ -11,7 +12,6 @@ export interface FakeMotionSensorOptions {
 }
 
 const DELIVERY_INTERVAL_MS = 50;
-const GRAVITY_CM_PER_SECOND_SQUARED = 980.665;
 
 function generateTrace(heightCm: number | null, rateHz: number, seed: number): MotionSample[] {
   if (heightCm === null) {

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { apiClient } from '@/services/api/client';
+import { submitReceipt } from '@/services/api/account';
 import { updateAccount } from '@/services/authentication';
 import { useAuthStore } from '@/store/authStore';
-import type { Account, Entitlement } from '@/types/records';
+import type { Entitlement } from '@/types/records';
 
 import type { FakeBilling, PurchaseOutcome } from '../billing.fake';
 
@@ -19,7 +19,7 @@ export function BillingSection({ billing }: { billing: FakeBilling }): ReactElem
 
   async function setStatus(status: Entitlement['status']): Promise<void> {
     const receipt = billing.setEntitlementStatus(status);
-    await updateAccount((await apiClient.post<Account>('/entitlements', { receipt })).data);
+    await updateAccount(await submitReceipt(receipt));
   }
 
   return (

@@ -7,7 +7,7 @@ export type JumpDetection =
   | { kind: 'outOfRange' }
   | { kind: 'noJump' };
 
-const GRAVITY_CM_PER_SECOND_SQUARED = 980.665;
+export const GRAVITY_CM_PER_SECOND_SQUARED = 980.665;
 const MIN_HEIGHT_CM = 8;
 const MAX_HEIGHT_CM = 90;
 
