@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { TrailingRow } from '@/components/ui/TrailingRow';
 import { calculateMonthlyEquivalent, calculateSavingPercent } from '@/domain/account/pricing';
 import type { Offer, SubscriptionProduct } from '@/services/billing';
 import { formatPrice } from '@/utils/format';
@@ -34,7 +35,7 @@ export function OfferPicker({ offers, selectedProduct, onSelect }: OfferPickerPr
             aria-checked={isSelected}
             onPress={() => onSelect(product)}
             className={joinClassNames(
-              'flex-row flex-wrap items-center gap-x-3 rounded-lg border-2 border-b-4 bg-surface px-3.5 py-2 active:opacity-70',
+              'flex-row items-center gap-3 rounded-lg border-2 border-b-4 bg-surface px-3.5 py-2 active:opacity-70',
               isSelected ? 'border-accent-text' : 'border-border',
             )}
           >
@@ -43,7 +44,10 @@ export function OfferPicker({ offers, selectedProduct, onSelect }: OfferPickerPr
               size={24}
               tone={isSelected ? 'accent' : 'muted'}
             />
-            <View className="grow">
+            <TrailingRow
+              className="flex-1"
+              trailing={<Text variant="figureMedium">{formatPrice(price, currencyCode)}</Text>}
+            >
               <View className="flex-row flex-wrap items-center gap-x-2">
                 <Text variant="subheading">{t(`products.${product}`)}</Text>
                 {savingPercent > 0 && (
@@ -57,8 +61,7 @@ export function OfferPicker({ offers, selectedProduct, onSelect }: OfferPickerPr
                     })
                   : t('paywall.billedMonthly')}
               </Text>
-            </View>
-            <Text variant="figureMedium">{formatPrice(price, currencyCode)}</Text>
+            </TrailingRow>
           </Pressable>
         );
       })}
