@@ -24,7 +24,7 @@ export function useUndoablePlanActions(): UndoablePlanActions {
   const getName = ({ template }: PlannedSession) => getSessionTitle(template);
 
   return {
-    move: (session, date) =>
+    moveSession: (session, date) =>
       showToast({
         message: t('move.moved', { name: getName(session), date }),
         onUndo: actions.moveSession(session, date),
