@@ -81,3 +81,11 @@ test('a player who organises no team', async ({ page }) => {
   await page.getByText('For organisers').waitFor();
   await captureScreen(page, 'import-unavailable');
 });
+
+test('dates that fit either order', async ({ page }) => {
+  const { organiser } = await createOrganisedTeam({ clubName: 'Fenside RFC' });
+  await launchApp(page, { player: organiser, path: '/fixtures/import' });
+  await pasteFixtures(page, ['07/11/2026 Easter Ross (A) KO 3', '05/12/2026 Ely (H) KO 2']);
+  await page.getByText('We read the day first').waitFor();
+  await captureScreen(page, 'import-date-order');
+});

@@ -30,6 +30,7 @@ export function createPreview(overrides: Partial<ImportPreview> = {}): ImportPre
     rowErrors: [],
     outsideSeasonCount: 0,
     suggestedShiftMinutes: null,
+    assumedDateOrder: null,
     ...overrides,
   };
 }

@@ -108,6 +108,20 @@ describe('the source', () => {
 });
 
 describe('the preview', () => {
+  test('says that ambiguous dates were read day first, and switches to month first', async () => {
+    await renderImport((form) =>
+      createPreview({
+        assumedDateOrder: form.get('isMonthFirst') === 'true' ? 'month_first' : 'day_first',
+      }),
+    );
+    await pasteList();
+    await screen.findByText(/We read the day first/);
+
+    await pressButton('Read dates month first');
+
+    expect(await screen.findByText(/We read the month first/)).toBeOnTheScreen();
+  });
+
   test('follows the choice of team', async () => {
     const teams = ['Otters', 'Badgers'].map((name) => ({ name, gameCount: 2 }));
     await renderImport((form) =>

@@ -10,7 +10,7 @@ from eighty.fixture_import.entries import Row
 from eighty.fixture_import.errors import RowError, RowErrorCause
 from eighty.fixture_import.options import ImportOptions
 from eighty.fixture_import.readers.files import read_entries
-from eighty.fixture_import.schedule import Schedule
+from eighty.fixture_import.schedule import DateOrder, Schedule
 from eighty.fixture_import.sides import (
     FileTeam,
     Side,
@@ -19,7 +19,12 @@ from eighty.fixture_import.sides import (
     list_teams,
     select_sides,
 )
-from eighty.fixture_import.text.names import create_team_key, is_not_a_game, is_placeholder
+from eighty.fixture_import.text.names import (
+    create_team_key,
+    is_not_a_game,
+    is_placeholder,
+    mentions_holiday,
+)
 from eighty.fixture_import.text.times import find_labelled_kickoff
 from eighty.schemas import MAX_NAME_LENGTH
 from eighty.sync.records.fixtures import FixtureStatus
@@ -65,6 +70,7 @@ class ParsedFile:
     outside_season_count: int = 0
     # The shift that would match the kick-offs written in the events' descriptions.
     suggested_shift_minutes: int | None = None
+    assumed_date_order: DateOrder | None = None
 
     @property
     def needs_team(self) -> bool:
@@ -81,12 +87,14 @@ def parse_file(content: bytes, options: ImportOptions) -> ParsedFile:
     if parsed.needs_team:
         return parsed
 
+    parsed.assumed_date_order = schedule.find_assumed_order()
+    own_keys = set(map(create_team_key, options.team_names))
     sides = select_sides(all_sides, parsed.team)
     home_ground = _find_home_ground(sides)
     has_marked_games = any(side.entry.title.looks_like_game for side in sides)
     shifts: Counter[int] = Counter()
     for side in sides:
-        doubt = _find_doubt(side, has_marked_games)
+        doubt = _find_doubt(side, has_marked_games, own_keys)
         try:
             _check_side(side)
             day, kickoff = schedule.read_start(side.entry)
@@ -118,16 +126,17 @@ def _check_side(side: Side) -> None:
         raise RowError("venue_ambiguous")
 
 
-def _find_doubt(side: Side, has_marked_games: bool) -> Doubt | None:
+def _find_doubt(side: Side, has_marked_games: bool, own_keys: set[str]) -> Doubt | None:
     entry = side.entry
-    if is_not_a_game(side.opponent):
+    is_unmarked = side.home is None and not entry.title.has_versus
+    if is_not_a_game(side.opponent) or (is_unmarked and mentions_holiday(side.opponent)):
         return "not_a_game"
-    if is_placeholder(side.opponent):
+    if is_placeholder(side.opponent) or create_team_key(side.opponent) in own_keys:
         return "no_opponent"
     if entry.is_repeating:
         return "repeats"
     # Among events such as "Holt (A)", one with no "v" and no venue is something else.
-    if entry.is_event and has_marked_games and side.home is None and not entry.title.has_versus:
+    if entry.is_event and has_marked_games and is_unmarked:
         return "no_opponent"
     return None
 

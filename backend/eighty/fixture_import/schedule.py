@@ -4,6 +4,7 @@ from collections import Counter
 from contextlib import suppress
 from dataclasses import replace
 from datetime import date, datetime, time, timedelta
+from typing import Literal
 
 from eighty.fixture_import.entries import Entry
 from eighty.fixture_import.errors import FileError, RowError
@@ -14,6 +15,8 @@ from eighty.fixture_import.text.times import find_time, parse_time, parse_zone
 # From this month on, a date belongs to the season that ends in the next year.
 FIRST_MONTH_OF_SEASON = 6
 HALF_SEASON = timedelta(days=150)
+
+DateOrder = Literal["day_first", "month_first"]
 
 
 class Schedule:
@@ -49,6 +52,16 @@ class Schedule:
             return start.date(), None
         start += timedelta(minutes=self._options.shift_minutes)
         return start.date(), start.time()
+
+    def find_assumed_order(self) -> DateOrder | None:
+        """Return the order used if every numeric date would also be valid in the other one."""
+        numeric_dates = [
+            parts for parts, _ in self._parsed_dates.values() if parts.is_order_assumed
+        ]
+        is_proved = any(parts.day > 12 for parts in numeric_dates)
+        if is_proved or all(parts.day == parts.month for parts in numeric_dates):
+            return None
+        return "month_first" if self._options.is_month_first else "day_first"
 
     def _parse_date(self, text: str) -> tuple[DateParts, str]:
         parts, remainder = parse_date(text)

@@ -5,6 +5,7 @@ from pydantic import Field, model_validator
 
 from eighty.fixture_import.errors import MAX_ROW_COUNT, RowErrorCause
 from eighty.fixture_import.games import Doubt
+from eighty.fixture_import.schedule import DateOrder
 from eighty.schemas import CalendarDate, QueryModel, RequestModel, ResponseModel, Uuid, Version
 from eighty.sync.records.fixtures import Fixture, FixtureInput
 
@@ -58,6 +59,8 @@ class ImportPreview(ResponseModel):
     row_errors: list[ImportRowError]
     outside_season_count: int
     suggested_shift_minutes: int | None
+    # Null unless the file's dates would fit either order.
+    assumed_date_order: DateOrder | None
 
 
 class ImportedFixture(FixtureInput):

@@ -56,6 +56,7 @@ def preview_import(team: Team, content: bytes, form: ImportForm) -> ImportPrevie
         row_errors=[build_row_error(row) for row in parsed.unreadable_rows],
         outside_season_count=parsed.outside_season_count,
         suggested_shift_minutes=shift if abs(shift or 0) <= MAX_SHIFT_MINUTES else None,
+        assumed_date_order=parsed.assumed_date_order,
     )
 
 

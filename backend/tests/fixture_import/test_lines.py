@@ -21,6 +21,11 @@ HOLT_AWAY = "2026-09-12 15:00 Holt (A)"
         "12 Sept Holt - 1st XV 3pm",
         "12 Sept 1st XV v Holt (A) 3pm",
         "12 Sept A Holt 3pm",
+        "12 Sept Holt (A) KO 3",
+        "12 Sept Holt (A) k/o 300",
+        "12 Sept Holt (A) 3 o'clock kick off",
+        "12 Sept Holt (A) bus leaves 9am, 3pm",
+        "Sept 12 ...... Holt ...... A 3pm",
         "12 Sept [League] Holt 5 v 10 1st XV 3pm",
         "12 Sept Holt (A) 10am EST",
         "Updated 3 May 2026\n12 Sept Holt (A) 3pm",
@@ -78,3 +83,33 @@ def test_a_line_with_two_dates_is_unreadable() -> None:
 @pytest.mark.parametrize("text", ["NO GAME", "Holt (A) POSTPONED", "Holt (A) P-P", "TBC (H)"])
 def test_does_not_tick_a_game_that_is_not_on(text: str) -> None:
     assert list_ticked_games(f"12 Sept - {text}".encode()) == []
+
+
+@pytest.mark.parametrize("opponent", ["Easter Ross", "Bury Fitness RFC"])
+def test_a_club_may_be_named_like_a_holiday_or_an_event(opponent: str) -> None:
+    games = list_ticked_games(f"12 Sept {opponent} (A)".encode())
+
+    assert games == [f"2026-09-12 TBC {opponent} (A)"]
+
+
+@pytest.mark.parametrize("text", ["Easter (H)", "Easter weekend (H)", "Easter egg hunt"])
+def test_a_holiday_is_unticked(text: str) -> None:
+    assert list_ticked_games(f"27 March {text}".encode()) == []
+
+
+def test_a_game_against_the_own_team_is_unticked() -> None:
+    content = b"19 Sep 15:00 Counties 2 Diss vs Riverside"
+
+    assert list_ticked_games(content, team_names=("Riverside",)) == []
+
+
+def test_a_month_with_two_days_is_ambiguous() -> None:
+    assert list_row_errors(b"Oct 24/25 Holt (A)") == [(1, "date_ambiguous")]
+
+
+def test_the_day_of_a_second_date_is_not_a_year() -> None:
+    assert list_row_errors(b"12 Sept Holt (A) moved to 28 Nov") == [(1, "date_ambiguous")]
+
+
+def test_a_duration_after_ko_is_not_a_time() -> None:
+    assert list_ticked_games(b"12 Sept Holt (A) KO 2 hours later") == ["2026-09-12 TBC Holt (A)"]

@@ -142,3 +142,21 @@ def test_an_oversized_upload_is_refused_with_the_limit(organiser: Player, team: 
     response = post_preview(organiser, team, file=b"a" * 3 * MEGABYTE)
 
     assert read_json(response)["message"] == "That is larger than the limit of 2 MB."
+
+
+@pytest.mark.parametrize(
+    ("text", "is_month_first", "expected_order"),
+    [
+        ("03/10/2026 Holt (A)\n07/11/2026 Ely (H)", "false", "day_first"),
+        ("03/10/2026 Holt (A)\n07/11/2026 Ely (H)", "true", "month_first"),
+        ("03/10/2026 Holt (A)\n14/11/2026 Ely (H)", "false", None),
+        ("10/10/2026 Holt (A)", "false", None),
+        ("3 Oct Holt (A)", "false", None),
+    ],
+)
+def test_a_preview_names_the_date_order_only_if_either_would_fit(
+    organiser: Player, team: Json, text: str, is_month_first: str, expected_order: str | None
+) -> None:
+    response = post_preview(organiser, team, text=text, isMonthFirst=is_month_first)
+
+    assert read_json(response)["assumedDateOrder"] == expected_order

@@ -197,3 +197,16 @@ def test_guesses_the_venue_from_the_ground_that_recurs() -> None:
     venues = [(game.home, game.is_venue_stated) for game in parse_content(content).games]
 
     assert venues == [(True, False), (False, False), (True, False)]
+
+
+@pytest.mark.parametrize("note", ["OFF - pitch waterlogged", "Match off"])
+def test_a_note_calls_a_game_off(note: str) -> None:
+    content = join_lines("Date,Opponent,H/A,Notes", f"12 Sept,Holt,A,{note}")
+
+    assert list_ticked_games(content) == []
+
+
+def test_a_note_that_moves_a_game_makes_its_date_ambiguous() -> None:
+    content = join_lines("Date,Opponent,H/A,Notes", "12 Sept,Holt,A,Moved to 28 Nov")
+
+    assert list_row_errors(content) == [(2, "date_ambiguous")]

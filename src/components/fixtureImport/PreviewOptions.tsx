@@ -16,7 +16,7 @@ interface PreviewOptionsProps {
   onChangeFileTeam: () => void;
 }
 
-/** The ways to read the same file differently: another team, shifted kick-offs, every date. */
+/** The ways to read the same file differently: another team, shifted kick-offs, date order, every date. */
 export function PreviewOptions({
   loaded: { request, preview },
   onChange,
@@ -26,7 +26,8 @@ export function PreviewOptions({
   const getShiftText = useShiftText();
   const season = useCurrentSeason();
   const [isShifting, setIsShifting] = useState(false);
-  const { teamName, suggestedShiftMinutes, outsideSeasonCount } = preview;
+  const { teamName, suggestedShiftMinutes, outsideSeasonCount, assumedDateOrder } = preview;
+  const isDayFirst = assumedDateOrder === 'day_first';
   const shiftMinutes = request.shiftMinutes ?? 0;
   const timedFixture = preview.changes.find(
     ({ kind, fixture }) => kind !== 'removed' && fixture.kickoffTime !== null,
@@ -65,6 +66,17 @@ export function PreviewOptions({
             />
           )}
         </View>
+      )}
+      {assumedDateOrder !== null && (
+        <Notice
+          tone="warning"
+          icon="calendar"
+          message={t(`preview.dateOrder.${assumedDateOrder}`)}
+          action={{
+            label: t(isDayFirst ? 'source.readMonthFirst' : 'source.readDayFirst'),
+            onPress: () => onChange({ isMonthFirst: isDayFirst }),
+          }}
+        />
       )}
       {suggestedShiftMinutes !== null && shiftMinutes === 0 && (
         <Notice

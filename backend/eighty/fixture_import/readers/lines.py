@@ -67,7 +67,7 @@ def _split_blocks(rows: list[Row]) -> list[Block]:
             date_text, remainder = day[1], text[day.end() :]
         if date_text:
             if second_date := split_date(remainder)[0]:
-                date_text = f"{date_text} {second_date}"
+                date_text = BREAK.join([date_text, second_date])
             blocks.append(Block(date_text, section))
         blocks[-1].lines.append((row, remainder))
     return [block for block in blocks if block.lines]

@@ -1,14 +1,18 @@
 """Reads rows that have a header, from a CSV file, a worksheet or pasted cells."""
 
+import re
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
 from eighty.fixture_import.entries import Entry, Row
 from eighty.fixture_import.errors import MAX_HEADER_ROW_COUNT
 from eighty.fixture_import.readers.columns import Layout, OpponentColumn, find_layout
+from eighty.fixture_import.text.dates import split_date
 from eighty.fixture_import.text.headings import Section, apply_heading
 from eighty.fixture_import.text.names import is_not_a_game
-from eighty.fixture_import.text.titles import Title, parse_status, parse_title, parse_venue
+from eighty.fixture_import.text.titles import BREAK, Title, parse_status, parse_title, parse_venue
+
+MOVED_TO = re.compile(r"(moved|re-?arranged|rescheduled) (to|for) ", re.IGNORECASE)
 
 
 def has_header(rows: list[Row]) -> bool:
@@ -49,10 +53,14 @@ def _read_row(row: Row, layout: Layout, section: Section) -> Iterator[Entry]:
             continue
 
         status_cells = [*_get_cells(row, layout.indexes["status"]), time_text, *venue_cells]
+        date_text = _get_date_text(row, layout)
         if not is_shared_row:
             # Later words of a note may be about another game, as in "Moved after postponed tie".
             note = _get_first_cell(row, layout.indexes["description"])
             status_cells.append(" ".join(note.split()[:2]))
+            # With both dates the row is reported as ambiguous.
+            if MOVED_TO.match(note) and (new_date_text := split_date(note)[0]):
+                date_text = BREAK.join([date_text, new_date_text])
         statuses = map(parse_status, status_cells)
         own_team = _get_first_cell(row, layout.indexes["team"])
         if column and column.index in layout.indexes["team"]:
@@ -60,7 +68,7 @@ def _read_row(row: Row, layout: Layout, section: Section) -> Iterator[Entry]:
         yield Entry(
             row=row,
             title=replace(title, status=title.status or next(filter(None, statuses), None)),
-            date_text=_get_date_text(row, layout),
+            date_text=date_text,
             time_text=title.time_text or ("" if parse_status(time_text) else time_text),
             zone_text=_get_first_cell(row, layout.indexes["zone"]),
             location=" ".join(venue_cells),

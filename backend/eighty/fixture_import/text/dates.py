@@ -26,13 +26,15 @@ ORDINAL = r"(?:st|nd|rd|th)?"
 DAY = rf"(?P<day>\d\d?){ORDINAL}"
 # The lookahead leaves the start of a time or a score alone.
 YEAR = r"(?:[ ,/-]+'?(?P<year>\d{4}(?<!1[0-8]\d\d)|[23]\d)\b(?![:.-]\d| ?[ap]m\b))?"
+DAY_RANGE = rf"{DAY}(?P<range>[/–-]| ?& ?| or | and )\d\d?{ORDINAL}"
 START = r"(?<![\w/])(?<!\d[:.-])"
 
 DATE_PATTERNS = [
     re.compile(START + pattern, re.IGNORECASE)
     for pattern in (
         r"(?P<year>\d{4})[-/.](?P<month>\d\d?)[-/.](?P<day>\d\d?)(?!\d)",
-        rf"{DAY}(?P<range>[/–-]| ?& ?| or | and )\d\d?{ORDINAL} {MONTH}",
+        rf"{DAY_RANGE} {MONTH}",
+        rf"{MONTH} {DAY_RANGE}\b(?![:.]\d| ?[ap]m\b)",
         rf"{DAY}(?: of |[ ./-]*){MONTH}{YEAR}",
         rf"{MONTH}[ -]?{DAY}\b(?![:.]\d){YEAR}",
         r"(?P<first>\d\d?)(?P<mark>[-/.])(?P<second>\d\d?)(?P=mark)(?P<year>\d+)",

@@ -26,12 +26,16 @@ SQUAD = re.compile(
     r"|(vets|veterans|colts|ladies|women|u\d\ds?)( xv| team)?)",
     re.IGNORECASE,
 )
+HOLIDAY = re.compile(r"\b(christmas|xmas|new year(['’]?s)?|easter)\b", re.IGNORECASE)
+CLUB_SUFFIX = re.compile(r"\w r\.?(u\.?)?f\.?c\.?$", re.IGNORECASE)
 NOT_A_GAME = re.compile(
-    r"\b(bye|break|reserved?|training|fitness|christmas|xmas|new year|easter|holidays?"
+    r"\b(bye|break|reserved?|training|fitness|holidays?|shutdown"
     r"|no (game|match|fixture|rugby)s?|(free|rest|spare|blank|off) (week|weekend|date|day)"
     r"|week(end)? off|social|dinner|lunch|party|awards|presentation|agm|meeting|quiz"
     r"|updated|printed|as (of|at)|six nations|6 nations|internationals?)\b"
-    r"|^(free|rest|off|spare|blank|none|n/a|x)$",
+    r"|^(free|rest|off|spare|blank|none|n/a|x)$"
+    # Before any other word a holiday may be part of a club's name, as in "Easter Ross".
+    rf"|{HOLIDAY.pattern}( (week(end)?|\w*day|eve))?\W*$",
     re.IGNORECASE,
 )
 # A competition or a round, which stands where the opponent is not yet known.
@@ -59,7 +63,12 @@ def is_squad(name: str) -> bool:
 
 @lru_cache(maxsize=4096)
 def is_not_a_game(name: str) -> bool:
-    return NOT_A_GAME.search(_remove_brackets(name)) is not None
+    name = _remove_brackets(name)
+    return NOT_A_GAME.search(name) is not None and CLUB_SUFFIX.search(name) is None
+
+
+def mentions_holiday(name: str) -> bool:
+    return HOLIDAY.search(_remove_brackets(name)) is not None
 
 
 @lru_cache(maxsize=4096)

@@ -25,8 +25,16 @@ ZONE_ABBREVIATIONS = {
 }
 
 KICKOFF_WORD = r"\b(?:k[./]?o\b\.?|kick[- ]?off)"
-MEET_WORD = r"\b(?:meet(?:ing)?(?: up| time)?|arrive|bus|coach|lunch|depart)\b"
+MEET_WORD = (
+    r"\b(?:meet(?:ing)?(?: up| time)?|arrive|(?:bus|coach)(?: leaves| departs)?|lunch|depart)\b"
+)
 CLOCK = r"\d\d?[:.h]\d\d(?::\d\d(?:\.\d+)?)?(?: ?[ap]\.?m\b\.?)?|\d{1,4} ?[ap]\.?m\b\.?"
+O_CLOCK = r" ?o['’ ]?clock"
+# Digits alone are a time only in context: "KO 3", "3 o'clock", "1500 hrs" or a final "1500".
+BARE_CLOCK = (
+    rf"\d\d?(?={O_CLOCK})|(?:1\d|20)[0-5][05](?= ?(?:hrs|k\.?o|\||$))"
+    r"|(?(kickoff)\d{1,4}\b(?![:./-]\d| min| hour)|(?!))"
+)
 ZONE = (
     r"z\b|(?:(?<=:\d\d:\d\d) ?[+-]|(?<=\.\d{3})[+-]| ?\+)\d\d:?\d\d"
     r"| (?:utc|gmt|bst|ces?t|[ecmp][sd]?t)\b"
@@ -34,8 +42,8 @@ ZONE = (
 TIME = re.compile(
     rf"(?:(?P<meet>{MEET_WORD})|(?P<kickoff>{KICKOFF_WORD}))?(?:[ :]*(?:\bat\b|@))?[ :]*"
     r"(?:\bT|(?<![\w.:]))"
-    rf"(?P<clock>{CLOCK}|noon|midday|(?:1\d|20)[0-5][05](?= ?(?:hrs|k\.?o|\||$)))"
-    rf"(?P<zone>{ZONE})?(?!\w*\d)(?: ?hrs)?"
+    rf"(?P<clock>{CLOCK}|noon|midday|{BARE_CLOCK})"
+    rf"(?P<zone>{ZONE})?(?!\w*\d)(?: ?hrs|{O_CLOCK})?"
     rf"(?: ?(?:{KICKOFF_WORD}|(?P<meet_after>{MEET_WORD}))(?![ :]*(?:at )?\d))?",
     re.IGNORECASE,
 )

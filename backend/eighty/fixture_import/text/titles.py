@@ -14,7 +14,8 @@ BREAK = " | "
 STATUS_PATTERNS: dict[FixtureStatus, re.Pattern[str]] = {
     "postponed": re.compile(r"\b(postponed(?! from)|ppd?|p ?[-–v] ?p)\b|\(p\)|^p$", re.IGNORECASE),
     "cancelled": re.compile(
-        r"\b(cancell?ed|canx|called off|(home |away )?walkover|[ha]wo|conceded|void)\b|^off$",
+        r"\b(cancell?ed|canx|called off|(home |away )?walkover|[ha]wo|conceded|void)\b"
+        r"|^((match|game) )?off\W*$",
         re.IGNORECASE,
     ),
 }
@@ -48,6 +49,7 @@ REMARK = re.compile(
 VERSUS = re.compile(r"(?:^|(?<=[\s|]))(?:vs?\.?|versus|against|-v-)(?=[\s|]|$)", re.IGNORECASE)
 AT_SIGN = re.compile(r"(?<=\w) @ ")
 PUNCTUATION_BREAK = re.compile(r"[,;•·]|:\s|\s[-–—]+\s")
+DOT_LEADER = re.compile(r"\.{3,}|…+")
 NAME = re.compile(r"[\w(\"'\u2018“#].*[\w).\"'’”!?]|\w")
 
 
@@ -84,7 +86,7 @@ def parse_status(text: str) -> FixtureStatus | None:
 @lru_cache(maxsize=4096)
 def parse_title(text: str, *, is_name_cell: bool = False, has_venue_cell: bool = False) -> Title:
     """Parse `text`. In a name cell, commas, colons and dashes belong to the name."""
-    time_text, text = split_times(text)
+    time_text, text = split_times(DOT_LEADER.sub(BREAK, text))
     status = parse_status(text)
     for pattern in (*STATUS_PATTERNS.values(), SCORE, REMARK):
         text = pattern.sub(BREAK, text)
