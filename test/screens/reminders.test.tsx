@@ -8,6 +8,7 @@ import {
   advanceTime,
   type AppOptions,
   confirmPickerValue,
+  renderApp,
   renderAppWithGames,
   syncApp,
 } from '@test/support/renderApp';

@@ -5,7 +5,7 @@ import { createAccount, createSaturdayFixtures } from '@test/factories/records';
 import { createCaseEvents, createPainReport } from '@test/factories/safety';
 import { createStartedSession } from '@test/factories/training';
 import { pressButton, pressRadio } from '@test/support/pressControls';
-import { syncApp } from '@test/support/renderApp';
+import { advanceTime, renderApp, renderAppWithGames, syncApp } from '@test/support/renderApp';
 import {
   createSessionOf,
   getWeightField,
@@ -15,6 +15,62 @@ import {
   openFirstSet,
   openSession,
 } from '@test/support/sessionPlayer';
+
+describe('starting', () => {
+  test("opens today's session at its warm-up", async () => {
+    await renderAppWithGames();
+
+    await pressButton('Start session');
+
+    expect(await screen.findByText('Warm-up · step 1 of 8')).toBeOnTheScreen();
+  });
+
+  test('moves to the next warm-up step after a minute', async () => {
+    await openSession();
+    await pressButton('Start warm-up');
+
+    await advanceTime(61_000);
+
+    expect(screen.getByText('Side shuffles')).toBeOnTheScreen();
+    expect(screen.getByText('6:59 to go')).toBeOnTheScreen();
+  });
+
+  test('holds the warm-up while it is paused', async () => {
+    await openSession();
+    await pressButton('Start warm-up');
+    await advanceTime(10_000);
+
+    await pressButton('Pause');
+    await advanceTime(30_000);
+
+    expect(screen.getByText('0:50')).toBeOnTheScreen();
+  });
+
+  test('opens the first exercise when the warm-up ends', async () => {
+    await openSession();
+    await pressButton('Start warm-up');
+
+    jest.setSystemTime(Date.now() + 480_000);
+    await advanceTime(250);
+
+    expect(screen.getByRole('heading', { name: 'Back squat' })).toBeOnTheScreen();
+  });
+
+  test("shows the target, last time's result, the plates and the ramp-up sets", async () => {
+    await openFirstSet();
+
+    expect(getWeightField()).toHaveDisplayValue('105');
+    expect(screen.getByText('last 100 kg × 5')).toBeOnTheScreen();
+    expect(screen.getByText('25 + 15 + 2.5 a side')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Build-up set, 90 kg × 2' })).toBeOnTheScreen();
+  });
+
+  test('says so when the session does not exist', async () => {
+    await renderApp({ url: '/session/unknown' });
+
+    expect(screen.getByText('Session not found')).toBeOnTheScreen();
+  });
+});
 
 describe('changing the session', () => {
   test('overrides an increase', async () => {

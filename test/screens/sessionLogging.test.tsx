@@ -2,33 +2,14 @@ import { notificationAsync } from 'expo-haptics';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Keyboard } from 'react-native';
 
-import type { ExerciseSlot, Session } from '@/types/records';
-import {
-  createFixture,
-  createSaturdayFixtures,
-  createSession,
-  createSlot,
-  TODAY,
-} from '@test/factories/records';
+import { createFixture, TODAY } from '@test/factories/records';
 import { createCaseEvents } from '@test/factories/safety';
-import {
-  createLoggedSets,
-  createStartedSession,
-  createTraining,
-  toRecords,
-} from '@test/factories/training';
+import { createStartedSession } from '@test/factories/training';
 import { pressButton, pressRadio } from '@test/support/pressControls';
-import {
-  advanceTime,
-  type App,
-  type AppOptions,
-  renderApp,
-  syncApp,
-} from '@test/support/renderApp';
+import { advanceTime, renderApp, syncApp } from '@test/support/renderApp';
 import {
   createSessionOf,
   getWeightField,
-  LAST_WEEK_TRAINING,
   listNewSets,
   logSet,
   openFirstSet,
@@ -39,111 +20,6 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => undefined),
 }));
-
-const LAST_WEEK_TRAINING = createTraining();
-
-const getWeightField = () => screen.getByLabelText('Weight in kg');
-
-async function logSet(rpe = 7) {
-  await pressButton(new RegExp(`^Log set at effort ${rpe === 5 ? '1–5' : rpe}`));
-  await advanceTime(0);
-}
-
-function createSessionOf(...slots: Partial<ExerciseSlot>[]): Session {
-  return createSession({
-    slots: slots.map(createSlot),
-    finishedAt: null,
-    startedAt: `${TODAY}T06:55:00Z`,
-  });
-}
-
-interface SessionOptions extends AppOptions {
-  session?: Session;
-  loggedSetCount?: number;
-}
-
-/** Opens a started session: by default a full strength session that follows 3 × 5 squats at 100 kg. */
-function openSession({
-  session = createStartedSession([LAST_WEEK_TRAINING]),
-  loggedSetCount = 0,
-  records,
-  ...options
-}: SessionOptions = {}) {
-  const sets = createLoggedSets(session, loggedSetCount);
-  return renderApp({
-    url: `/session/${session.id}`,
-    records: { ...toRecords([LAST_WEEK_TRAINING, { session, sets }]), ...records },
-    ...options,
-  });
-}
-
-async function openFirstSet(options?: SessionOptions) {
-  const app = await openSession(options);
-  await pressButton('Skip warm-up');
-  return app;
-}
-
-/** Returns the sets on the server that were logged since last week's. */
-async function listNewSets({ api }: App) {
-  await syncApp();
-  return api.listRecords('sets').filter((set) => set.sessionId !== LAST_WEEK_TRAINING.session.id);
-}
-
-describe('starting', () => {
-  test("opens today's session at its warm-up", async () => {
-    await renderApp({ records: { extraFixtures: createSaturdayFixtures() } });
-
-    await pressButton('Start session');
-
-    expect(await screen.findByText('Warm-up · step 1 of 8')).toBeOnTheScreen();
-  });
-
-  test('moves to the next warm-up step after a minute', async () => {
-    await openSession();
-    await pressButton('Start warm-up');
-
-    await advanceTime(61_000);
-
-    expect(screen.getByText('Side shuffles')).toBeOnTheScreen();
-    expect(screen.getByText('6:59 to go')).toBeOnTheScreen();
-  });
-
-  test('holds the warm-up while it is paused', async () => {
-    await openSession();
-    await pressButton('Start warm-up');
-    await advanceTime(10_000);
-
-    await pressButton('Pause');
-    await advanceTime(30_000);
-
-    expect(screen.getByText('0:50')).toBeOnTheScreen();
-  });
-
-  test('opens the first exercise when the warm-up ends', async () => {
-    await openSession();
-    await pressButton('Start warm-up');
-
-    jest.setSystemTime(Date.now() + 480_000);
-    await advanceTime(250);
-
-    expect(screen.getByRole('heading', { name: 'Back squat' })).toBeOnTheScreen();
-  });
-
-  test("shows the target, last time's result, the plates and the ramp-up sets", async () => {
-    await openFirstSet();
-
-    expect(getWeightField()).toHaveDisplayValue('105');
-    expect(screen.getByText('last 100 kg × 5')).toBeOnTheScreen();
-    expect(screen.getByText('25 + 15 + 2.5 a side')).toBeOnTheScreen();
-    expect(screen.getByRole('checkbox', { name: 'Build-up set, 90 kg × 2' })).toBeOnTheScreen();
-  });
-
-  test('says so when the session does not exist', async () => {
-    await renderApp({ url: '/session/unknown' });
-
-    expect(screen.getByText('Session not found')).toBeOnTheScreen();
-  });
-});
 
 describe('logging', () => {
   test('one tap on the effort logs the set, starts the rest and opens the next', async () => {
