@@ -128,3 +128,13 @@ export function toRecords(trainings: Training[]): { sessions: Session[]; sets: S
     sets: trainings.flatMap((training) => training.sets),
   };
 }
+
+/** Returns a slot with the targets that progression gives it in `context`. */
+export function createLoadedSlot(
+  context: LoadContext,
+  overrides: Partial<ExerciseSlot> = {},
+): ExerciseSlot {
+  const [slot] = applyLoadTargets([createSlot({ ...overrides, targetKg: null })], context);
+  if (!slot) throw new Error('applyLoadTargets returned no slot.');
+  return slot;
+}

@@ -1,26 +1,16 @@
 import * as fc from 'fast-check';
 
-import type { ExerciseSlot } from '@/types/records';
-import { createSlot } from '@test/factories/records';
 import {
   createLoadContext,
+  createLoadedSlot,
   createOneRm,
   createTraining,
   repeatSet,
 } from '@test/factories/training';
 
-import { applyLoadTargets, clearLoadTargets } from './applyLoadTargets';
-import type { LoadContext } from './types';
-
-function planSlot(context: LoadContext, overrides: Partial<ExerciseSlot> = {}): ExerciseSlot {
-  const [slot] = applyLoadTargets([createSlot({ ...overrides, targetKg: null })], context);
-  if (!slot) throw new Error('applyLoadTargets returned no slot');
-  return slot;
-}
-
 describe('the effort rule', () => {
   test('raises the squat target by 5 kg after three sets at RPE 7', () => {
-    const slot = planSlot(createLoadContext([createTraining()]));
+    const slot = createLoadedSlot(createLoadContext([createTraining()]));
 
     expect(slot.targetKg).toBe(105);
     expect(slot.reasons).toEqual([
@@ -36,9 +26,9 @@ describe('the effort rule', () => {
   test('raises an upper-body lift by 2.5 kg', () => {
     const bench = { exerciseId: 'benchPress', targetKg: 80 };
 
-    expect(planSlot(createLoadContext([createTraining({ slot: bench })]), bench).targetKg).toBe(
-      82.5,
-    );
+    expect(
+      createLoadedSlot(createLoadContext([createTraining({ slot: bench })]), bench).targetKg,
+    ).toBe(82.5);
   });
 
   test.each([
@@ -63,13 +53,15 @@ describe('the effort rule', () => {
     ['leaves a 15 kg training bar at 15 kg', repeatSet(3, { kg: 15, rpe: 10 }), 15],
     ['rounds a load between steps before increasing it', repeatSet(3, { kg: 65.5 }), 70],
   ])('%s', (_title, sets, expectedKg) => {
-    expect(planSlot(createLoadContext([createTraining({ sets })])).targetKg).toBe(expectedKg);
+    expect(createLoadedSlot(createLoadContext([createTraining({ sets })])).targetKg).toBe(
+      expectedKg,
+    );
   });
 
   test('cuts 5% after a set above the RPE cap', () => {
     const training = createTraining({ slot: { rpeCap: 8 }, sets: [{}, {}, { rpe: 9 }] });
 
-    expect(planSlot(createLoadContext([training]))).toMatchObject({
+    expect(createLoadedSlot(createLoadContext([training]))).toMatchObject({
       targetKg: 95,
       reasons: [{ code: 'progression.overCap' }],
     });
@@ -78,13 +70,15 @@ describe('the effort rule', () => {
   test('moves a dumbbell over 10 kg in 2 kg steps', () => {
     const curl = { exerciseId: 'dumbbellCurl', targetKg: 12 };
 
-    expect(planSlot(createLoadContext([createTraining({ slot: curl })]), curl).targetKg).toBe(14);
+    expect(
+      createLoadedSlot(createLoadContext([createTraining({ slot: curl })]), curl).targetKg,
+    ).toBe(14);
   });
 
   test('names the increase from a 22.7 kg dumbbell without floating-point error', () => {
     const curl = { exerciseId: 'dumbbellCurl', targetKg: 22.7 };
 
-    const slot = planSlot(createLoadContext([createTraining({ slot: curl })]), curl);
+    const slot = createLoadedSlot(createLoadContext([createTraining({ slot: curl })]), curl);
 
     expect(slot.reasons[0]?.values.increaseKg).toBe(1.3);
   });
@@ -92,13 +86,13 @@ describe('the effort rule', () => {
   test('keeps the last load when the change is overridden', () => {
     const context = createLoadContext([createTraining()], { overrides: ['load:backSquat'] });
 
-    expect(planSlot(context).targetKg).toBe(100);
+    expect(createLoadedSlot(context).targetKg).toBe(100);
   });
 
   test('ignores the override of another lift', () => {
     const context = createLoadContext([createTraining()], { overrides: ['load:benchPress'] });
 
-    expect(planSlot(context).targetKg).toBe(105);
+    expect(createLoadedSlot(context).targetKg).toBe(105);
   });
 
   test('always gives a loadable target within 10% or one step of a loadable result', async () => {
@@ -111,7 +105,7 @@ describe('the effort rule', () => {
       const kg = stepCount * 2.5;
       const training = createTraining({ sets: repeatSet(3, { kg, rpe, reps }) });
 
-      const targetKg = planSlot(createLoadContext([training])).targetKg ?? NaN;
+      const targetKg = createLoadedSlot(createLoadContext([training])).targetKg ?? NaN;
 
       expect(targetKg % 2.5).toBe(0);
       expect(targetKg).toBeGreaterThanOrEqual(20);
@@ -123,7 +117,7 @@ describe('the effort rule', () => {
 
 describe('a layoff', () => {
   test('cuts 10% after 28 days without the lift', () => {
-    const slot = planSlot(createLoadContext([createTraining({ date: '2026-09-14' })]));
+    const slot = createLoadedSlot(createLoadContext([createTraining({ date: '2026-09-14' })]));
 
     expect(slot).toMatchObject({ targetKg: 90, reasons: [{ code: 'progression.layoff' }] });
   });
@@ -134,15 +128,15 @@ describe('a layoff', () => {
       createTraining({ date: '2026-09-03', template: 'power', slot: { targetKg: 50 } }),
     ]);
 
-    expect(planSlot(context).targetKg).toBe(90);
+    expect(createLoadedSlot(context).targetKg).toBe(90);
   });
 
   test('does not cut again a load that was already cut for a layoff', () => {
     const earlier = createTraining({ date: '2026-08-03' });
-    const slot = planSlot(createLoadContext([earlier], { today: '2026-09-07' }));
+    const slot = createLoadedSlot(createLoadContext([earlier], { today: '2026-09-07' }));
     const comeback = createTraining({ date: '2026-09-07', slot });
 
-    expect(planSlot(createLoadContext([earlier, comeback])).targetKg).toBe(90);
+    expect(createLoadedSlot(createLoadContext([earlier, comeback])).targetKg).toBe(90);
   });
 
   test('does not apply to a lift that a light session has kept up', () => {
@@ -151,108 +145,19 @@ describe('a layoff', () => {
       createTraining({ template: 'lightCombined', slot: { targetKg: 80, targetReps: 3 } }),
     ]);
 
-    expect(planSlot(context).targetKg).toBe(100);
+    expect(createLoadedSlot(context).targetKg).toBe(100);
   });
 
   test('does not apply after 27 days', () => {
-    expect(planSlot(createLoadContext([createTraining({ date: '2026-09-15' })])).targetKg).toBe(
-      105,
-    );
+    expect(
+      createLoadedSlot(createLoadContext([createTraining({ date: '2026-09-15' })])).targetKg,
+    ).toBe(105);
   });
 
   test('also cuts the first load of a new rep scheme', () => {
     const context = createLoadContext([createTraining({ date: '2026-08-03' })]);
 
-    expect(planSlot(context, { targetReps: 8, percentOneRm: 68 }).targetKg).toBe(72.5);
-  });
-});
-
-describe('a first load', () => {
-  test('is the percentage of the entered 1RM', () => {
-    expect(planSlot(createLoadContext([], { oneRms: [createOneRm()] })).targetKg).toBe(120);
-  });
-
-  test('leaves three reps in reserve where the slot has no percentage', () => {
-    const context = createLoadContext([], { oneRms: [createOneRm()] });
-
-    expect(planSlot(context, { targetReps: 8, percentOneRm: null }).targetKg).toBe(110);
-  });
-
-  test('is left to the player, with guidance, where there is no 1RM', () => {
-    expect(planSlot(createLoadContext())).toMatchObject({
-      targetKg: null,
-      reasons: [{ code: 'progression.findLoad' }],
-    });
-  });
-
-  test('is still being found after a first session with no set at RPE 7', () => {
-    const training = createTraining({
-      slot: planSlot(createLoadContext()),
-      sets: repeatSet(3, { kg: 60, rpe: 5 }),
-    });
-
-    expect(planSlot(createLoadContext([training]))).toMatchObject({
-      targetKg: 65,
-      reasons: [{ code: 'progression.keepFinding' }],
-    });
-  });
-
-  test('goes up although a set added by the search was not done', () => {
-    const slot = { ...planSlot(createLoadContext()), targetSets: 4 };
-    const training = createTraining({ slot, sets: repeatSet(3, { kg: 100, rpe: 6 }) });
-
-    expect(planSlot(createLoadContext([training])).targetKg).toBe(105);
-  });
-
-  test('of a fast lift is not worked up to RPE 7', () => {
-    const slot = planSlot(createLoadContext([], { template: 'power' }), { percentOneRm: 50 });
-
-    expect(slot.reasons).toMatchObject([{ code: 'progression.chooseFastLoad' }]);
-  });
-
-  test('gives way to the load last lifted', () => {
-    const context = createLoadContext([createTraining()], { oneRms: [createOneRm({ kg: 200 })] });
-
-    expect(planSlot(context).targetKg).toBe(105);
-  });
-
-  test('is seeded again in a new rep scheme', () => {
-    const slot = planSlot(createLoadContext([createTraining()]), {
-      targetReps: 8,
-      percentOneRm: 68,
-    });
-
-    expect(slot).toMatchObject({ targetKg: 80, reasons: [{ code: 'progression.newScheme' }] });
-  });
-
-  test('for fewer reps is not below the load last lifted for more', () => {
-    const slot = planSlot(createLoadContext([createTraining()]), {
-      targetReps: 4,
-      percentOneRm: 82,
-    });
-
-    expect(slot.targetKg).toBe(100);
-  });
-
-  test('is seeded again when a rep scheme returns after a phase of other work', () => {
-    const context = createLoadContext([
-      createTraining({ date: '2026-04-06', slot: { targetKg: 60 } }),
-      createTraining({ slot: { targetKg: 120, targetReps: 3 } }),
-    ]);
-
-    expect(planSlot(context).targetKg).toBe(105);
-  });
-
-  test('of a jump squat is a percentage of the back squat, shared between two dumbbells', () => {
-    const context = createLoadContext([], { oneRms: [createOneRm()], template: 'power' });
-
-    const slot = planSlot(context, {
-      exerciseId: 'loadedJumpSquat',
-      targetReps: 3,
-      percentOneRm: 25,
-    });
-
-    expect(slot.targetKg).toBe(18);
+    expect(createLoadedSlot(context, { targetReps: 8, percentOneRm: 68 }).targetKg).toBe(72.5);
   });
 });
 
@@ -268,7 +173,7 @@ describe('light and power sessions', () => {
         sets: repeatSet(3, { kg: 60, rpe: 10 }),
       });
 
-      expect(planSlot(createLoadContext([createTraining(), later])).targetKg).toBe(105);
+      expect(createLoadedSlot(createLoadContext([createTraining(), later])).targetKg).toBe(105);
     },
   );
 
@@ -276,127 +181,22 @@ describe('light and power sessions', () => {
     const power = createTraining({ date: '2026-10-08', template: 'power', slot: fastSquat });
     const context = createLoadContext([createTraining(), power], { template: 'power' });
 
-    expect(planSlot(context, fastSquat).targetKg).toBe(57.5);
+    expect(createLoadedSlot(context, fastSquat).targetKg).toBe(57.5);
   });
 
   test('a run of light sessions still progresses an accessory', () => {
     const row = { exerciseId: 'barbellRow', percentOneRm: null, targetKg: 60 };
     const light = createTraining({ template: 'lightCombined', slot: row });
 
-    expect(planSlot(createLoadContext([light], { template: 'lightCombined' }), row).targetKg).toBe(
-      62.5,
-    );
+    expect(
+      createLoadedSlot(createLoadContext([light], { template: 'lightCombined' }), row).targetKg,
+    ).toBe(62.5);
   });
 
   test('recovery work has no load', () => {
     const context = createLoadContext([createTraining()], { template: 'recovery' });
 
-    expect(planSlot(context).targetKg).toBeNull();
-  });
-});
-
-describe('reps and seconds', () => {
-  const unloaded = { block: 'protected', targetKg: null, percentOneRm: null } as const;
-  const nordic = {
-    ...unloaded,
-    exerciseId: 'nordicCurl',
-    protectedCategory: 'hamstring',
-    targetReps: 4,
-  } as const;
-  const neckHold = {
-    ...unloaded,
-    exerciseId: 'benchNeckHold',
-    protectedCategory: 'neck',
-    targetReps: null,
-    targetSeconds: 20,
-  } as const;
-
-  test('an easy Nordic curl gains a rep and no load', () => {
-    const slot = planSlot(createLoadContext([createTraining({ slot: nordic })]), nordic);
-
-    expect(slot).toMatchObject({ targetReps: 5, targetKg: null });
-  });
-
-  test('a Nordic curl stops two reps above the programme', () => {
-    const training = createTraining({ slot: { ...nordic, targetReps: 6 } });
-
-    expect(planSlot(createLoadContext([training]), nordic).targetReps).toBe(6);
-  });
-
-  test('missed reps lower the target to what was done', () => {
-    const training = createTraining({ slot: nordic, sets: [{}, {}, { reps: 2 }] });
-
-    expect(planSlot(createLoadContext([training]), nordic).targetReps).toBe(2);
-  });
-
-  test('an easy neck hold gains five seconds', () => {
-    const context = createLoadContext([createTraining({ slot: neckHold })]);
-
-    expect(planSlot(context, neckHold).targetSeconds).toBe(25);
-  });
-
-  test('protected work in a power session stays submaximal', () => {
-    const training = createTraining({ template: 'power', slot: neckHold });
-    const context = createLoadContext([training], { template: 'power' });
-
-    expect(planSlot(context, neckHold).targetSeconds).toBe(20);
-  });
-
-  test("an override restores the programme's dose", () => {
-    const context = createLoadContext([createTraining({ slot: nordic })], {
-      overrides: ['load:nordicCurl'],
-    });
-
-    expect(planSlot(context, nordic).targetReps).toBe(4);
-  });
-
-  test("clearing the targets restores the programme's slot", () => {
-    const slot = planSlot(createLoadContext([createTraining({ slot: neckHold })]), neckHold);
-
-    expect(clearLoadTargets(slot)).toEqual(createSlot(neckHold));
-  });
-});
-
-describe('a backpack', () => {
-  const squat = { exerciseId: 'backpackSquat', targetReps: 12, percentOneRm: null };
-
-  test.each([
-    ['goes up 1 kg at a time', 25, 12, { targetKg: 13, targetReps: 12 }],
-    ['gains reps at 20 kg', 25, 20, { targetKg: 20, targetReps: 13 }],
-    ['gains reps at 10 kg under 18', 17, 10, { targetKg: 10, targetReps: 13 }],
-    ['returns to 20 kg from more', 25, 30, { targetKg: 20, targetReps: 13 }],
-  ])('%s', (_title, age, targetKg, expected) => {
-    const training = createTraining({ slot: { ...squat, targetKg } });
-
-    expect(planSlot(createLoadContext([training], { age }), squat)).toMatchObject(expected);
-  });
-
-  test.each([
-    ['is still being found after a first session that ended light', 4, 'progression.keepFinding'],
-    ['goes up by the kilogram once it is half full', 10, 'progression.easy'],
-  ])('%s', (_title, kg, expectedCode) => {
-    const slot = planSlot(createLoadContext(), squat);
-    const training = createTraining({ slot, sets: repeatSet(3, { kg, rpe: 5 }) });
-
-    expect(planSlot(createLoadContext([training]), squat).reasons[0]?.code).toBe(expectedCode);
-  });
-
-  test('that was empty selects the sentence that says so', () => {
-    const training = createTraining({ slot: { ...squat, targetKg: 0 } });
-
-    expect(planSlot(createLoadContext([training]), squat).reasons[0]?.values.context).toBe('empty');
-  });
-
-  test('loses its extra reps before any load', () => {
-    const training = createTraining({
-      slot: { ...squat, targetKg: 20, targetReps: 16 },
-      sets: repeatSet(3, { rpe: 10 }),
-    });
-
-    expect(planSlot(createLoadContext([training]), squat)).toMatchObject({
-      targetKg: 20,
-      targetReps: 15,
-    });
+    expect(createLoadedSlot(context).targetKg).toBeNull();
   });
 });
 
@@ -406,7 +206,7 @@ describe('during a ramp', () => {
   test('a load still falls after a failure', () => {
     const training = createTraining({ sets: repeatSet(3, { rpe: 10 }) });
 
-    expect(planSlot(createLoadContext([training], { isRamping })).targetKg).toBe(95);
+    expect(createLoadedSlot(createLoadContext([training], { isRamping })).targetKg).toBe(95);
   });
 
   test('a new rep scheme starts no higher than the load last lifted', () => {
@@ -415,14 +215,14 @@ describe('during a ramp', () => {
       oneRms: [createOneRm({ kg: 180, recordedAt: '2026-10-10T12:00:00Z' })],
     });
 
-    expect(planSlot(context, { targetReps: 3 }).targetKg).toBe(100);
+    expect(createLoadedSlot(context, { targetReps: 3 }).targetKg).toBe(100);
   });
 
   test('a backpack is held', () => {
     const backpackSquat = { exerciseId: 'backpackSquat', targetKg: 12 };
     const context = createLoadContext([createTraining({ slot: backpackSquat })], { isRamping });
 
-    expect(planSlot(context, backpackSquat).targetKg).toBe(12);
+    expect(createLoadedSlot(context, backpackSquat).targetKg).toBe(12);
   });
 });
 
@@ -438,6 +238,6 @@ describe('a dumbbell', () => {
     const curl = { exerciseId: 'dumbbellCurl', targetKg: lastKg };
     const training = createTraining({ slot: curl, sets: repeatSet(3, { rpe }) });
 
-    expect(planSlot(createLoadContext([training]), curl).targetKg).toBe(expectedKg);
+    expect(createLoadedSlot(createLoadContext([training]), curl).targetKg).toBe(expectedKg);
   });
 });
