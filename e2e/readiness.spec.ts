@@ -86,11 +86,8 @@ test('acceptance 5: an override on an amber day restores the sets and marks the 
   await expect(getButton(page, /Readiness: Amber/)).toBeVisible();
   await expect(getButton(page, /Back squat 2 × 5/)).toBeVisible();
 
-  await page
-    .getByRole('link', { name: /one set fewer/ })
-    .locator('..')
-    .getByRole('button', { name: 'Override' })
-    .click();
+  await expect(page.getByRole('link', { name: /one set fewer/ })).toBeVisible();
+  await getButton(page, 'Override').click();
 
   await expect(getButton(page, /Back squat 3 × 5/)).toBeVisible();
   await expect
