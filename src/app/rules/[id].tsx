@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { RuleSources } from '@/components/coaching/RuleSources';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { UnavailableScreen } from '@/components/ui/UnavailableScreen';
 import { findRule } from '@/domain/coaching/rules';
 import { getRuleText } from '@/utils/ruleText';
 
@@ -22,15 +22,14 @@ export default function RuleRoute(): ReactElement {
 
   if (!rule) {
     return (
-      <Screen>
-        <ScreenHeader navigation="back" title={t('list.title')} />
-        <EmptyState
-          icon="book"
-          title={t('notFound.title')}
-          message={t('notFound.message')}
-          action={listAction}
-        />
-      </Screen>
+      <UnavailableScreen
+        navigation="back"
+        headerTitle={t('list.title')}
+        icon="book"
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        action={listAction}
+      />
     );
   }
   return (

@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { UnavailableScreen } from '@/components/ui/UnavailableScreen';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useOrganisedTeams } from '@/hooks/useTeams';
 
@@ -22,14 +20,14 @@ export function ImportScreen({ teamId }: { teamId?: string }): ReactElement {
       <ImportSteps team={team} organisedTeams={organisedTeams} onChangeTeam={setSelectedTeamId} />
     );
   return (
-    <Screen>
-      <ScreenHeader navigation="close" fallbackHref="/fixtures" title={t('entry.title')} />
-      <EmptyState
-        icon="lock-closed"
-        title={t('unavailable.title')}
-        message={t('unavailable.message')}
-        action={{ label: t('unavailable.action'), onPress: goBack }}
-      />
-    </Screen>
+    <UnavailableScreen
+      navigation="close"
+      fallbackHref="/fixtures"
+      headerTitle={t('entry.title')}
+      icon="lock-closed"
+      title={t('unavailable.title')}
+      message={t('unavailable.message')}
+      action={{ label: t('unavailable.action'), onPress: goBack }}
+    />
   );
 }

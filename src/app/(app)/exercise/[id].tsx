@@ -10,11 +10,11 @@ import { ExerciseCues } from '@/components/exercise/ExerciseCues';
 import { ExerciseHistory } from '@/components/exercise/ExerciseHistory';
 import { ExercisePainNotice } from '@/components/exercise/ExercisePainNotice';
 import { ExerciseTags } from '@/components/exercise/ExerciseTags';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { UnavailableScreen } from '@/components/ui/UnavailableScreen';
 import { findExercise } from '@/domain/programme/catalogue';
 import { useGoBack } from '@/hooks/useGoBack';
 import { getExerciseName } from '@/utils/exerciseText';
@@ -27,15 +27,14 @@ export default function ExerciseRoute(): ReactElement {
 
   if (!exercise) {
     return (
-      <Screen>
-        <ScreenHeader navigation="back" title={t('unknownName')} />
-        <EmptyState
-          icon="barbell"
-          title={t('notFound.title')}
-          message={t('notFound.message')}
-          action={{ label: t('notFound.action'), onPress: goBack }}
-        />
-      </Screen>
+      <UnavailableScreen
+        navigation="back"
+        headerTitle={t('unknownName')}
+        icon="barbell"
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        action={{ label: t('notFound.action'), onPress: goBack }}
+      />
     );
   }
   return (

@@ -6,10 +6,10 @@ import { ClaimTeamNotice } from '@/components/teams/ClaimTeamNotice';
 import { LeaveTeamButton } from '@/components/teams/LeaveTeamButton';
 import { OrganiserTools } from '@/components/teams/OrganiserTools';
 import { ShareCodeCard } from '@/components/teams/ShareCodeCard';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { UnavailableScreen } from '@/components/ui/UnavailableScreen';
 import { useTeams } from '@/hooks/useTeams';
 
 export default function TeamRoute(): ReactElement {
@@ -20,16 +20,16 @@ export default function TeamRoute(): ReactElement {
 
   if (!team) {
     return (
-      <Screen>
-        <ScreenHeader navigation="back" fallbackHref="/teams" title={t('list.title')} />
-        <EmptyState
-          icon="people"
-          tone="muted"
-          title={t('team.missingTitle')}
-          message={t('team.missingMessage')}
-          action={{ label: t('list.find'), onPress: () => router.replace('/teams/find') }}
-        />
-      </Screen>
+      <UnavailableScreen
+        navigation="back"
+        fallbackHref="/teams"
+        headerTitle={t('list.title')}
+        icon="people"
+        tone="muted"
+        title={t('team.missingTitle')}
+        message={t('team.missingMessage')}
+        action={{ label: t('list.find'), onPress: () => router.replace('/teams/find') }}
+      />
     );
   }
 
