@@ -14,10 +14,7 @@ import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 
 const GUTTER = 16;
 
-interface ScreenProps extends Pick<
-  ScrollViewProps,
-  'refreshControl' | 'scrollEnabled' | 'onScroll' | 'scrollEventThrottle'
-> {
+interface ScreenProps extends Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> {
   children: ReactNode;
   /** Stays in view below the content and above the keyboard. */
   footer?: ReactNode;

@@ -8,21 +8,21 @@ import type { TimeOfDay } from '@/types/records';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
+/** Where the picker opens while the field is empty. */
+const INITIAL_TIME = '15:00';
+
 interface TimeFieldProps extends FieldProps {
   value: TimeOfDay | null;
   onChange: (time: TimeOfDay) => void;
   /** Adds a button that empties an optional field. */
   onClear?: () => void;
   placeholder?: string;
-  /** Where the picker opens while `value` is null. */
-  initialTime?: TimeOfDay;
 }
 
 export function TimeField({
   value,
   onChange,
   placeholder,
-  initialTime = '15:00',
   ...fieldProps
 }: TimeFieldProps): ReactElement {
   const { t } = useTranslation('ui');
@@ -47,7 +47,7 @@ export function TimeField({
         <DatePicker
           mode="time"
           title={fieldProps.label}
-          value={toLocalInstant(toCalendarDate(clock.now()), value ?? initialTime)}
+          value={toLocalInstant(toCalendarDate(clock.now()), value ?? INITIAL_TIME)}
           onConfirm={handleConfirm}
           onCancel={() => setIsOpen(false)}
         />

@@ -13,7 +13,6 @@ interface ToggleProps {
   icon?: IconName;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
@@ -34,14 +33,7 @@ function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
 }
 
 /** A list row that is one switch, so that the whole row is the touch target. */
-export function Toggle({
-  label,
-  description,
-  icon,
-  value,
-  onChange,
-  disabled,
-}: ToggleProps): ReactElement {
+export function Toggle({ label, description, icon, value, onChange }: ToggleProps): ReactElement {
   function handlePress(): void {
     playHaptic('selection');
     onChange(!value);
@@ -53,9 +45,8 @@ export function Toggle({
       aria-checked={value}
       aria-label={label}
       accessibilityHint={description}
-      disabled={disabled}
       onPress={handlePress}
-      className={joinClassNames('active:opacity-60', disabled && 'opacity-40')}
+      className="active:opacity-60"
     >
       <ListRow
         title={label}

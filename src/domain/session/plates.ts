@@ -1,7 +1,7 @@
 import type { Implement } from '@/domain/programme/types';
 import { getLoadScale } from '@/domain/progression/loadSteps';
 
-export const PLATE_SIZES_KG = [25, 20, 15, 10, 5, 2.5, 1.25] as const;
+const PLATE_SIZES_KG = [25, 20, 15, 10, 5, 2.5, 1.25] as const;
 
 export type PlateKg = (typeof PLATE_SIZES_KG)[number];
 

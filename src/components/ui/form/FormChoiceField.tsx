@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { ChoiceGroup, type ChoiceProps } from '../ChoiceGroup';
+import type { ChoiceProps } from '../ChoiceGroup';
 import { SegmentedControl } from '../SegmentedControl';
 import { SelectField } from '../SelectField';
 import type { FormFieldProps } from './types';
 
-const CONTROLS = { cards: ChoiceGroup, segments: SegmentedControl, sheet: SelectField };
+const CONTROLS = { segments: SegmentedControl, sheet: SelectField };
 
 export function FormChoiceField<Values extends FieldValues>({
   control,
