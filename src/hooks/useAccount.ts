@@ -1,6 +1,6 @@
 import { calculateAge } from '@/domain/calendar';
 import { useAuthStore } from '@/store/authStore';
-import type { Account, CalendarDate } from '@/types/records';
+import type { Account, CalendarDate, Country } from '@/types/records';
 
 import { useToday } from './useToday';
 
@@ -19,4 +19,8 @@ export function useDateOfBirth(): CalendarDate {
 
 export function usePlayerAge(): number {
   return calculateAge(useDateOfBirth(), useToday());
+}
+
+export function usePlayerCountry(): Country {
+  return useAccount().country ?? 'other';
 }

@@ -14,13 +14,8 @@ import {
   getPartnerOffer,
   type PartnerOffer,
 } from '@/services/api/clubs';
-import type { Country } from '@/types/records';
 
-import { useAccount } from './useAccount';
-
-export function usePlayerCountry(): Country {
-  return useAccount().country ?? 'other';
-}
+import { usePlayerCountry } from './useAccount';
 
 /** Loads the clubs of the player's country, ready for `searchClubs`. */
 export function useClubIndex(): UseQueryResult<ClubIndex<ClubSummary>> {

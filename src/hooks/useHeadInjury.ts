@@ -12,7 +12,7 @@ import { useServices } from '@/services/ServicesContext';
 import type { CalendarDate } from '@/types/records';
 import { createId } from '@/utils/createId';
 
-import { useAccount } from './useAccount';
+import { useAccount, usePlayerCountry } from './useAccount';
 import { useNow } from './useNow';
 import { useRecordActions, useRecords } from './useRecords';
 
@@ -31,7 +31,8 @@ interface HeadInjury {
 /** Returns the player's cases and the actions that append events to them. */
 export function useHeadInjury(): HeadInjury {
   const { clock } = useServices();
-  const { dateOfBirth, country } = useAccount();
+  const { dateOfBirth } = useAccount();
+  const country = usePlayerCountry();
   const { saveRecord } = useRecordActions();
   const now = useNow(30_000);
   const cases = deriveCases(useRecords('headInjuryEvents'), dateOfBirth, now);
@@ -49,12 +50,7 @@ export function useHeadInjury(): HeadInjury {
     currentCase: findCurrentCase(cases),
     timestamp: toTimestamp(now),
     openCase: (injuryDate) =>
-      saveDrafts([
-        draftOpening(
-          { caseId: createId(), injuryDate, country: country ?? 'other' },
-          getTimestamp(),
-        ),
-      ]),
+      saveDrafts([draftOpening({ caseId: createId(), injuryDate, country }, getTimestamp())]),
     recordCheck: (symptoms) => saveDrafts(draftCheck(cases, symptoms, getTimestamp())),
     advanceStage: () => saveDrafts(draftAdvance(cases, getTimestamp())),
     closeCase: (injuryCase, kind) => saveDrafts(draftClosure(injuryCase, kind, getTimestamp())),

@@ -3,8 +3,7 @@ import {
   listOnboardingSteps,
   type OnboardingStep,
 } from '@/domain/account/onboarding';
-import { CONSENT_AGE } from '@/domain/account/planAccess';
-import { calculateAge } from '@/domain/calendar';
+import { needsParentApproval } from '@/domain/account/planAccess';
 
 import { useAccount } from './useAccount';
 import { useLocalValue } from './useLocalValue';
@@ -21,13 +20,13 @@ interface Onboarding {
 
 /** The current step is stored on the phone, so that a restart resumes there. */
 export function useOnboarding(): Onboarding {
-  const { dateOfBirth } = useAccount();
+  const account = useAccount();
   const today = useToday();
   const [savedStep, saveStep] = useLocalValue<OnboardingStep>('onboardingStep');
-  const needsParent = dateOfBirth !== null && calculateAge(dateOfBirth, today) < CONSENT_AGE;
+  const needsParent = needsParentApproval(account, today);
   const steps = listOnboardingSteps(needsParent);
   const currentStep = getCurrentStep({
-    hasDateOfBirth: dateOfBirth !== null,
+    hasDateOfBirth: account.dateOfBirth !== null,
     needsParent,
     savedStep,
   });

@@ -6,7 +6,7 @@ import { createDefaultSeason, type SeasonSettings } from '@/domain/seasons/seaso
 import { validateSeason } from '@/domain/seasons/seasonValidation';
 import { createId } from '@/utils/createId';
 
-import { usePlayerCountry } from './useClubs';
+import { usePlayerCountry } from './useAccount';
 import { type DiscardGuard, useDiscardGuard } from './useDiscardGuard';
 import { useRecordActions, useRecords } from './useRecords';
 import { useToday } from './useToday';

@@ -6,17 +6,18 @@ import { SubscriptionChip } from '@/components/subscription/SubscriptionChip';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { CONSENT_AGE } from '@/domain/account/planAccess';
-import { useAccount, usePlayerAge } from '@/hooks/useAccount';
+import { needsParentApproval } from '@/domain/account/planAccess';
+import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import { useSync } from '@/hooks/useSync';
+import { useToday } from '@/hooks/useToday';
 import { formatRelativeTime } from '@/utils/format';
 
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation(['settings', 'subscription', 'account', 'auth']);
   const router = useRouter();
-  const { approval } = useAccount();
-  const needsParent = usePlayerAge() < CONSENT_AGE;
+  const account = useAccount();
+  const needsParent = needsParentApproval(account, useToday());
   const { unsentCount, lastSyncedAt } = useSync();
   const now = useNow(60_000);
   const lastSyncText = lastSyncedAt
@@ -37,7 +38,7 @@ export function AccountSettings(): ReactElement {
           <ListRow
             icon="shield-checkmark"
             title={t('rows.approval')}
-            subtitle={t(`account:approval.${approval}.title`)}
+            subtitle={t(`account:approval.${account.approval}.title`)}
             onPress={() => router.push('/settings/approval')}
           />
         )}

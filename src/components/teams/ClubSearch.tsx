@@ -9,7 +9,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
 import { searchClubs } from '@/domain/clubs/clubSearch';
-import { useClubIndex, usePlayerCountry } from '@/hooks/useClubs';
+import { usePlayerCountry } from '@/hooks/useAccount';
+import { useClubIndex } from '@/hooks/useClubs';
 import type { ClubSummary } from '@/services/api/clubs';
 
 import { ClubList } from './ClubList';

@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePlayerCountry } from '@/hooks/useClubs';
+import { usePlayerCountry } from '@/hooks/useAccount';
 import { useFormErrors } from '@/hooks/useFormErrors';
 import { useNameRules } from '@/hooks/useNameRules';
 import { useSheetDiscardGuard } from '@/hooks/useSheetDiscardGuard';

@@ -1,10 +1,15 @@
 import { calculateAge, toCalendarDate } from '@/domain/calendar';
-import type { Account, Entitlement } from '@/types/records';
+import type { Account, CalendarDate, Entitlement } from '@/types/records';
 
 export type PlanAccess = 'open' | 'awaitingApproval' | 'unpaid';
 
 /** From this age a player needs no parent's approval. */
-export const CONSENT_AGE = 16;
+const CONSENT_AGE = 16;
+
+/** Returns false while `dateOfBirth` is unknown. */
+export function needsParentApproval({ dateOfBirth }: Account, today: CalendarDate): boolean {
+  return dateOfBirth !== null && calculateAge(dateOfBirth, today) < CONSENT_AGE;
+}
 
 export function isEntitled(entitlement: Entitlement | null, now: Date): boolean {
   return (
@@ -15,8 +20,7 @@ export function isEntitled(entitlement: Entitlement | null, now: Date): boolean 
 }
 
 function isAwaitingApproval(account: Account, now: Date): boolean {
-  if (account.dateOfBirth === null || account.approval === 'approved') return false;
-  return calculateAge(account.dateOfBirth, toCalendarDate(now)) < CONSENT_AGE;
+  return account.approval !== 'approved' && needsParentApproval(account, toCalendarDate(now));
 }
 
 export function getPlanAccess(account: Account, now: Date): PlanAccess {

@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { FormChoiceField } from '@/components/ui/form/FormChoiceField';
 import { FormDateField } from '@/components/ui/form/FormDateField';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { CONSENT_AGE } from '@/domain/account/planAccess';
+import { needsParentApproval } from '@/domain/account/planAccess';
 import { addDays } from '@/domain/calendar';
-import { useAccount, usePlayerAge } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useToday';
 import type { CalendarDate } from '@/types/records';
 
@@ -37,8 +37,8 @@ export function HeadInjuryForm({
 }): ReactElement {
   const { t } = useTranslation('safety');
   const today = useToday();
-  const { approval } = useAccount();
-  const notifiesParent = usePlayerAge() < CONSENT_AGE && approval === 'approved';
+  const account = useAccount();
+  const notifiesParent = needsParentApproval(account, today) && account.approval === 'approved';
   const { control, handleSubmit, formState } = useForm<FormValues>({
     defaultValues: { day: 'today', earlierDate: null },
   });
