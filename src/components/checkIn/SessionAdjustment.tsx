@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SlotSummaryLine } from '@/components/programme/SlotSummaryLine';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import { SessionReasons } from '@/components/week/SessionReasons';
 import type { PlannedSession } from '@/domain/planning/types';
 import { READINESS_OVERRIDE_KEY } from '@/domain/readiness/reasons';
 import { usePlanAccess } from '@/hooks/usePlanAccess';
 import { useRecordActions } from '@/hooks/useRecords';
 import type { CheckIn } from '@/types/records';
-import { formatSlotSummary, getExerciseName } from '@/utils/exerciseText';
 
 interface SessionAdjustmentProps {
   session: PlannedSession;
@@ -36,16 +35,7 @@ export function SessionAdjustment({ session, checkIn }: SessionAdjustmentProps):
       {isPlanOpen && checkIn.colour === 'amber' && session.type !== 'recovery' && (
         <View className="gap-1.5">
           {adjustableSlots.map((slot) => (
-            <View
-              key={slot.id}
-              accessible
-              className="flex-row flex-wrap items-center justify-between gap-x-3"
-            >
-              <Text>{getExerciseName(slot.exerciseId)}</Text>
-              <Text variant="figureSmall" tone="muted">
-                {formatSlotSummary(slot)}
-              </Text>
-            </View>
+            <SlotSummaryLine key={slot.id} slot={slot} accessible />
           ))}
         </View>
       )}

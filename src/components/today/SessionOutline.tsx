@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SlotSummaryLine } from '@/components/programme/SlotSummaryLine';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ExerciseSlot } from '@/types/records';
-import { formatSlotSummary, getExerciseName } from '@/utils/exerciseText';
 
 const SHOWN_SLOT_COUNT = 3;
 
@@ -20,12 +20,7 @@ export function SessionOutline({ slots }: { slots: ExerciseSlot[] }): ReactEleme
   return (
     <View className="gap-1.5">
       {unprotectedSlots.slice(0, SHOWN_SLOT_COUNT).map((slot) => (
-        <View key={slot.id} className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text className="shrink">{getExerciseName(slot.exerciseId)}</Text>
-          <Text variant="figureSmall" tone="muted">
-            {formatSlotSummary(slot)}
-          </Text>
-        </View>
+        <SlotSummaryLine key={slot.id} slot={slot} />
       ))}
       {protectedNames.length > 0 && (
         <View className="flex-row items-center gap-1.5">
