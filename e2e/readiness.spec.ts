@@ -5,7 +5,7 @@ import { createCheckInHistory } from '@test/factories/readiness';
 
 import { launchApp, openTab, restartAppAt } from './support/app';
 import { createPlayer, createPlayerWithGames, listRecords } from './support/backend';
-import { JUMP_TEST_TIMEOUT_MILLISECONDS, setRatings } from './support/checkIn';
+import { JUMP_TEST_TIMEOUT_MS, setRatings } from './support/checkIn';
 import { getButton } from './support/controls';
 import { START_TIME } from './support/environment';
 import { swipeVertically } from './support/week';
@@ -55,7 +55,7 @@ test('acceptance 4: all ratings 1 with normal jumps is red, and the session can 
   test.slow();
   const player = await startCheckIn(page);
   await getButton(page, 'Start jumps').click();
-  await page.getByText('How do you feel?').waitFor({ timeout: JUMP_TEST_TIMEOUT_MILLISECONDS });
+  await page.getByText('How do you feel?').waitFor({ timeout: JUMP_TEST_TIMEOUT_MS });
   await submitRatings(page, WORST_RATINGS);
 
   await expect(page.getByRole('heading', { name: 'Red', exact: true })).toBeVisible();

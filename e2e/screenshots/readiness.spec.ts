@@ -9,7 +9,7 @@ import { createTraining } from '@test/factories/training';
 import { launchApp } from '../support/app';
 import { createPlayerWithGames, type Records } from '../support/backend';
 import { captureScreen } from '../support/captureScreen';
-import { JUMP_TEST_TIMEOUT_MILLISECONDS, setRatings } from '../support/checkIn';
+import { JUMP_TEST_TIMEOUT_MS, setRatings } from '../support/checkIn';
 import { pressRadio } from '../support/controls';
 
 async function openRoute(
@@ -41,14 +41,14 @@ test('check-in with jumps', async ({ page }) => {
   await captureScreen(page, 'check-in-jumps');
 
   await page.getByRole('button', { name: 'Start jumps' }).click();
-  await page.getByText('That counted').waitFor({ timeout: JUMP_TEST_TIMEOUT_MILLISECONDS });
+  await page.getByText('That counted').waitFor({ timeout: JUMP_TEST_TIMEOUT_MS });
   await page.getByText('As high as you can, then').waitFor();
   await captureScreen(page, 'check-in-jumping');
-  await page.getByText('Missed that one').waitFor({ timeout: JUMP_TEST_TIMEOUT_MILLISECONDS });
+  await page.getByText('Missed that one').waitFor({ timeout: JUMP_TEST_TIMEOUT_MS });
   await captureScreen(page, 'check-in-jump-missed');
 
   await page.getByRole('button', { name: 'Try that jump again' }).click();
-  await page.getByText('How do you feel?').waitFor({ timeout: JUMP_TEST_TIMEOUT_MILLISECONDS });
+  await page.getByText('How do you feel?').waitFor({ timeout: JUMP_TEST_TIMEOUT_MS });
   await setRatings(page, { sleep: 1, soreness: 2, mood: 4 });
   await captureScreen(page, 'check-in-ratings');
 

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 const RATING_LABELS = { sleep: 'Sleep', soreness: 'Soreness', energy: 'Energy', mood: 'Mood' };
 
 /** Three jumps replay in real time. */
-export const JUMP_TEST_TIMEOUT_MILLISECONDS = 60_000;
+export const JUMP_TEST_TIMEOUT_MS = 60_000;
 
 /** Taps each slider's track at the position of its rating. */
 export async function setRatings(
