@@ -56,12 +56,27 @@ describe('starting', () => {
     expect(screen.getByRole('heading', { name: 'Back squat' })).toBeOnTheScreen();
   });
 
-  test("shows the target, last time's result, the plates and the ramp-up sets", async () => {
+  test('fills in the target load', async () => {
     await openFirstSet();
 
     expect(getWeightField()).toHaveDisplayValue('105');
+  });
+
+  test("shows last time's result", async () => {
+    await openFirstSet();
+
     expect(screen.getByText('last 100 kg × 5')).toBeOnTheScreen();
+  });
+
+  test('shows the plates for each side', async () => {
+    await openFirstSet();
+
     expect(screen.getByText('25 + 15 + 2.5 a side')).toBeOnTheScreen();
+  });
+
+  test('lists the ramp-up sets', async () => {
+    await openFirstSet();
+
     expect(screen.getByRole('checkbox', { name: 'Build-up set, 90 kg × 2' })).toBeOnTheScreen();
   });
 

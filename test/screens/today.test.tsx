@@ -17,9 +17,14 @@ import { pressButton } from '@test/support/pressControls';
 import { advanceTime, renderApp, renderAppWithGames, syncApp } from '@test/support/renderApp';
 
 describe('each kind of day', () => {
-  test('a session day lists the main lifts and starts the session', async () => {
-    const app = await renderAppWithGames();
+  test('a session day lists the main lifts', async () => {
+    await renderAppWithGames();
+
     expect(screen.getByText('Back squat')).toBeOnTheScreen();
+  });
+
+  test('a session day starts the session', async () => {
+    const app = await renderAppWithGames();
 
     await pressButton('Start session');
 
