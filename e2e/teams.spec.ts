@@ -175,8 +175,9 @@ test('the last game of a long list scrolls clear of the tab bar', async ({ page 
 
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
-    await getFixtureRow(page, 'Side 60').click({ timeout: 500 });
+    await expect(getFixtureRow(page, 'Side 60')).toBeInViewport({ timeout: 500 });
   }).toPass();
+  await getFixtureRow(page, 'Side 60').click();
 
   await expect(page.getByRole('heading', { name: 'Side 60' })).toBeVisible();
 });
