@@ -1,6 +1,5 @@
 import { screen } from 'expo-router/testing-library';
 
-import type { Session } from '@/types/records';
 import { createAccount, createSaturdayFixtures } from '@test/factories/records';
 import { createCaseEvents, createPainReport } from '@test/factories/safety';
 import { createStartedSession } from '@test/factories/training';

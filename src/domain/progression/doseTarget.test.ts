@@ -1,5 +1,3 @@
-import * as fc from 'fast-check';
-
 import { createSlot } from '@test/factories/records';
 import {
   createLoadContext,
