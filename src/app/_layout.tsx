@@ -11,7 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootNavigator } from '@/components/root/RootNavigator';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { useStartup } from '@/hooks/useStartup';
+import { useStartup } from '@/hooks/root/useStartup';
 import { queryClient } from '@/services/queryClient';
 import { usePreferencesStore } from '@/store/preferencesStore';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, renderHook, screen } from 'expo-router/testing-library'
 import { Profiler } from 'react';
 
 import { planWeek } from '@/domain/planning/planWeek';
-import { useSessionDrag } from '@/hooks/useSessionDrag';
+import { useSessionDrag } from '@/hooks/planning/useSessionDrag';
 import { createPlanInput, getSession } from '@test/factories/planning';
 import { TODAY } from '@test/factories/records';
 import { advanceTime, renderAppWithGames, syncApp } from '@test/support/renderApp';

@@ -7,7 +7,7 @@ import { SignedInOnly } from '@/components/root/SignedInOnly';
 import { SessionTimerNotifier } from '@/components/session/SessionTimerNotifier';
 import { StorageFailureBanner } from '@/components/sync/StorageFailureBanner';
 import { PlanProvider } from '@/components/week/PlanProvider';
-import { usePendingCodeRedirect } from '@/hooks/usePendingCodeRedirect';
+import { usePendingCodeRedirect } from '@/hooks/teams/usePendingCodeRedirect';
 
 // A screen opened by a link has the tabs beneath it to go back to.
 export const unstable_settings = { anchor: '(tabs)' };

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { AwaitingApproval } from '@/components/account/AwaitingApproval';
 import { CheckInForm } from '@/components/checkIn/CheckInForm';
 import { CheckInResult } from '@/components/checkIn/CheckInResult';
-import { usePlanAccess } from '@/hooks/usePlanAccess';
-import { useTodayCheckIn } from '@/hooks/useTodayCheckIn';
+import { usePlanAccess } from '@/hooks/subscription/usePlanAccess';
+import { useTodayCheckIn } from '@/hooks/checkIn/useTodayCheckIn';
 
 export default function CheckInRoute(): ReactElement {
   const access = usePlanAccess();

@@ -5,7 +5,7 @@ import { SessionHistoryList } from '@/components/session/SessionHistoryList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useSessionHistory } from '@/hooks/useSessionHistory';
+import { useSessionHistory } from '@/hooks/session/useSessionHistory';
 
 export default function HistoryRoute(): ReactElement {
   const { t } = useTranslation('session', { keyPrefix: 'history' });

@@ -7,8 +7,8 @@ import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
 import { PlanGate } from '@/components/subscription/PlanGate';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useProfile } from '@/hooks/useProfile';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+import { useProfile } from '@/hooks/account/useProfile';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
 
 export default function MatchWarmUpRoute(): ReactElement {
   const { t } = useTranslation('matchWarmUp');

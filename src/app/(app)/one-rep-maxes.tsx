@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useOneRmContext } from '@/hooks/useOneRmContext';
+import { useOneRmContext } from '@/hooks/progress/useOneRmContext';
 
 export default function OneRepMaxesRoute(): ReactElement {
   const { t } = useTranslation('session', { keyPrefix: 'oneRm' });

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { AwaitingApproval } from '@/components/account/AwaitingApproval';
 import { Paywall } from '@/components/subscription/Paywall';
-import { useGoBack } from '@/hooks/useGoBack';
-import { usePlanAccess } from '@/hooks/usePlanAccess';
+import { useGoBack } from '@/hooks/ui/useGoBack';
+import { usePlanAccess } from '@/hooks/subscription/usePlanAccess';
 
 export default function PaywallRoute(): ReactElement {
   const goBack = useGoBack();

@@ -8,9 +8,9 @@ import { FormDateField } from '@/components/ui/form/FormDateField';
 import { FormError } from '@/components/ui/form/FormError';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { Text } from '@/components/ui/Text';
-import { useAccount } from '@/hooks/useAccount';
-import { MAX_NAME_LENGTH } from '@/hooks/useNameRules';
-import { useToday } from '@/hooks/useToday';
+import { useAccount } from '@/hooks/account/useAccount';
+import { MAX_NAME_LENGTH } from '@/hooks/ui/useNameRules';
+import { useToday } from '@/hooks/time/useToday';
 import type { AccountUpdate } from '@/services/api/account';
 import { formatDate } from '@/utils/formatDate';
 

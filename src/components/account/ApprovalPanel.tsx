@@ -6,9 +6,9 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { TextButton } from '@/components/ui/TextButton';
-import { useAccount } from '@/hooks/useAccount';
-import { useRequestApproval } from '@/hooks/useAccountActions';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useRequestApproval } from '@/hooks/account/useAccountActions';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import { showToast } from '@/store/toastStore';
 
 import { ParentEmailForm } from './ParentEmailForm';

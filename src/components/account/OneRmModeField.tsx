@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Notice } from '@/components/ui/Notice';
 import { canTestOneRm } from '@/domain/progression/oneRm';
-import { usePlayerAge } from '@/hooks/useAccount';
-import { useProfileEditor } from '@/hooks/useProfileEditor';
+import { usePlayerAge } from '@/hooks/account/useAccount';
+import { useProfileEditor } from '@/hooks/account/useProfileEditor';
 
 const MODE_OPTIONS = [
   { value: 'estimated', icon: 'trending-up' },

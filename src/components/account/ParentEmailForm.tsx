@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/form/FormError';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { isEmailAddress } from '@/domain/account/email';
-import { useAccount } from '@/hooks/useAccount';
-import { useRequestApproval } from '@/hooks/useAccountActions';
-import { useFormErrors } from '@/hooks/useFormErrors';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useRequestApproval } from '@/hooks/account/useAccountActions';
+import { useFormErrors } from '@/hooks/ui/useFormErrors';
 
 export function ParentEmailForm({ onSent }: { onSent: () => void }): ReactElement {
   const { t } = useTranslation(['account', 'auth']);

@@ -12,9 +12,9 @@ import {
   isForward,
   POSITION_GROUPS,
 } from '@/domain/account/profile';
-import { usePlayerAge } from '@/hooks/useAccount';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
-import { useProfileEditor } from '@/hooks/useProfileEditor';
+import { usePlayerAge } from '@/hooks/account/useAccount';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
+import { useProfileEditor } from '@/hooks/account/useProfileEditor';
 import { playHaptic } from '@/services/haptics';
 import type { PositionGroup } from '@/types/records';
 import { joinClassNames } from '@/utils/joinClassNames';

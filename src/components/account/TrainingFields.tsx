@@ -6,8 +6,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Toggle } from '@/components/ui/Toggle';
 import { SESSION_LENGTHS, VETERAN_AGE } from '@/domain/account/profile';
-import { usePlayerAge } from '@/hooks/useAccount';
-import { useProfileEditor } from '@/hooks/useProfileEditor';
+import { usePlayerAge } from '@/hooks/account/useAccount';
+import { useProfileEditor } from '@/hooks/account/useProfileEditor';
 import { formatMinutes } from '@/utils/format';
 
 const EQUIPMENT_OPTIONS = [

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useRegisterPasskey } from '@/hooks/usePasskeys';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
+import { useRegisterPasskey } from '@/hooks/account/usePasskeys';
 
 export function AddPasskeyButton(
   props: Pick<ComponentProps<typeof Button>, 'variant' | 'size'>,

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/form/FormError';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { isEmailAddress } from '@/domain/account/email';
-import { useFormErrors } from '@/hooks/useFormErrors';
-import { useRequestPasscode } from '@/hooks/usePasscode';
+import { useFormErrors } from '@/hooks/ui/useFormErrors';
+import { useRequestPasscode } from '@/hooks/account/usePasscode';
 
 import { EMAIL_INPUT_PROPS } from './emailInputProps';
 

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/form/FormError';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useFormErrors } from '@/hooks/useFormErrors';
-import { useVerifyPasscode } from '@/hooks/usePasscode';
+import { useFormErrors } from '@/hooks/ui/useFormErrors';
+import { useVerifyPasscode } from '@/hooks/account/usePasscode';
 
 import { PASSCODE_LENGTH, PasscodeInput } from './PasscodeInput';
 import { ResendPasscodeButton } from './ResendPasscodeButton';

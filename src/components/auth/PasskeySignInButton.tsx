@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { usePasskeySignIn } from '@/hooks/usePasskeys';
+import { usePasskeySignIn } from '@/hooks/account/usePasskeys';
 
 export function PasskeySignInButton(): ReactElement {
   const { t } = useTranslation('auth');

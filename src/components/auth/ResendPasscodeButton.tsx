@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '@/components/ui/TextButton';
-import { useCountdown } from '@/hooks/useCountdown';
-import { useRequestPasscode } from '@/hooks/usePasscode';
+import { useCountdown } from '@/hooks/time/useCountdown';
+import { useRequestPasscode } from '@/hooks/account/usePasscode';
 import { useServices } from '@/services/ServicesContext';
 import { showToast } from '@/store/toastStore';
 import { formatDuration } from '@/utils/format';

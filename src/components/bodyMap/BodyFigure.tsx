@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 import type { BodyArea } from '@/types/records';
 
 import {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as SvgText } from 'react-native-svg';
 
 import { FONT_FAMILIES } from '@/constants/fonts';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 
 export const AXIS_HEIGHT = 22;
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import Svg, { Rect, type RectProps } from 'react-native-svg';
 
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 
 import { AXIS_HEIGHT, AxisLabel } from './AxisLabel';
 import { ChartScrubber, type ChartReadout } from './ChartScrubber';

@@ -3,7 +3,7 @@ import Svg, { Circle, Ellipse, G, Line, Rect } from 'react-native-svg';
 
 import { TONE_TOKENS } from '@/constants/theme';
 import { countDaysBetween } from '@/domain/calendar';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 import { formatDate } from '@/utils/formatDate';
 
 import { AXIS_HEIGHT, AxisLabel } from './AxisLabel';

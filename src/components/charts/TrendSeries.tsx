@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { TONE_TOKENS } from '@/constants/theme';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 
 import { PLOT_BOTTOM, type Dot, type TrendLayout } from './trendLayout';
 

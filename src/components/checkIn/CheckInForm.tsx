@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
-import { useCheckInFlow } from '@/hooks/useCheckInFlow';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useCheckInFlow } from '@/hooks/checkIn/useCheckInFlow';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import type { CheckIn } from '@/types/records';
 
 import { JumpStep } from './JumpStep';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PromptCard } from '@/components/ui/PromptCard';
-import { usePlanAccess } from '@/hooks/usePlanAccess';
-import { useTodayCheckIn } from '@/hooks/useTodayCheckIn';
+import { usePlanAccess } from '@/hooks/subscription/usePlanAccess';
+import { useTodayCheckIn } from '@/hooks/checkIn/useTodayCheckIn';
 
 /** Renders nothing once today's check-in is done, or while a parent's approval is outstanding. */
 export function CheckInPrompt(): ReactElement | null {

@@ -11,9 +11,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { selectBaseline } from '@/domain/readiness/baseline';
-import { useRecords } from '@/hooks/useRecords';
-import { useRedDay } from '@/hooks/useRedDay';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useRedDay } from '@/hooks/planning/useRedDay';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
 import type { CheckIn } from '@/types/records';
 
 import { DayAdvice } from './DayAdvice';

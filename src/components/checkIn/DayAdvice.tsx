@@ -9,7 +9,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import type { SoftTone } from '@/components/ui/softTones';
 import { Text } from '@/components/ui/Text';
 import { listAdviceTopics, type AdviceTopic } from '@/domain/readiness/guidance';
-import { useTodayPlan } from '@/hooks/useTodayPlan';
+import { useTodayPlan } from '@/hooks/planning/useTodayPlan';
 import type { CheckIn } from '@/types/records';
 
 import { SessionAdjustment } from './SessionAdjustment';

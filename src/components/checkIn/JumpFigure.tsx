@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Ellipse, G, Line, Path, Rect } from 'react-native-svg';
 
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 
 const JUMP_OFFSET = 26;
 /** The window's height that the rest of the jump screen needs. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { JUMP_COUNT } from '@/hooks/useJumpTest';
+import { JUMP_COUNT } from '@/hooks/checkIn/useJumpTest';
 
 /** One tile per jump: its height once counted, and an outline on the one that is next. */
 export function JumpSlots({ jumpsCm }: { jumpsCm: number[] }): ReactElement {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { JumpPhase } from '@/hooks/useJumpTest';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import type { JumpPhase } from '@/hooks/checkIn/useJumpTest';
 
 import { JumpFigure } from './JumpFigure';
 

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { useJumpTest, type JumpOutcome, type JumpTest } from '@/hooks/useJumpTest';
+import { useJumpTest, type JumpOutcome, type JumpTest } from '@/hooks/checkIn/useJumpTest';
 
 import { JumpSlots } from './JumpSlots';
 import { JumpStatusCard } from './JumpStatusCard';

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { JumpRestriction } from '@/domain/readiness/guidance';
-import type { JumpOutcome } from '@/hooks/useJumpTest';
+import type { JumpOutcome } from '@/hooks/checkIn/useJumpTest';
 
 interface JumpSummaryProps {
   jumps: JumpOutcome;

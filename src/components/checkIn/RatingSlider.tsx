@@ -7,7 +7,7 @@ import { AdjustableView } from '@/components/ui/AdjustableView';
 import { Text } from '@/components/ui/Text';
 import { MAX_RATING, MIN_RATING } from '@/domain/readiness/baseline';
 import type { RatingName } from '@/domain/readiness/types';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 import { playHaptic } from '@/services/haptics';
 import { getRatingWord } from '@/utils/ratingText';
 

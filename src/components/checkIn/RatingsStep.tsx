@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { RATING_NAMES } from '@/domain/readiness/baseline';
-import type { CheckInFlow } from '@/hooks/useCheckInFlow';
+import type { CheckInFlow } from '@/hooks/checkIn/useCheckInFlow';
 
 import { JumpSummary } from './JumpSummary';
 import { RatingSlider } from './RatingSlider';

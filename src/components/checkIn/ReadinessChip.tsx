@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
-import { useTodayCheckIn } from '@/hooks/useTodayCheckIn';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
+import { useTodayCheckIn } from '@/hooks/checkIn/useTodayCheckIn';
 
 import { READINESS_STYLES } from './readinessStyles';
 

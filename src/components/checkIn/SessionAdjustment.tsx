@@ -7,8 +7,8 @@ import { Notice } from '@/components/ui/Notice';
 import { SessionReasons } from '@/components/week/SessionReasons';
 import type { PlannedSession } from '@/domain/planning/types';
 import { READINESS_OVERRIDE_KEY } from '@/domain/readiness/reasons';
-import { usePlanAccess } from '@/hooks/usePlanAccess';
-import { useRecordActions } from '@/hooks/useRecords';
+import { usePlanAccess } from '@/hooks/subscription/usePlanAccess';
+import { useRecordActions } from '@/hooks/store/useRecords';
 import type { CheckIn } from '@/types/records';
 
 interface SessionAdjustmentProps {

@@ -7,9 +7,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextButton } from '@/components/ui/TextButton';
 import { findAlternatives } from '@/domain/programme/alternatives';
-import { usePlayerAge } from '@/hooks/useAccount';
-import { useProfile } from '@/hooks/useProfile';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+import { usePlayerAge } from '@/hooks/account/useAccount';
+import { useProfile } from '@/hooks/account/useProfile';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
 import { formatLocations, getExerciseName, getImplementName } from '@/utils/exerciseText';
 
 const INITIAL_ROW_COUNT = 4;

@@ -7,7 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { useClipUrl } from '@/hooks/useClipUrl';
+import { useClipUrl } from '@/hooks/session/useClipUrl';
 import { getExerciseName } from '@/utils/exerciseText';
 
 const styles = StyleSheet.create({ video: { width: '100%', aspectRatio: 16 / 9 } });

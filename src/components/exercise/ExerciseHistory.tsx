@@ -10,7 +10,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { isGymLift } from '@/domain/programme/catalogue';
 import type { Exercise } from '@/domain/programme/types';
 import { findCurrentOneRm } from '@/domain/progression/oneRm';
-import { useOneRmContext } from '@/hooks/useOneRmContext';
+import { useOneRmContext } from '@/hooks/progress/useOneRmContext';
 import { formatKg } from '@/utils/format';
 
 import { ExerciseResultRow } from './ExerciseResultRow';

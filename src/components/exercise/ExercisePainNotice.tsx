@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import type { Exercise } from '@/domain/programme/types';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
 import { formatBodyAreas } from '@/utils/exerciseText';
 
 export function ExercisePainNotice({ exercise }: { exercise: Exercise }): ReactElement | null {

@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { LiftResult } from '@/domain/progression/types';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { formatSetResult } from '@/utils/exerciseText';
 import { formatDate } from '@/utils/formatDate';
 

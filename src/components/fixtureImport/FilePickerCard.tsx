@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 import { isFileTooLarge, MAX_FILE_MEGABYTES, pickFixtureFile } from '@/services/fixtureFiles';
 
 interface FilePickerCardProps {

@@ -6,7 +6,7 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextButton } from '@/components/ui/TextButton';
-import type { ImportPreviewLoader, LoadedPreview } from '@/hooks/useImportPreview';
+import type { ImportPreviewLoader, LoadedPreview } from '@/hooks/fixtures/useImportPreview';
 import type { ImportTeam } from '@/types/fixtureImport';
 import type { Team } from '@/types/records';
 

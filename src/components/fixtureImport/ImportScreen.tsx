@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnavailableScreen } from '@/components/ui/UnavailableScreen';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useOrganisedTeams } from '@/hooks/useTeams';
+import { useGoBack } from '@/hooks/ui/useGoBack';
+import { useOrganisedTeams } from '@/hooks/teams/useTeams';
 
 import { ImportSteps } from './ImportSteps';
 

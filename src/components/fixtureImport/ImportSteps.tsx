@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useImportPreview } from '@/hooks/useImportPreview';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useImportPreview } from '@/hooks/fixtures/useImportPreview';
 import type { Team } from '@/types/records';
 
 import { FileTeamStep } from './FileTeamStep';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import type { ImportPreviewLoader } from '@/hooks/useImportPreview';
-import { useTeamErrorMessage } from '@/hooks/useTeamErrorMessage';
+import type { ImportPreviewLoader } from '@/hooks/fixtures/useImportPreview';
+import { useTeamErrorMessage } from '@/hooks/teams/useTeamErrorMessage';
 import { toApiError } from '@/services/api/errors';
 import { MAX_FILE_MEGABYTES } from '@/services/fixtureFiles';
 

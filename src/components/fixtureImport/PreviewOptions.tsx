@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
-import { useCurrentSeason } from '@/hooks/useCurrentSeason';
-import type { ImportRequest, LoadedPreview } from '@/hooks/useImportPreview';
-import { useShiftText } from '@/hooks/useShiftText';
+import { useCurrentSeason } from '@/hooks/seasons/useCurrentSeason';
+import type { ImportRequest, LoadedPreview } from '@/hooks/fixtures/useImportPreview';
+import { useShiftText } from '@/hooks/fixtures/useShiftText';
 
 import { ShiftSheet } from './ShiftSheet';
 

@@ -8,8 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { shiftKickoff } from '@/domain/fixtureImport/shiftKickoff';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useShiftText } from '@/hooks/useShiftText';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useShiftText } from '@/hooks/fixtures/useShiftText';
 import type { Fixture } from '@/types/records';
 
 const STEP_MINUTES = 15;

@@ -8,7 +8,7 @@ import { FormTextField } from '@/components/ui/form/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SelectField } from '@/components/ui/SelectField';
-import type { ImportPreviewLoader } from '@/hooks/useImportPreview';
+import type { ImportPreviewLoader } from '@/hooks/fixtures/useImportPreview';
 import type { Team } from '@/types/records';
 import { formatTeamName } from '@/utils/teamText';
 

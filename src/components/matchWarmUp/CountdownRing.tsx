@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
-import { useCountdown } from '@/hooks/useCountdown';
+import { useCountdown } from '@/hooks/time/useCountdown';
 import { formatDuration } from '@/utils/format';
 
 /** The figure must stay inside the ring, which does not grow with the text size. */

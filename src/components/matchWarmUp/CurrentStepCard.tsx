@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getStepStart, type MatchWarmUpStep } from '@/domain/programme/matchWarmUp';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import { CountdownRing } from './CountdownRing';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
 import { formatBodyAreas } from '@/utils/exerciseText';
 
 /** A match loads every area, so an open pain report warns about the game, not about single steps. */

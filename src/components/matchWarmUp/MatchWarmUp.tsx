@@ -11,7 +11,7 @@ import { TimeField } from '@/components/ui/TimeField';
 import { toLocalInstant } from '@/domain/calendar';
 import type { Match } from '@/domain/planning/types';
 import { getMatchWarmUp, MATCH_WARM_UP_LEAD_MINUTES } from '@/domain/programme/matchWarmUp';
-import { useWarmUpMatch } from '@/hooks/useWarmUpMatch';
+import { useWarmUpMatch } from '@/hooks/matchWarmUp/useWarmUpMatch';
 import type { Profile } from '@/types/records';
 
 import { MatchPainNotice } from './MatchPainNotice';

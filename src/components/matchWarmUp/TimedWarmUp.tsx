@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { toTimeOfDay } from '@/domain/calendar';
 import { getStepStart, type MatchWarmUpStep } from '@/domain/programme/matchWarmUp';
-import { useMatchWarmUpStep } from '@/hooks/useMatchWarmUpStep';
+import { useMatchWarmUpStep } from '@/hooks/matchWarmUp/useMatchWarmUpStep';
 
 import { CurrentStepCard } from './CurrentStepCard';
 import { WaitingCard } from './WaitingCard';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { toTimeOfDay } from '@/domain/calendar';
-import { useCountdown } from '@/hooks/useCountdown';
+import { useCountdown } from '@/hooks/time/useCountdown';
 import { formatDuration } from '@/utils/format';
 
 function Countdown({ deadlineMs }: { deadlineMs: number }): ReactElement {

@@ -8,11 +8,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
 import { calculateAge } from '@/domain/calendar';
-import { useAccount } from '@/hooks/useAccount';
-import { useAccountForm } from '@/hooks/useAccountForm';
-import { useAuth } from '@/hooks/useAuth';
-import { useOnboarding } from '@/hooks/useOnboarding';
-import { useToday } from '@/hooks/useToday';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAccountForm } from '@/hooks/account/useAccountForm';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useOnboarding } from '@/hooks/account/useOnboarding';
+import { useToday } from '@/hooks/time/useToday';
 import type { AccountUpdate } from '@/services/api/account';
 
 import { OnboardingHeader } from './OnboardingHeader';

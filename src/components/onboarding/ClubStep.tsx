@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { useOnboarding } from '@/hooks/useOnboarding';
-import { useTeams } from '@/hooks/useTeams';
+import { useOnboarding } from '@/hooks/account/useOnboarding';
+import { useTeams } from '@/hooks/teams/useTeams';
 
 import { OnboardingHeader } from './OnboardingHeader';
 

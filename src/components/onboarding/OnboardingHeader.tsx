@@ -8,8 +8,8 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { Text } from '@/components/ui/Text';
 import type { OnboardingStep } from '@/domain/account/onboarding';
-import { useAccount } from '@/hooks/useAccount';
-import { useOnboarding } from '@/hooks/useOnboarding';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useOnboarding } from '@/hooks/account/useOnboarding';
 
 function StepTitle({ step }: { step: OnboardingStep }): ReactElement {
   const { t } = useTranslation(['onboarding', 'account']);

@@ -1,8 +1,8 @@
 import { Activity, useState, type ReactElement } from 'react';
 
 import type { OnboardingStep } from '@/domain/account/onboarding';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { useOnboarding } from '@/hooks/useOnboarding';
+import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
+import { useOnboarding } from '@/hooks/account/useOnboarding';
 
 import { AboutStep } from './AboutStep';
 import { ClubStep } from './ClubStep';

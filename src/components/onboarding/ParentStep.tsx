@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ApprovalPanel } from '@/components/account/ApprovalPanel';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/useAccount';
-import { useOnboarding } from '@/hooks/useOnboarding';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useOnboarding } from '@/hooks/account/useOnboarding';
 
 import { OnboardingHeader } from './OnboardingHeader';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PositionFields } from '@/components/account/PositionFields';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useOnboarding } from '@/hooks/useOnboarding';
-import { useProfile } from '@/hooks/useProfile';
+import { useOnboarding } from '@/hooks/account/useOnboarding';
+import { useProfile } from '@/hooks/account/useProfile';
 
 import { OnboardingHeader } from './OnboardingHeader';
 

@@ -9,10 +9,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { canTestOneRm } from '@/domain/progression/oneRm';
-import { usePlayerAge } from '@/hooks/useAccount';
-import { useOnboarding } from '@/hooks/useOnboarding';
-import { useProfile } from '@/hooks/useProfile';
-import { EMPTY_ONE_RM_VALUES, useSaveOneRms } from '@/hooks/useSaveOneRms';
+import { usePlayerAge } from '@/hooks/account/useAccount';
+import { useOnboarding } from '@/hooks/account/useOnboarding';
+import { useProfile } from '@/hooks/account/useProfile';
+import { EMPTY_ONE_RM_VALUES, useSaveOneRms } from '@/hooks/progress/useSaveOneRms';
 
 import { OnboardingHeader } from './OnboardingHeader';
 

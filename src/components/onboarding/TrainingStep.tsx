@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TrainingFields } from '@/components/account/TrainingFields';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useOnboarding } from '@/hooks/useOnboarding';
+import { useOnboarding } from '@/hooks/account/useOnboarding';
 
 import { OnboardingHeader } from './OnboardingHeader';
 

@@ -7,7 +7,7 @@ import { TrendChart } from '@/components/charts/TrendChart';
 import { isInRange } from '@/domain/calendar';
 import { getPeriod, type PeriodName } from '@/domain/progress/periods';
 import type { OneRmSeries } from '@/domain/progression/strengthTrend';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { getExerciseName } from '@/utils/exerciseText';
 import { formatKg } from '@/utils/format';
 import { formatDate } from '@/utils/formatDate';

@@ -9,7 +9,7 @@ import type { Progress } from '@/domain/progress/buildProgress';
 import { getPeriod, type PeriodName } from '@/domain/progress/periods';
 import type { ReadinessMetric } from '@/domain/progress/readinessTrends';
 import { MIN_BASELINE_COUNT, READINESS_SIGNALS } from '@/domain/readiness/baseline';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 
 import { ChartLegend } from './ChartLegend';
 import { OptionChips } from './OptionChips';

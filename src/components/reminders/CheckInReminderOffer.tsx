@@ -8,8 +8,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { TimeField } from '@/components/ui/TimeField';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useReminderPreferences } from '@/hooks/useReminderPreferences';
+import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
+import { useReminderPreferences } from '@/hooks/reminders/useReminderPreferences';
 
 import { NotificationPermissionNotice } from './NotificationPermissionNotice';
 

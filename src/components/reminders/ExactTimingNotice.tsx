@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useExactTiming } from '@/hooks/useExactTiming';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useExactTiming } from '@/hooks/reminders/useExactTiming';
+import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
 
 /** Renders nothing unless notifications are allowed and the phone may deliver them late. */
 export function ExactTimingNotice(): ReactElement | null {

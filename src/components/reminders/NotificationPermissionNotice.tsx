@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
 
 /** Shown beside a reminder that is on. It renders nothing while notifications are allowed. */
 export function NotificationPermissionNotice(): ReactElement | null {

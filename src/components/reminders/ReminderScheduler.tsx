@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useDueReminders } from '@/hooks/useDueReminders';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useDueReminders } from '@/hooks/reminders/useDueReminders';
+import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
 import { useServices } from '@/services/ServicesContext';
 
 import { toNotification } from './toNotification';

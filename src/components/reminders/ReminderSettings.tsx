@@ -13,8 +13,8 @@ import {
   WARM_UP_NOTICE_MINUTES,
 } from '@/domain/reminders/listDueReminders';
 import type { ReminderKind } from '@/domain/reminders/preferences';
-import { useReminderPreferences } from '@/hooks/useReminderPreferences';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+import { useReminderPreferences } from '@/hooks/reminders/useReminderPreferences';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
 
 import { ExactTimingNotice } from './ExactTimingNotice';
 import { NotificationPermissionNotice } from './NotificationPermissionNotice';

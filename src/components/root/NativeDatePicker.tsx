@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { ThemeNameContext } from '@/hooks/useThemeColors';
+import { ThemeNameContext } from '@/hooks/ui/useThemeColors';
 import type { DatePickerProps } from '@/services/datePicker';
 
 /** Android's picker is a system dialog. It is opened once: a second call would reset the selection. */

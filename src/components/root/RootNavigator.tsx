@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { type AppStage, useAppStage } from '@/hooks/useAppStage';
-import { useNotificationTaps } from '@/hooks/useNotificationTaps';
-import { useSyncTriggers } from '@/hooks/useSyncTriggers';
+import { type AppStage, useAppStage } from '@/hooks/root/useAppStage';
+import { useNotificationTaps } from '@/hooks/root/useNotificationTaps';
+import { useSyncTriggers } from '@/hooks/sync/useSyncTriggers';
 
 import { AfterFirstFrame } from './AfterFirstFrame';
 

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { MessageScreen } from '@/components/ui/MessageScreen';
 import { TextButton } from '@/components/ui/TextButton';
-import { useAuth } from '@/hooks/useAuth';
+import { useAuth } from '@/hooks/account/useAuth';
 
 export function UnreadableStorageScreen(): ReactElement {
   const { t } = useTranslation(['sync', 'common']);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useOpenSafetyTab } from '@/hooks/useOpenSafetyTab';
+import { useOpenSafetyTab } from '@/hooks/safety/useOpenSafetyTab';
 
 import { SafetyScreen } from './SafetyScreen';
 

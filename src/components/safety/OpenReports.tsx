@@ -7,8 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { getPauseEnd, getIllnessAdviceLevel } from '@/domain/safety/illness';
 import { isPainAwaitingAssessment, getPainAdviceLevel } from '@/domain/safety/pain';
-import { useIllnessReports } from '@/hooks/useIllnessReports';
-import { usePainReports } from '@/hooks/usePainReports';
+import { useIllnessReports } from '@/hooks/safety/useIllnessReports';
+import { usePainReports } from '@/hooks/safety/usePainReports';
 import type { IllnessReport, PainReport } from '@/types/records';
 import { splitInstant } from '@/utils/splitInstant';
 

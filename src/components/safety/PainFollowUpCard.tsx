@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getDueFollowUps } from '@/domain/safety/pain';
-import { useRecords } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useToday } from '@/hooks/time/useToday';
 import { splitInstant } from '@/utils/splitInstant';
 
 import { ResolvePainSheet } from './pain/ResolvePainSheet';

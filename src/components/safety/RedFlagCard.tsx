@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useOpenSafetyTab } from '@/hooks/useOpenSafetyTab';
+import { useOpenSafetyTab } from '@/hooks/safety/useOpenSafetyTab';
 import type { BodyArea } from '@/types/records';
 
 import { AdviceCard } from './AdviceCard';

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ReasonLine } from '@/components/ui/ReasonLine';
 import { Text } from '@/components/ui/Text';
 import type { TrainingLock } from '@/domain/safety/types';
-import { useOpenSafetyTab } from '@/hooks/useOpenSafetyTab';
+import { useOpenSafetyTab } from '@/hooks/safety/useOpenSafetyTab';
 import { splitInstant } from '@/utils/splitInstant';
 
 /** Takes the place of anything that the player could train from. It offers no override. */

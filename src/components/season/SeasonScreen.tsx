@@ -7,8 +7,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { sortSeasons } from '@/domain/seasons/seasonList';
-import { useCurrentSeason } from '@/hooks/useCurrentSeason';
-import { useRecords } from '@/hooks/useRecords';
+import { useCurrentSeason } from '@/hooks/seasons/useCurrentSeason';
+import { useRecords } from '@/hooks/store/useRecords';
 
 import { SeasonWeeks } from './SeasonWeeks';
 

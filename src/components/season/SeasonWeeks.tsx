@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { getWeekStart } from '@/domain/calendar';
 import { groupByPhase } from '@/domain/planning/planSeason';
-import { useSeasonPlan } from '@/hooks/useSeasonPlan';
-import { useToday } from '@/hooks/useToday';
+import { useSeasonPlan } from '@/hooks/planning/useSeasonPlan';
+import { useToday } from '@/hooks/time/useToday';
 import type { Season } from '@/types/records';
 
 import { SeasonWeekRow } from './SeasonWeekRow';

@@ -8,7 +8,7 @@ import { FormDateField } from '@/components/ui/form/FormDateField';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { type SeasonSettings, suggestBreak } from '@/domain/seasons/seasonDefaults';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 
 const MAX_BREAK_COUNT = 12;
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { TextButton } from '@/components/ui/TextButton';
 import { hasSeasonBegun } from '@/domain/seasons/seasonList';
-import { useRecordActions, useRecords } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
+import { useRecordActions, useRecords } from '@/hooks/store/useRecords';
+import { useToday } from '@/hooks/time/useToday';
 
 interface DeleteSeasonButtonProps {
   seasonId: string;

@@ -6,8 +6,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { formatSeasonYears, hasSeasonBegun, sortSeasons } from '@/domain/seasons/seasonList';
-import { useRecords } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useToday } from '@/hooks/time/useToday';
 
 /** Links to every season but `shownId`, and to a draft of the next one while there is none. */
 export function OtherSeasons({ shownId }: { shownId: string }): ReactElement | null {

@@ -8,7 +8,7 @@ import { FormDateField } from '@/components/ui/form/FormDateField';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { type SeasonDraft, useSeasonForm } from '@/hooks/useSeasonForm';
+import { type SeasonDraft, useSeasonForm } from '@/hooks/seasons/useSeasonForm';
 
 import { BreakFields } from './BreakFields';
 import { ClubWeekFields } from './ClubWeekFields';

@@ -5,7 +5,7 @@ import { Field, type FieldProps } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { WEEKDAYS } from '@/domain/calendar';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 import { playHaptic } from '@/services/haptics';
 import { formatWeekday } from '@/utils/formatDate';
 import { joinClassNames } from '@/utils/joinClassNames';

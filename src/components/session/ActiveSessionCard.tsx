@@ -10,10 +10,10 @@ import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { countSets, listSlotFractions } from '@/domain/session/setOrder';
-import { useActiveSession, type ActiveSession } from '@/hooks/useActiveSession';
-import { useResumeConflict } from '@/hooks/useResumeConflict';
-import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
-import { useSessionPlayer } from '@/hooks/useSessionPlayer';
+import { useActiveSession, type ActiveSession } from '@/hooks/session/useActiveSession';
+import { useResumeConflict } from '@/hooks/session/useResumeConflict';
+import { useSessionLifecycle } from '@/hooks/session/useSessionLifecycle';
+import { useSessionPlayer } from '@/hooks/session/useSessionPlayer';
 import { getExerciseName } from '@/utils/exerciseText';
 import { getSessionTitle } from '@/utils/sessionText';
 

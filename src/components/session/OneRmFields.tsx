@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { FormNumberField } from '@/components/ui/form/FormNumberField';
 import { ONE_RM_LIFT_IDS, ONE_RM_RANGE_KG } from '@/domain/progression/oneRm';
-import type { OneRmFormValues } from '@/hooks/useSaveOneRms';
+import type { OneRmFormValues } from '@/hooks/progress/useSaveOneRms';
 
 /** An optional one-rep max for each main lift, two to a row where they fit. */
 export function OneRmFields({ control }: { control: Control<OneRmFormValues> }): ReactElement {

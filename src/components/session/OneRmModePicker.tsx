@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { canTestOneRm } from '@/domain/progression/oneRm';
-import { usePlayerAge } from '@/hooks/useAccount';
-import { useProfileEditor } from '@/hooks/useProfileEditor';
+import { usePlayerAge } from '@/hooks/account/useAccount';
+import { useProfileEditor } from '@/hooks/account/useProfileEditor';
 
 const MODES = ['estimated', 'tested'] as const;
 

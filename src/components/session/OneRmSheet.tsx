@@ -13,7 +13,7 @@ import {
   ONE_RM_RANGE_KG,
   type OneRmLiftId,
 } from '@/domain/progression/oneRm';
-import { useSaveOneRms } from '@/hooks/useSaveOneRms';
+import { useSaveOneRms } from '@/hooks/progress/useSaveOneRms';
 import { showToast } from '@/store/toastStore';
 import type { OneRm } from '@/types/records';
 import { getExerciseName } from '@/utils/exerciseText';

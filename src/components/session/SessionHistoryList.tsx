@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import type { HistoryMonth } from '@/domain/session/sessionHistory';
-import { useBottomPadding } from '@/hooks/useBottomPadding';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { formatDate } from '@/utils/formatDate';
 
 import { SessionHistoryRow } from './SessionHistoryRow';

@@ -1,4 +1,4 @@
-import { useSessionTimerNotification } from '@/hooks/useSessionTimerNotification';
+import { useSessionTimerNotification } from '@/hooks/session/useSessionTimerNotification';
 
 /** Mounted once for the whole app, because a timer outlives the session screen. */
 export function SessionTimerNotifier(): null {

@@ -5,8 +5,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextButton } from '@/components/ui/TextButton';
-import { useRecords } from '@/hooks/useRecords';
-import { useSessionExit } from '@/hooks/useSessionExit';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useSessionExit } from '@/hooks/session/useSessionExit';
 import type { Session } from '@/types/records';
 import { getSessionTitle } from '@/utils/sessionText';
 

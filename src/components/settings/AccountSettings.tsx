@@ -7,10 +7,10 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { needsParentApproval } from '@/domain/account/planAccess';
-import { useAccount } from '@/hooks/useAccount';
-import { useNow } from '@/hooks/useNow';
-import { useSync } from '@/hooks/useSync';
-import { useToday } from '@/hooks/useToday';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useNow } from '@/hooks/time/useNow';
+import { useSync } from '@/hooks/sync/useSync';
+import { useToday } from '@/hooks/time/useToday';
 import { formatRelativeTime } from '@/utils/format';
 
 export function AccountSettings(): ReactElement {

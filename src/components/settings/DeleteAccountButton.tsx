@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useAccount } from '@/hooks/useAccount';
-import { useDeleteAccount } from '@/hooks/useAccountActions';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useDeleteAccount } from '@/hooks/account/useAccountActions';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 export function DeleteAccountButton(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'deleteAccount' });

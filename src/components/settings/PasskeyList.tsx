@@ -9,8 +9,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { toCalendarDate } from '@/domain/calendar';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { usePasskeys, useRemovePasskey } from '@/hooks/usePasskeys';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
+import { usePasskeys, useRemovePasskey } from '@/hooks/account/usePasskeys';
 import type { Passkey } from '@/services/api/passkeys';
 
 function RemovePasskeySheet({

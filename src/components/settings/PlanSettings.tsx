@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useProfile } from '@/hooks/useProfile';
-import { useTeams } from '@/hooks/useTeams';
+import { useProfile } from '@/hooks/account/useProfile';
+import { useTeams } from '@/hooks/teams/useTeams';
 import { formatMinutes } from '@/utils/format';
 import { joinDetails } from '@/utils/joinDetails';
 

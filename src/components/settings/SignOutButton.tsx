@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useAuth } from '@/hooks/useAuth';
-import { useSync } from '@/hooks/useSync';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useSync } from '@/hooks/sync/useSync';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'signOut' });

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, type ReactNode } from 'react';
 
 import { AwaitingApproval } from '@/components/account/AwaitingApproval';
-import { usePlanAccess } from '@/hooks/usePlanAccess';
+import { usePlanAccess } from '@/hooks/subscription/usePlanAccess';
 
 import { Paywall } from './Paywall';
 

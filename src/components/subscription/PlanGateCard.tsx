@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DayCard } from '@/components/today/DayCard';
 import { Button } from '@/components/ui/Button';
-import { useAccount } from '@/hooks/useAccount';
-import { usePlanAccess } from '@/hooks/usePlanAccess';
+import { useAccount } from '@/hooks/account/useAccount';
+import { usePlanAccess } from '@/hooks/subscription/usePlanAccess';
 
 import { SubscribeCard } from './SubscribeCard';
 

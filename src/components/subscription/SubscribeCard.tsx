@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DayCard } from '@/components/today/DayCard';
 import { Button } from '@/components/ui/Button';
-import { useAccount } from '@/hooks/useAccount';
-import { useOffers } from '@/hooks/useBilling';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useOffers } from '@/hooks/subscription/useBilling';
 
 /** Opens the paywall, and names the free trial while the store offers the player one. */
 export function SubscribeCard(): ReactElement {

@@ -9,8 +9,8 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { toCalendarDate } from '@/domain/calendar';
-import { useAccount } from '@/hooks/useAccount';
-import { useSubscriptionStatus } from '@/hooks/useSubscriptionStatus';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useSubscriptionStatus } from '@/hooks/subscription/useSubscriptionStatus';
 
 import { SubscriptionChip } from './SubscriptionChip';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
-import { useSubscriptionStatus } from '@/hooks/useSubscriptionStatus';
+import { useSubscriptionStatus } from '@/hooks/subscription/useSubscriptionStatus';
 
 const STATUS_STYLES = {
   none: { tone: 'muted', icon: 'lock-closed' },

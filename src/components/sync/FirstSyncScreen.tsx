@@ -7,8 +7,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TextButton } from '@/components/ui/TextButton';
-import { useAuth } from '@/hooks/useAuth';
-import { useSync } from '@/hooks/useSync';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useSync } from '@/hooks/sync/useSync';
 
 /** Shown after sign-in until this phone has pulled the player's records once. */
 export function FirstSyncScreen(): ReactElement {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Notice } from '@/components/ui/Notice';
-import { useSignedInPlayer } from '@/hooks/useSignedInPlayer';
+import { useSignedInPlayer } from '@/hooks/store/useSignedInPlayer';
 
 /** Stays above every screen from a failed write to the phone's storage until one succeeds. */
 export function StorageFailureBanner(): ReactElement | null {

@@ -5,8 +5,8 @@ import { Pressable } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useNow } from '@/hooks/useNow';
-import { useSync } from '@/hooks/useSync';
+import { useNow } from '@/hooks/time/useNow';
+import { useSync } from '@/hooks/sync/useSync';
 import { formatRelativeTime } from '@/utils/format';
 
 interface SyncStatusLineProps {

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
-import { useNow } from '@/hooks/useNow';
-import { useSync } from '@/hooks/useSync';
+import { useNow } from '@/hooks/time/useNow';
+import { useSync } from '@/hooks/sync/useSync';
 import { formatRelativeTime } from '@/utils/format';
 
 const BADGES = {

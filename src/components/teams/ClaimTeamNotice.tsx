@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useClaimTeam } from '@/hooks/useTeamActions';
-import { useTeamErrorMessage } from '@/hooks/useTeamErrorMessage';
+import { useClaimTeam } from '@/hooks/teams/useTeamActions';
+import { useTeamErrorMessage } from '@/hooks/teams/useTeamErrorMessage';
 import type { Team } from '@/types/records';
 
 /** Offers a team without an organiser to one of its members. Renders nothing for any other team. */

@@ -9,8 +9,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
 import { searchClubs } from '@/domain/clubs/clubSearch';
-import { usePlayerCountry } from '@/hooks/useAccount';
-import { useClubIndex } from '@/hooks/useClubs';
+import { usePlayerCountry } from '@/hooks/account/useAccount';
+import { useClubIndex } from '@/hooks/teams/useClubs';
 import type { ClubSummary } from '@/services/api/clubs';
 
 import { ClubList } from './ClubList';

@@ -9,9 +9,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useClubDetail } from '@/hooks/useClubs';
-import { useJoinTeam } from '@/hooks/useTeamActions';
-import { useTeams } from '@/hooks/useTeams';
+import { useClubDetail } from '@/hooks/teams/useClubs';
+import { useJoinTeam } from '@/hooks/teams/useTeamActions';
+import { useTeams } from '@/hooks/teams/useTeams';
 import type { ClubSummary } from '@/services/api/clubs';
 import type { Team } from '@/types/records';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useIssueOrganiserCode } from '@/hooks/useTeamActions';
+import { useIssueOrganiserCode } from '@/hooks/teams/useTeamActions';
 import type { Team } from '@/types/records';
 
 import { ShareCodeCard } from './ShareCodeCard';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { parseJoinCode } from '@/domain/clubs/joinCodes';
-import { usePartnerOfferLookup } from '@/hooks/useClubs';
-import { useFormErrors } from '@/hooks/useFormErrors';
-import { useJoinTeamByCode } from '@/hooks/useTeamActions';
+import { usePartnerOfferLookup } from '@/hooks/teams/useClubs';
+import { useFormErrors } from '@/hooks/ui/useFormErrors';
+import { useJoinTeamByCode } from '@/hooks/teams/useTeamActions';
 import type { PartnerOffer } from '@/services/api/clubs';
 import type { Team } from '@/types/records';
 

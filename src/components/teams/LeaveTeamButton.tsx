@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { TextButton } from '@/components/ui/TextButton';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useLeaveTeam } from '@/hooks/useTeamActions';
+import { useGoBack } from '@/hooks/ui/useGoBack';
+import { useLeaveTeam } from '@/hooks/teams/useTeamActions';
 import { showToast } from '@/store/toastStore';
 import type { Team } from '@/types/records';
 

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { MessageScreen } from '@/components/ui/MessageScreen';
 import { Text } from '@/components/ui/Text';
 import { parseJoinCode } from '@/domain/clubs/joinCodes';
-import { useAppStage } from '@/hooks/useAppStage';
+import { useAppStage } from '@/hooks/root/useAppStage';
 import { setPendingCode } from '@/store/pendingCodeStore';
 
 import { CodeText } from './CodeText';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { findSimilarClubs } from '@/domain/clubs/clubSearch';
-import { useClubIndex } from '@/hooks/useClubs';
-import { useNameRules } from '@/hooks/useNameRules';
+import { useClubIndex } from '@/hooks/teams/useClubs';
+import { useNameRules } from '@/hooks/ui/useNameRules';
 import type { ClubSummary } from '@/services/api/clubs';
 
 import { ClubList } from './ClubList';

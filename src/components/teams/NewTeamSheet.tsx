@@ -8,11 +8,11 @@ import { Chip } from '@/components/ui/Chip';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePlayerCountry } from '@/hooks/useAccount';
-import { useFormErrors } from '@/hooks/useFormErrors';
-import { useNameRules } from '@/hooks/useNameRules';
-import { useSheetDiscardGuard } from '@/hooks/useSheetDiscardGuard';
-import { useCreateTeam } from '@/hooks/useTeamActions';
+import { usePlayerCountry } from '@/hooks/account/useAccount';
+import { useFormErrors } from '@/hooks/ui/useFormErrors';
+import { useNameRules } from '@/hooks/ui/useNameRules';
+import { useSheetDiscardGuard } from '@/hooks/ui/useSheetDiscardGuard';
+import { useCreateTeam } from '@/hooks/teams/useTeamActions';
 import type { ClubSummary } from '@/services/api/clubs';
 import type { Team } from '@/types/records';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useReplaceInviteCode } from '@/hooks/useTeamActions';
+import { useReplaceInviteCode } from '@/hooks/teams/useTeamActions';
 import { showToast } from '@/store/toastStore';
 import type { Team } from '@/types/records';
 

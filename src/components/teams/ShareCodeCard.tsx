@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useShareCode } from '@/hooks/useShareCode';
+import { useShareCode } from '@/hooks/teams/useShareCode';
 import type { Team } from '@/types/records';
 
 import { CodeText } from './CodeText';

@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { FormTextField } from '@/components/ui/form/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
-import { useFormErrors } from '@/hooks/useFormErrors';
-import { useNameRules } from '@/hooks/useNameRules';
-import { useSheetDiscardGuard } from '@/hooks/useSheetDiscardGuard';
-import { useUpdateTeam } from '@/hooks/useTeamActions';
+import { useFormErrors } from '@/hooks/ui/useFormErrors';
+import { useNameRules } from '@/hooks/ui/useNameRules';
+import { useSheetDiscardGuard } from '@/hooks/ui/useSheetDiscardGuard';
+import { useUpdateTeam } from '@/hooks/teams/useTeamActions';
 import type { Team } from '@/types/records';
 
 import { TeamErrorNotice } from './TeamErrorNotice';

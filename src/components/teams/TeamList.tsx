@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useTeams } from '@/hooks/useTeams';
+import { useTeams } from '@/hooks/teams/useTeams';
 import { formatTeamName } from '@/utils/teamText';
 
 import { ClubBadge } from './ClubBadge';

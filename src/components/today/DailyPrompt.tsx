@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CheckInPrompt } from '@/components/checkIn/CheckInPrompt';
 import { PromptCard } from '@/components/ui/PromptCard';
 import { getNextAction } from '@/domain/safety/headInjury/progress';
-import { useHeadInjury } from '@/hooks/useHeadInjury';
+import { useHeadInjury } from '@/hooks/safety/useHeadInjury';
 
 /** Asks for one thing at a time: a head injury's symptom check, and then the morning check-in. */
 export function DailyPrompt(): ReactElement {

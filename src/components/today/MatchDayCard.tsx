@@ -9,7 +9,7 @@ import { MatchSummary } from '@/components/week/MatchSummary';
 import { toTimeOfDay } from '@/domain/calendar';
 import type { Match } from '@/domain/planning/types';
 import type { TrainingLock } from '@/domain/safety/types';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/time/useNow';
 
 interface MatchDayCardProps {
   matches: Match[];

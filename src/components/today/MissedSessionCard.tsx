@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { SESSION_ICONS } from '@/components/week/sessionIcons';
 import { findCatchUpDay } from '@/domain/planning/moves';
 import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
-import { useToday } from '@/hooks/useToday';
-import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
+import { useToday } from '@/hooks/time/useToday';
+import { useUndoablePlanActions } from '@/hooks/planning/useUndoablePlanActions';
 import { getSessionTitle } from '@/utils/sessionText';
 
 import { DayCard } from './DayCard';

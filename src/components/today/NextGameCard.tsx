@@ -9,8 +9,8 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { TrailingRow } from '@/components/ui/TrailingRow';
 import type { Match } from '@/domain/planning/types';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
-import { useToday } from '@/hooks/useToday';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
+import { useToday } from '@/hooks/time/useToday';
 import { formatRelativeDay } from '@/utils/format';
 import { formatDate } from '@/utils/formatDate';
 

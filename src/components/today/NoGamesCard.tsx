@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { TodayPlan } from '@/domain/planning/todayPlan';
-import { useMatches } from '@/hooks/useMatches';
+import { useMatches } from '@/hooks/planning/useMatches';
 
 /** Asks for fixtures while the season has none ahead. It stays quiet after the season's last game. */
 export function NoGamesCard({

@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { ReasonLine } from '@/components/ui/ReasonLine';
 import { findFreeTomorrow, findPostponedSession } from '@/domain/planning/moves';
 import { createPlanningReason } from '@/domain/planning/reasons';
-import { usePlanAccess } from '@/hooks/usePlanAccess';
-import { usePlanActions } from '@/hooks/usePlanActions';
-import { useRedDay } from '@/hooks/useRedDay';
-import { useTodayPlan } from '@/hooks/useTodayPlan';
+import { usePlanAccess } from '@/hooks/subscription/usePlanAccess';
+import { usePlanActions } from '@/hooks/planning/usePlanActions';
+import { useRedDay } from '@/hooks/planning/useRedDay';
+import { useTodayPlan } from '@/hooks/planning/useTodayPlan';
 
 /** After a red check-in, offers tomorrow, where that is legal, and the recovery version. */
 export function RedDayOffer(): ReactElement | null {

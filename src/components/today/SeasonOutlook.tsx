@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { findSeasonPause } from '@/domain/planning/seasonWeeks';
 import type { TodayPlan } from '@/domain/planning/todayPlan';
-import { useCurrentSeason } from '@/hooks/useCurrentSeason';
+import { useCurrentSeason } from '@/hooks/seasons/useCurrentSeason';
 import { formatRelativeDay } from '@/utils/format';
 
 import { NextGameCard } from './NextGameCard';

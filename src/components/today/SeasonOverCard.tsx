@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SeasonTotalTiles } from '@/components/progress/SeasonTotalTiles';
 import { Button } from '@/components/ui/Button';
-import { useProgress } from '@/hooks/useProgress';
+import { useProgress } from '@/hooks/progress/useProgress';
 
 import { DayCard } from './DayCard';
 

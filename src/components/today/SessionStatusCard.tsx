@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { getSessionHref } from '@/components/week/getSessionHref';
 import { SESSION_ICONS } from '@/components/week/sessionIcons';
 import type { PlannedSession } from '@/domain/planning/types';
-import { usePlanAccess } from '@/hooks/usePlanAccess';
-import { usePlanActions } from '@/hooks/usePlanActions';
+import { usePlanAccess } from '@/hooks/subscription/usePlanAccess';
+import { usePlanActions } from '@/hooks/planning/usePlanActions';
 import { getSessionTitle } from '@/utils/sessionText';
 
 import { DayCard } from './DayCard';

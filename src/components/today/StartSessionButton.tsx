@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import type { PlannedSession } from '@/domain/planning/types';
-import { useRedDay } from '@/hooks/useRedDay';
-import { useStartSession } from '@/hooks/useStartSession';
+import { useRedDay } from '@/hooks/planning/useRedDay';
+import { useStartSession } from '@/hooks/session/useStartSession';
 
 import { RedDayOffer } from './RedDayOffer';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { PlanChangesCard } from '@/components/week/PlanChangesCard';
 import type { TodayPlan } from '@/domain/planning/todayPlan';
-import { usePlanAccess } from '@/hooks/usePlanAccess';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+import { usePlanAccess } from '@/hooks/subscription/usePlanAccess';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
 
 import { ClubNightTodayCard } from './ClubNightTodayCard';
 import { MatchDayCard } from './MatchDayCard';

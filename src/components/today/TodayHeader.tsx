@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ReadinessChip } from '@/components/checkIn/ReadinessChip';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { formatDate } from '@/utils/formatDate';
 
 export function TodayHeader(): ReactElement {

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { getSessionHref } from '@/components/week/getSessionHref';
 import { SessionReasons } from '@/components/week/SessionReasons';
 import type { PlannedSession } from '@/domain/planning/types';
-import { useIsShort } from '@/hooks/useIsShort';
-import { useReasonText } from '@/hooks/useReasonText';
+import { useIsShort } from '@/hooks/ui/useIsShort';
+import { useReasonText } from '@/hooks/ui/useReasonText';
 import { formatMinutes } from '@/utils/format';
 import { getSessionTitle } from '@/utils/sessionText';
 

@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { isSessionActive } from '@/domain/planning/scheduleWeeks';
 import type { DayPlan, PlannedSession, WeekPlan } from '@/domain/planning/types';
-import { usePlanAccess } from '@/hooks/usePlanAccess';
-import { useToday } from '@/hooks/useToday';
+import { usePlanAccess } from '@/hooks/subscription/usePlanAccess';
+import { useToday } from '@/hooks/time/useToday';
 import { formatDate } from '@/utils/formatDate';
 import { getSessionTitle } from '@/utils/sessionText';
 

@@ -2,7 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 
 interface BottomFadeProps {
   /** The fraction of the height, from the top, at which the background becomes opaque. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { TONE_TOKENS } from '@/constants/theme';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 import { playHaptic } from '@/services/haptics';
 import { joinClassNames } from '@/utils/joinClassNames';
 

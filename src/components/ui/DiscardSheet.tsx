@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DiscardGuard } from '@/hooks/useDiscardGuard';
+import type { DiscardGuard } from '@/hooks/ui/useDiscardGuard';
 
 import { ConfirmSheet } from './ConfirmSheet';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
 
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 
 const KICKS = {
   over: { flightPath: 'M24 276Q92 20 172 82', ballTransform: 'translate(197 96) rotate(24)' },

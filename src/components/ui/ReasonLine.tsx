@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
-import { useReasonText } from '@/hooks/useReasonText';
+import { useReasonText } from '@/hooks/ui/useReasonText';
 import type { Reason } from '@/types/records';
 
 import { Icon, type IconName } from './Icon';

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomPadding } from '@/hooks/useBottomPadding';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 
 import { BottomFade } from './BottomFade';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';

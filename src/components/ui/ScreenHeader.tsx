@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
+import { useGoBack } from '@/hooks/ui/useGoBack';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';

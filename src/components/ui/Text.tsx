@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { FONT_FAMILIES } from '@/constants/fonts';
 import { TONE_TOKENS, type Tone } from '@/constants/theme';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 
 const TITLE_FACE = { fontFamily: FONT_FAMILIES.title, textTransform: 'uppercase' } as const;
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES } from '@/constants/fonts';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 import { Field, getInputClassName, type FieldProps } from './Field';

@@ -10,7 +10,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 
 import { themes, type ThemeColors, type ThemeName } from '@/constants/theme';
-import { ThemeNameContext } from '@/hooks/useThemeColors';
+import { ThemeNameContext } from '@/hooks/ui/useThemeColors';
 
 import { ThemeScope } from './ThemeScope';
 

@@ -3,7 +3,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { parseColorChannels, themes, type ThemeColors } from '@/constants/theme';
-import { ThemeNameContext } from '@/hooks/useThemeColors';
+import { ThemeNameContext } from '@/hooks/ui/useThemeColors';
 
 function createVariables(colors: ThemeColors): ReturnType<typeof vars> {
   const entries = Object.entries(colors).map(([token, color]) => [

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { findMoveRefusal, type MoveSubject } from '@/domain/planning/moves';
 import type { DayPlan, WeekPlan } from '@/domain/planning/types';
-import { usePlanActions } from '@/hooks/usePlanActions';
+import { usePlanActions } from '@/hooks/planning/usePlanActions';
 import type { CalendarDate } from '@/types/records';
 import { formatDate } from '@/utils/formatDate';
 

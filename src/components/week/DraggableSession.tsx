@@ -16,8 +16,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/Icon';
 import type { PlannedSession } from '@/domain/planning/types';
-import type { EdgeScroll } from '@/hooks/useEdgeScroll';
-import type { SessionDrag } from '@/hooks/useSessionDrag';
+import type { EdgeScroll } from '@/hooks/planning/useEdgeScroll';
+import type { SessionDrag } from '@/hooks/planning/useSessionDrag';
 import { getSessionTitle } from '@/utils/sessionText';
 
 import { SessionCard } from './SessionCard';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useReasonText } from '@/hooks/useReasonText';
+import { useReasonText } from '@/hooks/ui/useReasonText';
 import type { Reason } from '@/types/records';
 import { joinClassNames } from '@/utils/joinClassNames';
 

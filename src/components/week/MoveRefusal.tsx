@@ -7,8 +7,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { PlannedSession } from '@/domain/planning/types';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useReasonText } from '@/hooks/useReasonText';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useReasonText } from '@/hooks/ui/useReasonText';
 import type { Reason } from '@/types/records';
 import { getSessionTitle } from '@/utils/sessionText';
 

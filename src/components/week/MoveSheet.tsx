@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
-import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
+import { useUndoablePlanActions } from '@/hooks/planning/useUndoablePlanActions';
 import { getSessionTitle } from '@/utils/sessionText';
 
 import { DayPickerSheet } from './DayPickerSheet';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
 import { planWeek } from '@/domain/planning/planWeek';
-import { useFullPlanInput } from '@/hooks/useFullPlanInput';
+import { useFullPlanInput } from '@/hooks/planning/useFullPlanInput';
 import type { CalendarDate } from '@/types/records';
 
 import { DayRow } from './DayRow';

@@ -8,8 +8,8 @@ import { ReasonLine } from '@/components/ui/ReasonLine';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { isFixtureChange } from '@/domain/planning/weekSummaries';
-import { useReasonText } from '@/hooks/useReasonText';
-import { useRecord, useRecordActions } from '@/hooks/useRecords';
+import { useReasonText } from '@/hooks/ui/useReasonText';
+import { useRecord, useRecordActions } from '@/hooks/store/useRecords';
 import type { CalendarDate } from '@/types/records';
 
 /** Says what a change of fixtures moved in the week of `weekStart`, until the player dismisses it. */

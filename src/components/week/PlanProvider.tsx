@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { AfterFirstFrame } from '@/components/root/AfterFirstFrame';
-import { useAccount } from '@/hooks/useAccount';
-import { PlannerContext } from '@/hooks/usePlanner';
-import { usePlayerSelector } from '@/hooks/usePlayerSelector';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
-import { useToday } from '@/hooks/useToday';
-import { useWeekSummaryWriter } from '@/hooks/useWeekSummaryWriter';
+import { useAccount } from '@/hooks/account/useAccount';
+import { PlannerContext } from '@/hooks/planning/usePlanner';
+import { usePlayerSelector } from '@/hooks/store/usePlayerSelector';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
+import { useToday } from '@/hooks/time/useToday';
+import { useWeekSummaryWriter } from '@/hooks/planning/useWeekSummaryWriter';
 import { selectPlanner } from '@/store/player/planSelectors';
 
 /** A component of its own, so that a change of sync status re-renders nothing else. */

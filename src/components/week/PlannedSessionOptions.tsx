@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SESSION_LENGTHS } from '@/domain/account/profile';
 import type { PlannedSession } from '@/domain/planning/types';
-import { usePlanActions } from '@/hooks/usePlanActions';
+import { usePlanActions } from '@/hooks/planning/usePlanActions';
 import type { SessionTemplate, TrainingLocation } from '@/types/records';
 
 const LOCATIONS: TrainingLocation[] = ['gym', 'home'];

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { TextButton } from '@/components/ui/TextButton';
 import { isPrehabDecision } from '@/domain/planning/decisions';
 import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
+import { useGoBack } from '@/hooks/ui/useGoBack';
+import { useUndoablePlanActions } from '@/hooks/planning/useUndoablePlanActions';
 
 import { MoveSheet } from './MoveSheet';
 

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import type { PlannedSession, PlannedSessionStatus } from '@/domain/planning/types';
-import { useReasonText } from '@/hooks/useReasonText';
+import { useReasonText } from '@/hooks/ui/useReasonText';
 import { formatMinutes } from '@/utils/format';
 import { formatDate } from '@/utils/formatDate';
 import { getSessionTitle } from '@/utils/sessionText';

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
 import { getSessionWarmUp, sumStepSeconds } from '@/domain/programme/warmUp';
-import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
+import { useUndoablePlanActions } from '@/hooks/planning/useUndoablePlanActions';
 import type { Reason } from '@/types/records';
 import { formatMinutes } from '@/utils/format';
 

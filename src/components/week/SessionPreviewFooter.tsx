@@ -6,10 +6,10 @@ import { StartSessionButton } from '@/components/today/StartSessionButton';
 import { Button } from '@/components/ui/Button';
 import { findMoveRefusal } from '@/domain/planning/moves';
 import type { PlannedSession, WeekPlan } from '@/domain/planning/types';
-import { usePlanActions } from '@/hooks/usePlanActions';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
-import { useToday } from '@/hooks/useToday';
-import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
+import { usePlanActions } from '@/hooks/planning/usePlanActions';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
+import { useToday } from '@/hooks/time/useToday';
+import { useUndoablePlanActions } from '@/hooks/planning/useUndoablePlanActions';
 
 import { getSessionHref } from './getSessionHref';
 

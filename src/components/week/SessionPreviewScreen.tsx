@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { getKeyWeekStart } from '@/domain/planning/decisions';
 import { isPlannableWeekStart } from '@/domain/planning/planWeek';
-import { usePlanner } from '@/hooks/usePlanner';
+import { usePlanner } from '@/hooks/planning/usePlanner';
 
 import { SessionPreview } from './SessionPreview';
 import { SessionPreviewHeader } from './SessionPreviewHeader';

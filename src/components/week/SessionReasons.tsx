@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ReasonLine } from '@/components/ui/ReasonLine';
 import type { PlannedSession } from '@/domain/planning/types';
-import { usePlanActions } from '@/hooks/usePlanActions';
-import { useRedDay } from '@/hooks/useRedDay';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
-import { useToday } from '@/hooks/useToday';
-import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
+import { usePlanActions } from '@/hooks/planning/usePlanActions';
+import { useRedDay } from '@/hooks/planning/useRedDay';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
+import { useToday } from '@/hooks/time/useToday';
+import { useUndoablePlanActions } from '@/hooks/planning/useUndoablePlanActions';
 import type { Reason } from '@/types/records';
 
 interface SessionReasonsProps {

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { NEW_PREHAB } from '@/domain/planning/moves';
 import type { WeekPlan } from '@/domain/planning/types';
-import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
+import { useUndoablePlanActions } from '@/hooks/planning/useUndoablePlanActions';
 
 import { DayPickerSheet } from './DayPickerSheet';
 

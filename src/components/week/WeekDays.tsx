@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { findMoveRefusal } from '@/domain/planning/moves';
 import type { DayPlan, PlannedSession, WeekPlan } from '@/domain/planning/types';
-import type { EdgeScroll } from '@/hooks/useEdgeScroll';
-import { usePlanActions } from '@/hooks/usePlanActions';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
-import { useSessionDrag } from '@/hooks/useSessionDrag';
-import { useToday } from '@/hooks/useToday';
-import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
+import type { EdgeScroll } from '@/hooks/planning/useEdgeScroll';
+import { usePlanActions } from '@/hooks/planning/usePlanActions';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
+import { useSessionDrag } from '@/hooks/planning/useSessionDrag';
+import { useToday } from '@/hooks/time/useToday';
+import { useUndoablePlanActions } from '@/hooks/planning/useUndoablePlanActions';
 import { playHaptic } from '@/services/haptics';
 
 import { DayRow } from './DayRow';

@@ -6,8 +6,8 @@ import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { ReasonLine } from '@/components/ui/ReasonLine';
 import type { WeekPlan } from '@/domain/planning/types';
-import { usePlanActions } from '@/hooks/usePlanActions';
-import { useUndoablePlanActions } from '@/hooks/useUndoablePlanActions';
+import { usePlanActions } from '@/hooks/planning/usePlanActions';
+import { useUndoablePlanActions } from '@/hooks/planning/useUndoablePlanActions';
 
 const RULE_ICONS: Record<string, IconName> = {
   'planning.bigGame': 'star',

@@ -5,11 +5,11 @@ import { TrainingLockCard } from '@/components/safety/TrainingLockCard';
 import { Screen } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
 import { getWeekStart } from '@/domain/calendar';
-import { useEdgeScroll } from '@/hooks/useEdgeScroll';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
-import { useSelectedWeekStart } from '@/hooks/useSelectedWeekStart';
-import { useToday } from '@/hooks/useToday';
-import { useWeekPlan } from '@/hooks/useWeekPlan';
+import { useEdgeScroll } from '@/hooks/planning/useEdgeScroll';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
+import { useSelectedWeekStart } from '@/hooks/planning/useSelectedWeekStart';
+import { useToday } from '@/hooks/time/useToday';
+import { useWeekPlan } from '@/hooks/planning/useWeekPlan';
 
 import { PastWeekDays } from './PastWeekDays';
 import { PlanChangesCard } from './PlanChangesCard';

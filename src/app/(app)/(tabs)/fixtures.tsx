@@ -6,8 +6,8 @@ import { FixturesHeader } from '@/components/fixtures/FixturesHeader';
 import { NoFixtures } from '@/components/fixtures/NoFixtures';
 import { Screen } from '@/components/ui/Screen';
 import { type FixturePeriod, selectPeriod } from '@/domain/fixtures/fixtureList';
-import { useFixtureEntries } from '@/hooks/useFixtureEntries';
-import { useToday } from '@/hooks/useToday';
+import { useFixtureEntries } from '@/hooks/fixtures/useFixtureEntries';
+import { useToday } from '@/hooks/time/useToday';
 
 export default function FixturesRoute(): ReactElement {
   const today = useToday();

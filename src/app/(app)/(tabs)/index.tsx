@@ -13,8 +13,8 @@ import { TodayAgenda } from '@/components/today/TodayAgenda';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { WeekStrip } from '@/components/today/WeekStrip';
 import { Screen } from '@/components/ui/Screen';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
-import { useTodayPlan } from '@/hooks/useTodayPlan';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
+import { useTodayPlan } from '@/hooks/planning/useTodayPlan';
 
 export default function TodayRoute(): ReactElement | null {
   const plan = useTodayPlan();

@@ -12,8 +12,8 @@ import { StrengthCard } from '@/components/progress/StrengthCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { usePlanAccess } from '@/hooks/usePlanAccess';
-import { useProgress } from '@/hooks/useProgress';
+import { usePlanAccess } from '@/hooks/subscription/usePlanAccess';
+import { useProgress } from '@/hooks/progress/useProgress';
 
 export default function ProgressRoute(): ReactElement {
   const { t } = useTranslation('progress');

@@ -9,7 +9,7 @@ import { ReportTiles } from '@/components/safety/ReportTiles';
 import { SafetyOverview } from '@/components/safety/SafetyOverview';
 import { SafetyScreen } from '@/components/safety/SafetyScreen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useHeadInjury } from '@/hooks/useHeadInjury';
+import { useHeadInjury } from '@/hooks/safety/useHeadInjury';
 
 export default function SafetyRoute(): ReactElement {
   const { t } = useTranslation('safety');

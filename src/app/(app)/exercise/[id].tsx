@@ -16,7 +16,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { UnavailableScreen } from '@/components/ui/UnavailableScreen';
 import { findExercise } from '@/domain/programme/catalogue';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/ui/useGoBack';
 import { getExerciseName } from '@/utils/exerciseText';
 
 export default function ExerciseRoute(): ReactElement {

@@ -9,8 +9,8 @@ import { SafetyScreen } from '@/components/safety/SafetyScreen';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useAccount } from '@/hooks/useAccount';
-import { useHeadInjury } from '@/hooks/useHeadInjury';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useHeadInjury } from '@/hooks/safety/useHeadInjury';
 import { showToast } from '@/store/toastStore';
 import { formatCaseSummary } from '@/utils/headInjurySummary';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { SymptomCheckForm } from '@/components/safety/headInjury/SymptomCheckForm';
 import { MissingRecordScreen } from '@/components/safety/MissingRecordScreen';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useHeadInjury } from '@/hooks/useHeadInjury';
+import { useGoBack } from '@/hooks/ui/useGoBack';
+import { useHeadInjury } from '@/hooks/safety/useHeadInjury';
 
 export default function SymptomCheckRoute(): ReactElement {
   const router = useRouter();

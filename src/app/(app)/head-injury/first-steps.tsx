@@ -9,8 +9,8 @@ import { SafetyScreen } from '@/components/safety/SafetyScreen';
 import { StepHeader } from '@/components/safety/StepHeader';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useOpenSafetyTab } from '@/hooks/useOpenSafetyTab';
+import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
+import { useOpenSafetyTab } from '@/hooks/safety/useOpenSafetyTab';
 
 const STEPS = ['emergency', 'urgent', 'firstDay'] as const;
 

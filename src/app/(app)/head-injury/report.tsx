@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { HeadInjuryForm } from '@/components/safety/headInjury/HeadInjuryForm';
-import { useHeadInjury } from '@/hooks/useHeadInjury';
+import { useHeadInjury } from '@/hooks/safety/useHeadInjury';
 import type { CalendarDate } from '@/types/records';
 
 export default function HeadInjuryReportRoute(): ReactElement {

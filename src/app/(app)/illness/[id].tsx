@@ -14,8 +14,8 @@ import {
   isIllnessAwaitingAssessment,
   getIllnessAdviceLevel,
 } from '@/domain/safety/illness';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useIllnessReports } from '@/hooks/useIllnessReports';
+import { useGoBack } from '@/hooks/ui/useGoBack';
+import { useIllnessReports } from '@/hooks/safety/useIllnessReports';
 
 export default function IllnessAdviceRoute(): ReactElement {
   const { t } = useTranslation(['safety', 'common']);

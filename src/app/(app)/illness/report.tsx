@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { IllnessForm } from '@/components/safety/illness/IllnessForm';
-import { useIllnessReports } from '@/hooks/useIllnessReports';
+import { useIllnessReports } from '@/hooks/safety/useIllnessReports';
 
 export default function IllnessReportRoute(): ReactElement {
   const router = useRouter();

@@ -11,8 +11,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { isPainAwaitingAssessment, getPainAdviceLevel } from '@/domain/safety/pain';
-import { useGoBack } from '@/hooks/useGoBack';
-import { usePainReports } from '@/hooks/usePainReports';
+import { useGoBack } from '@/hooks/ui/useGoBack';
+import { usePainReports } from '@/hooks/safety/usePainReports';
 
 export default function PainAdviceRoute(): ReactElement {
   const { t } = useTranslation(['safety', 'common']);

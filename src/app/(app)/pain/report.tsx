@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PainForm } from '@/components/safety/pain/PainForm';
-import { usePainReports } from '@/hooks/usePainReports';
+import { usePainReports } from '@/hooks/safety/usePainReports';
 
 export default function PainReportRoute(): ReactElement {
   const router = useRouter();

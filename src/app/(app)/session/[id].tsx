@@ -10,10 +10,10 @@ import { StoppedSessionScreen } from '@/components/session/StoppedSessionScreen'
 import { Notice } from '@/components/ui/Notice';
 import { ReasonLine } from '@/components/ui/ReasonLine';
 import { hasUnknownExercise } from '@/domain/session/sessionEdits';
-import { usePlanAccess } from '@/hooks/usePlanAccess';
-import { useRecord } from '@/hooks/useRecords';
-import { useResumeConflict } from '@/hooks/useResumeConflict';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
+import { usePlanAccess } from '@/hooks/subscription/usePlanAccess';
+import { useRecord } from '@/hooks/store/useRecords';
+import { useResumeConflict } from '@/hooks/session/useResumeConflict';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
 
 /** A started session can be finished without a subscription, so there is no paywall here. */
 export default function SessionRoute(): ReactElement {

@@ -8,9 +8,9 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useDataExport } from '@/hooks/useDataExport';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useDataExport } from '@/hooks/account/useDataExport';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 
 const EXPORT_ROWS = [
   { kind: 'everything', icon: 'archive' },

@@ -6,9 +6,9 @@ import { SettingsHeader } from '@/components/settings/SettingsHeader';
 import { Button } from '@/components/ui/Button';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { Screen } from '@/components/ui/Screen';
-import { useAccountForm } from '@/hooks/useAccountForm';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useAccountForm } from '@/hooks/account/useAccountForm';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useGoBack } from '@/hooks/ui/useGoBack';
 import { showToast } from '@/store/toastStore';
 
 export default function ProfileSettingsRoute(): ReactElement {

@@ -7,8 +7,8 @@ import { OtherSeasons } from '@/components/seasonSettings/OtherSeasons';
 import { SeasonForm } from '@/components/seasonSettings/SeasonForm';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { formatSeasonYears } from '@/domain/seasons/seasonList';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useSeasonToEdit } from '@/hooks/useSeasonToEdit';
+import { useGoBack } from '@/hooks/ui/useGoBack';
+import { useSeasonToEdit } from '@/hooks/seasons/useSeasonToEdit';
 import { showToast } from '@/store/toastStore';
 
 export default function SeasonSettingsRoute(): ReactElement {

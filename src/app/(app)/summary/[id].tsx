@@ -5,7 +5,7 @@ import { SessionNotFound } from '@/components/session/SessionNotFound';
 import { SummaryScreen } from '@/components/session/summary/SummaryScreen';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useSessionSummary } from '@/hooks/useSessionSummary';
+import { useSessionSummary } from '@/hooks/session/useSessionSummary';
 
 export default function SummaryRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { UnavailableScreen } from '@/components/ui/UnavailableScreen';
-import { useTeams } from '@/hooks/useTeams';
+import { useTeams } from '@/hooks/teams/useTeams';
 
 export default function TeamRoute(): ReactElement {
   const { t } = useTranslation('teams');

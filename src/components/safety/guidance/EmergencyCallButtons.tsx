@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { PHONE_NUMBERS } from '@/domain/safety/phoneNumbers';
-import { useGuidanceCountry } from '@/hooks/useGuidanceCountry';
+import { useGuidanceCountry } from '@/hooks/safety/useGuidanceCountry';
 
 import { openPhoneNumber } from './openPhoneNumber';
 import { PhoneNumberRow } from './PhoneNumberRow';

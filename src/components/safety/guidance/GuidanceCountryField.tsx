@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/ui/SelectField';
 import { PHONE_NUMBERS } from '@/domain/safety/phoneNumbers';
-import { useGuidanceCountry } from '@/hooks/useGuidanceCountry';
+import { useGuidanceCountry } from '@/hooks/safety/useGuidanceCountry';
 import { chooseGuidanceCountry } from '@/store/guidanceCountryStore';
 import type { Country } from '@/types/records';
 

@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { STAGES, TIMELINES } from '@/domain/safety/headInjury/timelines';
-import { useGuidanceCountry } from '@/hooks/useGuidanceCountry';
+import { useGuidanceCountry } from '@/hooks/safety/useGuidanceCountry';
 
 export function StageGuide(): ReactElement {
   const { t } = useTranslation('safety');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { PHONE_NUMBERS } from '@/domain/safety/phoneNumbers';
-import { useGuidanceCountry } from '@/hooks/useGuidanceCountry';
+import { useGuidanceCountry } from '@/hooks/safety/useGuidanceCountry';
 
 import { PhoneNumberRow } from './PhoneNumberRow';
 

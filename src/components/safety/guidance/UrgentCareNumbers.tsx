@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { PHONE_NUMBERS } from '@/domain/safety/phoneNumbers';
-import { useGuidanceCountry } from '@/hooks/useGuidanceCountry';
+import { useGuidanceCountry } from '@/hooks/safety/useGuidanceCountry';
 
 import { PhoneNumberRow } from './PhoneNumberRow';
 

@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { getActiveCases } from '@/domain/safety/headInjury/deriveCases';
 import { getCaseAdvice, getCaseDay } from '@/domain/safety/headInjury/progress';
 import type { HeadInjuryCase } from '@/domain/safety/headInjury/types';
-import { useHeadInjury } from '@/hooks/useHeadInjury';
+import { useHeadInjury } from '@/hooks/safety/useHeadInjury';
 
 import { CaseActions } from './CaseActions';
 import { StageCard } from './StageCard';

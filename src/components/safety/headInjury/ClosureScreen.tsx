@@ -12,7 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { getClosureBlocker } from '@/domain/safety/headInjury/transitions';
 import type { ClosureKind } from '@/domain/safety/headInjury/types';
-import { useHeadInjury } from '@/hooks/useHeadInjury';
+import { useHeadInjury } from '@/hooks/safety/useHeadInjury';
 
 import { MissingRecordScreen } from '../MissingRecordScreen';
 import { SafetyScreen } from '../SafetyScreen';

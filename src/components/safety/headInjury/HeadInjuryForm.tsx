@@ -9,8 +9,8 @@ import { FormDateField } from '@/components/ui/form/FormDateField';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { needsParentApproval } from '@/domain/account/planAccess';
 import { addDays } from '@/domain/calendar';
-import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useToday';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useToday } from '@/hooks/time/useToday';
 import type { CalendarDate } from '@/types/records';
 
 import { AdviceCard } from '../AdviceCard';

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { getNextAction, getNextStageAvailability } from '@/domain/safety/headInjury/progress';
 import { CONTACT_STAGE } from '@/domain/safety/headInjury/timelines';
 import type { HeadInjuryCase } from '@/domain/safety/headInjury/types';
-import { useHeadInjury } from '@/hooks/useHeadInjury';
+import { useHeadInjury } from '@/hooks/safety/useHeadInjury';
 
 import { ConfirmButton } from '../ConfirmButton';
 

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { getCaseAdvice, getNextAction } from '@/domain/safety/headInjury/progress';
 import type { HeadInjuryCase } from '@/domain/safety/headInjury/types';
-import { useHeadInjury } from '@/hooks/useHeadInjury';
+import { useHeadInjury } from '@/hooks/safety/useHeadInjury';
 
 import { StageAction } from './StageAction';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { DAILY_SYMPTOMS, EMERGENCY_SIGNS } from '@/domain/safety/headInjury/symptoms';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 
 import { Checklist } from '../Checklist';
 import { EmergencyCallButtons } from '../guidance/EmergencyCallButtons';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { getPauseHours, isIllnessSymptom, getIllnessAdviceLevel } from '@/domain/safety/illness';
-import { useIllnessReports } from '@/hooks/useIllnessReports';
+import { useIllnessReports } from '@/hooks/safety/useIllnessReports';
 import type { IllnessReport } from '@/types/records';
 import { splitInstant } from '@/utils/splitInstant';
 

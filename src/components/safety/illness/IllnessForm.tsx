@@ -7,7 +7,7 @@ import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { getIllnessSeverity, ILLNESS_SYMPTOMS } from '@/domain/safety/illness';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 
 import { Checklist } from '../Checklist';
 import { EmergencyCallButtons } from '../guidance/EmergencyCallButtons';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { isPainAwaitingAssessment } from '@/domain/safety/pain';
-import { usePainReports } from '@/hooks/usePainReports';
+import { usePainReports } from '@/hooks/safety/usePainReports';
 import type { PainReport } from '@/types/records';
 
 import { AssessmentButton } from '../AssessmentButton';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { Notice } from '@/components/ui/Notice';
 import { getHighestTier } from '@/domain/safety/redFlags';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import type { BodyArea, PainReport } from '@/types/records';
 
 import { EmergencyCallButtons } from '../guidance/EmergencyCallButtons';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { usePainReports } from '@/hooks/usePainReports';
+import { usePainReports } from '@/hooks/safety/usePainReports';
 import { showToast } from '@/store/toastStore';
 import type { PainReport } from '@/types/records';
 

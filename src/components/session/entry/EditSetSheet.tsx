@@ -15,7 +15,7 @@ import {
   type SetEntry,
 } from '@/domain/session/setEntry';
 import type { SetPosition } from '@/domain/session/setOrder';
-import { useSetLogs } from '@/hooks/useSetLogs';
+import { useSetLogs } from '@/hooks/session/useSetLogs';
 import type { Session } from '@/types/records';
 import { getExerciseName } from '@/utils/exerciseText';
 

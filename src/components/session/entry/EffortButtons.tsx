@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { Exercise } from '@/domain/programme/types';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 /** Efforts of 1 to 5 all progress alike, so one button logs 5. A correction can set any of them. */

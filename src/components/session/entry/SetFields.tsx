@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { Exercise } from '@/domain/programme/types';
 import { calculateBarLoading } from '@/domain/session/plates';
 import { parseEntryValue, type EntryField, type SetEntry } from '@/domain/session/setEntry';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 
 import { PlateDiagram } from './PlateDiagram';
 import { StepperField } from './StepperField';

@@ -13,7 +13,7 @@ import {
   type EntryField,
   type SetEntry,
 } from '@/domain/session/setEntry';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors } from '@/hooks/ui/useThemeColors';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 /** Between two buttons in half a card, `102.5` only fits at a smaller size. */

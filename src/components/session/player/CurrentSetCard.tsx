@@ -16,8 +16,8 @@ import {
   type SetEntry,
 } from '@/domain/session/setEntry';
 import type { SetPosition } from '@/domain/session/setOrder';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
-import type { SetResult } from '@/hooks/useSetLogs';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
+import type { SetResult } from '@/hooks/session/useSetLogs';
 import { playHaptic } from '@/services/haptics';
 import { formatSetResult, getExerciseName } from '@/utils/exerciseText';
 

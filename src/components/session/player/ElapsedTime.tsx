@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import type { SessionWithSets } from '@/domain/session/sessionHistory';
 import { calculateActiveSeconds } from '@/domain/session/sessionTotals';
-import { useClockValue } from '@/hooks/useClockValue';
+import { useClockValue } from '@/hooks/time/useClockValue';
 import { formatDuration } from '@/utils/format';
 
 const POLL_INTERVAL_MS = 500;

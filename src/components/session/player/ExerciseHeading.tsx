@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 import type { ExerciseSlot } from '@/types/records';
 import { formatSlotTarget, getExerciseName } from '@/utils/exerciseText';
 import { formatDuration } from '@/utils/format';

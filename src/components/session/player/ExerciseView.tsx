@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 
-import type { SessionPlayer } from '@/hooks/useSessionPlayer';
+import type { SessionPlayer } from '@/hooks/session/useSessionPlayer';
 import type { ExerciseSlot } from '@/types/records';
 
 import { CompactCues } from './CompactCues';

@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { findNextPosition } from '@/domain/session/setOrder';
-import type { SessionPlayer } from '@/hooks/useSessionPlayer';
-import { useSessionTimer } from '@/hooks/useSessionTimer';
+import type { SessionPlayer } from '@/hooks/session/useSessionPlayer';
+import { useSessionTimer } from '@/hooks/session/useSessionTimer';
 import { getExerciseName } from '@/utils/exerciseText';
 
 import { RestTimer } from './RestTimer';

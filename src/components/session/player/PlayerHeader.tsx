@@ -8,7 +8,7 @@ import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { Text } from '@/components/ui/Text';
 import type { SessionWithSets } from '@/domain/session/sessionHistory';
 import { countSets, listSlotFractions } from '@/domain/session/setOrder';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/ui/useGoBack';
 
 import { ElapsedTime } from './ElapsedTime';
 

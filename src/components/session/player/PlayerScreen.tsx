@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useScrollIntoView } from '@/hooks/useScrollIntoView';
-import { useSessionExit } from '@/hooks/useSessionExit';
-import { useSessionPlayer } from '@/hooks/useSessionPlayer';
-import { useWarmUpTimer } from '@/hooks/useWarmUpTimer';
+import { useScrollIntoView } from '@/hooks/ui/useScrollIntoView';
+import { useSessionExit } from '@/hooks/session/useSessionExit';
+import { useSessionPlayer } from '@/hooks/session/useSessionPlayer';
+import { useWarmUpTimer } from '@/hooks/session/useWarmUpTimer';
 import type { Session } from '@/types/records';
 import { getSessionTitle } from '@/utils/sessionText';
 

@@ -7,8 +7,8 @@ import { ReasonLine } from '@/components/ui/ReasonLine';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
 import { countSets } from '@/domain/session/setOrder';
-import { useSessionExit } from '@/hooks/useSessionExit';
-import type { SessionPlayer } from '@/hooks/useSessionPlayer';
+import { useSessionExit } from '@/hooks/session/useSessionExit';
+import type { SessionPlayer } from '@/hooks/session/useSessionPlayer';
 import { getSessionTitle } from '@/utils/sessionText';
 
 import { DiscardSessionSheet } from '../DiscardSessionSheet';

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { buildRampSets } from '@/domain/session/rampSets';
 import { NO_SET_VALUES } from '@/domain/session/setEntry';
-import { useSessionValue } from '@/hooks/useSessionValue';
+import { useSessionValue } from '@/hooks/session/useSessionValue';
 import { playHaptic } from '@/services/haptics';
 import type { ExerciseSlot } from '@/types/records';
 import { formatSetResult } from '@/utils/exerciseText';

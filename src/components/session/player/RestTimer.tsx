@@ -6,9 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
-import { useCountdown } from '@/hooks/useCountdown';
-import { useCue } from '@/hooks/useCue';
-import { useSessionTimer, type SessionTimer } from '@/hooks/useSessionTimer';
+import { useCountdown } from '@/hooks/time/useCountdown';
+import { useCue } from '@/hooks/ui/useCue';
+import { useSessionTimer, type SessionTimer } from '@/hooks/session/useSessionTimer';
 import { formatDuration } from '@/utils/format';
 
 const EXTENSION_SECONDS = 30;

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { listShorterLengths } from '@/domain/session/sessionEdits';
-import { useSessionEdits } from '@/hooks/useSessionEdits';
-import type { SessionPlayer } from '@/hooks/useSessionPlayer';
+import { useSessionEdits } from '@/hooks/session/useSessionEdits';
+import type { SessionPlayer } from '@/hooks/session/useSessionPlayer';
 
 interface SessionOptionsProps {
   player: SessionPlayer;

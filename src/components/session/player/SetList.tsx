@@ -9,8 +9,8 @@ import { findPreviousSet } from '@/domain/session/lastResult';
 import { MAX_SETS_PER_SLOT } from '@/domain/session/sessionEdits';
 import { getTargetValues } from '@/domain/session/setEntry';
 import { listSlotPositions, type SetPosition } from '@/domain/session/setOrder';
-import { useSessionEdits } from '@/hooks/useSessionEdits';
-import type { SessionPlayer } from '@/hooks/useSessionPlayer';
+import { useSessionEdits } from '@/hooks/session/useSessionEdits';
+import type { SessionPlayer } from '@/hooks/session/useSessionPlayer';
 import type { ExerciseSlot } from '@/types/records';
 import { formatSetResult } from '@/utils/exerciseText';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ReasonLine } from '@/components/ui/ReasonLine';
 import { isProgressionReason } from '@/domain/progression/reasons';
-import { useSessionEdits } from '@/hooks/useSessionEdits';
-import type { SessionPlayer } from '@/hooks/useSessionPlayer';
+import { useSessionEdits } from '@/hooks/session/useSessionEdits';
+import type { SessionPlayer } from '@/hooks/session/useSessionPlayer';
 import type { ExerciseSlot, Reason } from '@/types/records';
 
 interface SlotReasonsProps {

@@ -9,9 +9,9 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { findAlternatives } from '@/domain/programme/alternatives';
 import type { Exercise } from '@/domain/programme/types';
-import { useSafetyStatus } from '@/hooks/useSafetyStatus';
-import { useSessionEdits } from '@/hooks/useSessionEdits';
-import type { SessionPlayer } from '@/hooks/useSessionPlayer';
+import { useSafetyStatus } from '@/hooks/safety/useSafetyStatus';
+import { useSessionEdits } from '@/hooks/session/useSessionEdits';
+import type { SessionPlayer } from '@/hooks/session/useSessionPlayer';
 import type { ExerciseSlot } from '@/types/records';
 import { formatBodyAreas, getExerciseName, getImplementName } from '@/utils/exerciseText';
 

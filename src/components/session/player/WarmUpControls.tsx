@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { TextButton } from '@/components/ui/TextButton';
-import type { WarmUpTimer } from '@/hooks/useWarmUpTimer';
+import type { WarmUpTimer } from '@/hooks/session/useWarmUpTimer';
 
 export function WarmUpControls({ timer }: { timer: WarmUpTimer }): ReactElement {
   const { t } = useTranslation('session', { keyPrefix: 'warmUp' });

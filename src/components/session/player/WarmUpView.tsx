@@ -7,10 +7,10 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { getWarmUpProgress, sumStepSeconds } from '@/domain/programme/warmUp';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useCountdown } from '@/hooks/useCountdown';
-import { useCue } from '@/hooks/useCue';
-import type { WarmUpTimer } from '@/hooks/useWarmUpTimer';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useCountdown } from '@/hooks/time/useCountdown';
+import { useCue } from '@/hooks/ui/useCue';
+import type { WarmUpTimer } from '@/hooks/session/useWarmUpTimer';
 import { formatDuration } from '@/utils/format';
 
 const LARGE_RING_MIN_HEIGHT = 720;

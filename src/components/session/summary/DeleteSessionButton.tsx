@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { TextButton } from '@/components/ui/TextButton';
 import type { SessionWithSets } from '@/domain/session/sessionHistory';
-import { useSessionExit } from '@/hooks/useSessionExit';
+import { useSessionExit } from '@/hooks/session/useSessionExit';
 import { showToast } from '@/store/toastStore';
 
 export function DeleteSessionButton({ session, sets }: SessionWithSets): ReactElement {

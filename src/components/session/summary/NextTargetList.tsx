@@ -7,7 +7,7 @@ import { ReasonLine } from '@/components/ui/ReasonLine';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { overrideNextTarget } from '@/domain/session/nextTargets';
-import { useRecordActions } from '@/hooks/useRecords';
+import { useRecordActions } from '@/hooks/store/useRecords';
 import { showToast } from '@/store/toastStore';
 import type { ExerciseSlot, Session } from '@/types/records';
 import { getExerciseName } from '@/utils/exerciseText';

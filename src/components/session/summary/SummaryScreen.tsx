@@ -8,9 +8,9 @@ import { FigureTiles } from '@/components/ui/FigureTiles';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { toWholeMinutes } from '@/domain/session/sessionTotals';
-import { useGoBack } from '@/hooks/useGoBack';
-import type { SessionSummary } from '@/hooks/useSessionSummary';
-import { useToday } from '@/hooks/useToday';
+import { useGoBack } from '@/hooks/ui/useGoBack';
+import type { SessionSummary } from '@/hooks/session/useSessionSummary';
+import { useToday } from '@/hooks/time/useToday';
 import { formatDate } from '@/utils/formatDate';
 import { getSessionTitle } from '@/utils/sessionText';
 
