@@ -14,7 +14,7 @@ import {
   signInWithPasscode,
   signInWithPasskey,
 } from './support/accounts';
-import { launchApp, openTab } from './support/app';
+import { createSecondPhone, launchApp, openTab } from './support/app';
 import { callApi, createPlayer } from './support/backend';
 import { getHeading, pressButton } from './support/controls';
 
@@ -62,10 +62,7 @@ test('acceptance 9: an expired subscription opens the paywall and leaves Safety 
   await expect(page.getByText(/999/).filter({ visible: true }).first()).toBeVisible();
 });
 
-test("acceptance 10: a 14-year-old's plan unlocks when a parent approves", async ({
-  page,
-  browser,
-}) => {
+test("acceptance 10: a 14-year-old's plan unlocks when a parent approves", async ({ page }) => {
   const parentEmail = createEmailAddress();
   // A trial, so that approval is the only thing between the player and the plan.
   const { account } = await callApi(null, 'POST /dev/players', {
@@ -84,7 +81,7 @@ test("acceptance 10: a 14-year-old's plan unlocks when a parent approves", async
   await openTab(page, 'Week');
   await expect(page.getByRole('button', { name: 'Send again' })).toBeVisible();
 
-  const parentPage = await browser.newPage();
+  const parentPage = await createSecondPhone(page);
   await parentPage.goto(await findParentLink(parentEmail));
   await pressButton(parentPage, 'Approve');
 

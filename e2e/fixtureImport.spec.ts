@@ -42,14 +42,14 @@ test("an organiser picks a team from the club's calendar and shifts its times", 
   await expect(getFixtureRow(page, 'Diss')).toHaveCount(0);
 });
 
-test('a teammate is still missing a game that an import moves', async ({ page, browser }) => {
+test('a teammate is still missing a game that an import moves', async ({ page }) => {
   const holt = createFixture({ date: '2026-10-17', opponent: 'Holt', home: false });
   const { team, organiser } = await createOrganisedTeam({ fixtures: [holt] });
   const member = await createMember(team);
   await putRecords(member, {
     availability: [{ id: holt.id, status: 'missing', importance: null }],
   });
-  const memberPage = await createSecondPhone(browser);
+  const memberPage = await createSecondPhone(page);
   await launchApp(memberPage, { player: member, path: '/fixtures' });
   await launchApp(page, { player: organiser, path: '/fixtures/import' });
 

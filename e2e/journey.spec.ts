@@ -67,7 +67,6 @@ async function expectLoggedSquats(page: Page) {
 
 test('a new player gets a plan, logs a session, and finds it after a restart and on a second phone', async ({
   page,
-  browser,
 }) => {
   test.slow();
   const email = createEmailAddress();
@@ -118,7 +117,7 @@ test('a new player gets a plan, logs a session, and finds it after a restart and
   });
 
   await test.step('the session reaches a second phone', async () => {
-    const secondPhone = await createSecondPhone(browser);
+    const secondPhone = await createSecondPhone(page);
     await launchApp(secondPhone);
     await signInWithPasscode(secondPhone, email);
     await expectLoggedSquats(secondPhone);

@@ -136,9 +136,9 @@ test('a week in the season view opens in Week', async ({ page }) => {
   await expect(getDayRow(page, 'Monday 21 December')).toContainText('Maintenance');
 });
 
-test('two phones settle on one summary of the week', async ({ page, browser }) => {
+test('two phones settle on one summary of the week', async ({ page }) => {
   const player = await openWeek(page);
-  const secondPage = await createSecondPhone(browser);
+  const secondPage = await createSecondPhone(page);
   await launchApp(secondPage, { player, path: '/week' });
 
   await startSessionDrag(page, 'Strength', getDayRow(page, 'Wednesday'));

@@ -43,12 +43,9 @@ test('acceptance 8: a head injury locks every session, and stage 2 waits 24 hour
   await expectLock(page);
 });
 
-test('a case opened offline stops a second phone’s session once it syncs', async ({
-  page,
-  browser,
-}) => {
+test('a case opened offline stops a second phone’s session once it syncs', async ({ page }) => {
   const player = await createPlayer({ records: SEASON_RECORDS });
-  const secondPhone = await createSecondPhone(browser);
+  const secondPhone = await createSecondPhone(page);
   await launchApp(secondPhone, { player });
   await pressButton(secondPhone, 'Start session');
   await launchApp(page, { player, path: '/safety' });

@@ -43,10 +43,9 @@ test('a session resumes at the same set and rest after the app is killed', async
 
 test('acceptance 12: a session finished in airplane mode reaches a second phone on reconnection', async ({
   page,
-  browser,
 }) => {
   const player = await createPlayerWithGames();
-  const secondPhone = await createSecondPhone(browser);
+  const secondPhone = await createSecondPhone(page);
   await launchApp(secondPhone, { player, path: '/history' });
   await launchApp(page, { player });
   await expect(page.getByRole('button', { name: 'Start session' })).toBeVisible();

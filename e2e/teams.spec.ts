@@ -46,10 +46,9 @@ test("acceptance 11: a teammate's code loads the fixtures, and a missed game sto
 
 test("a teammate's open app shows a postponement, and says what changed in the plan", async ({
   page,
-  browser,
 }) => {
   const { team, organiser } = await createOrganisedTeam({ fixtures: createSaturdayFixtures() });
-  const teammatePage = await createSecondPhone(browser);
+  const teammatePage = await createSecondPhone(page);
   await launchApp(teammatePage, { player: await createMember(team), path: '/fixtures' });
   await expect(getFixtureRow(teammatePage, 'Holt')).toBeVisible();
   await launchApp(page, { player: organiser, path: '/fixtures' });

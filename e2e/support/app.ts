@@ -1,4 +1,4 @@
-import { type Browser, expect, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { DevSettings } from '@dev/devSettings';
 
@@ -25,9 +25,11 @@ async function routeNetwork(page: Page) {
   );
 }
 
-/** Returns a page whose storage is separate from the test's own. */
-export async function createSecondPhone(browser: Browser): Promise<Page> {
-  return (await browser.newContext()).newPage();
+/** Returns a page in a browser context of its own, which closes with `firstPhone`. */
+export async function createSecondPhone(firstPhone: Page): Promise<Page> {
+  const secondPhone = await firstPhone.context().browser().newPage();
+  firstPhone.once('close', () => secondPhone.close());
+  return secondPhone;
 }
 
 /** Launches the app on a phone with empty storage. */
