@@ -9,7 +9,7 @@ import type { SafetyStatus } from '@/domain/safety/types';
 import type { ExerciseSlot } from '@/types/records';
 
 import type { BuiltWeekSession } from './buildWeekSessions';
-import { isRampingOn } from './ramps';
+import { isRampingOn, type Ramp } from './ramps';
 import { createPlanningReason } from './reasons';
 import type { PlanInput, PlannedSession } from './types';
 import { countUnprotectedSets, removeSets } from './volumeCuts';
@@ -59,7 +59,7 @@ function applyPain(session: BuiltWeekSession, { safety }: PlanInput): BuiltWeekS
   });
 }
 
-function applyLoads(session: BuiltWeekSession, input: PlanInput): BuiltWeekSession {
+function applyLoads(session: BuiltWeekSession, input: PlanInput, ramps: Ramp[]): BuiltWeekSession {
   const slots = applyLoadTargets(session.slots, {
     history: input.liftHistory,
     today: input.today,
@@ -67,7 +67,7 @@ function applyLoads(session: BuiltWeekSession, input: PlanInput): BuiltWeekSessi
     age: session.request.age,
     oneRmMode: input.profile.oneRmMode,
     overrides: session.request.overrides,
-    isRamping: isRampingOn(input, session.date),
+    isRamping: isRampingOn(input, session.date, ramps),
   });
   return { ...session, slots };
 }
@@ -102,13 +102,17 @@ function toPlannedSession({
  * Applies what is known of the player today: pain, readiness, loads, then any lock. A started
  * session keeps the contents that it started with, and an earlier week stays as it was planned.
  */
-export function adjustSession(session: BuiltWeekSession, input: PlanInput): PlannedSession {
+export function adjustSession(
+  session: BuiltWeekSession,
+  input: PlanInput,
+  ramps: Ramp[],
+): PlannedSession {
   const { safety, today } = input;
   if (session.started) return applyLock(toPlannedSession(session), safety);
   if (session.weekStart < getWeekStart(today))
     return applyPastPauses(toPlannedSession(session), safety);
 
   // Readiness follows pain, so that it also reaches the prehab that replaces an emptied session.
-  const adjustedSession = applyLoads(applyCheckIn(applyPain(session, input), input), input);
+  const adjustedSession = applyLoads(applyCheckIn(applyPain(session, input), input), input, ramps);
   return applyLock(toPlannedSession(adjustedSession), safety);
 }

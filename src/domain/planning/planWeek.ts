@@ -40,8 +40,9 @@ export function planWeek(input: PlanInput, weekStart: CalendarDate): WeekPlan {
   const [week] = scheduleWeeks(input, weekStart, weekStart);
   if (!week) throw new Error(`weekStart ${weekStart} is not a Monday.`);
 
-  const builtSessions = buildWeekSessions(input, week, listRamps(input));
-  const sessions = builtSessions.map((session) => adjustSession(session, input));
+  const ramps = listRamps(input);
+  const builtSessions = buildWeekSessions(input, week, ramps);
+  const sessions = builtSessions.map((session) => adjustSession(session, input, ramps));
   const isLockedIndefinitely = input.safety.lock?.until === null;
 
   return {

@@ -26,7 +26,11 @@ function findReturnFromInactivity(input: PlanInput): CalendarDate | null {
   const lastExpiredStart = addDays(today, -RAMP_DAYS);
   if (!sessions.some(({ date }) => date <= lastExpiredStart)) return null;
 
-  const playedMatches = matches.filter(({ date }) => !isPausedAllDay(date, safety.pauses));
+  // A match before this day is too early to shorten the gap below `INACTIVITY_DAYS`.
+  const firstMatchDate = addDays(lastExpiredStart, -INACTIVITY_DAYS);
+  const playedMatches = matches.filter(
+    ({ date }) => date >= firstMatchDate && date < today && !isPausedAllDay(date, safety.pauses),
+  );
   let lastEarlierDate = '';
   let firstRecentDate = today;
   for (const { date } of [...sessions, ...playedMatches]) {
@@ -59,9 +63,13 @@ export function getRampFactor(ramp: Ramp, date: CalendarDate): number {
 }
 
 /** Returns true if a ramp runs on `date`, and the player has not overridden it for that week. */
-export function isRampingOn(input: PlanInput, date: CalendarDate): boolean {
+export function isRampingOn(
+  input: PlanInput,
+  date: CalendarDate,
+  ramps = listRamps(input),
+): boolean {
   const decisionId = getWeekDecisionId(getWeekStart(date));
   const decision = input.decisions.find(({ id }) => id === decisionId);
   if (decision?.overrides.includes(WEEK_OVERRIDE_KEYS.ramp)) return false;
-  return listRamps(input).some((ramp) => getRampFactor(ramp, date) < 1);
+  return ramps.some((ramp) => getRampFactor(ramp, date) < 1);
 }
