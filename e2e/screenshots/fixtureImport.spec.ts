@@ -83,7 +83,7 @@ test('a player who organises no team', async ({ page }) => {
 });
 
 test('dates that fit either order', async ({ page }) => {
-  const { organiser } = await createOrganisedTeam({ clubName: 'Fenside RFC' });
+  const { organiser } = await createOrganisedTeam({ clubName: 'Marshside RFC' });
   await launchApp(page, { player: organiser, path: '/fixtures/import' });
   await pasteFixtures(page, ['07/11/2026 Easter Ross (A) KO 3', '05/12/2026 Ely (H) KO 2']);
   await page.getByText('We read the day first').waitFor();
