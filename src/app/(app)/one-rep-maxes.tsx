@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OneRmModeField } from '@/components/account/OneRmModeField';
 import { OneRmList } from '@/components/session/OneRmList';
-import { OneRmModePicker } from '@/components/session/OneRmModePicker';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -15,7 +15,7 @@ export default function OneRepMaxesRoute(): ReactElement {
   return (
     <Screen>
       <ScreenHeader navigation="back" label={t('label')} title={t('title')} />
-      <OneRmModePicker />
+      <OneRmModeField />
       {isLoading ? <Skeleton height={56} count={6} /> : <OneRmList context={context} />}
       <Text variant="caption" tone="muted" className="px-1">
         {t('usage')}
