@@ -72,7 +72,6 @@ export function ChangeRow({ change, isTicked, onToggle }: ChangeRowProps): React
         <Text
           variant="bodyStrong"
           tone={isInList ? 'default' : 'muted'}
-          numberOfLines={2}
           className={isRemoving ? 'line-through' : undefined}
         >
           {fixture.opponent}

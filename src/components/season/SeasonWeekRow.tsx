@@ -79,7 +79,7 @@ export function SeasonWeekRow({
         dayTone={isCurrent ? 'accent' : 'default'}
       />
       <TrailingRow trailing={volume} className="flex-1">
-        <View className="flex-row items-center gap-1">
+        <View className="flex-row flex-wrap items-center gap-x-1">
           <Text
             variant="bodyStrong"
             tone={matches.length > 0 ? 'default' : 'muted'}

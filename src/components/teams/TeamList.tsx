@@ -7,14 +7,18 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTeams } from '@/hooks/teams/useTeams';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 import { formatTeamName } from '@/utils/teamText';
 
 import { ClubBadge } from './ClubBadge';
+
+const MIN_BADGE_WINDOW_WIDTH = 260;
 
 export function TeamList(): ReactElement {
   const { t } = useTranslation('teams');
   const router = useRouter();
   const teams = useTeams();
+  const isNarrow = useIsNarrow(MIN_BADGE_WINDOW_WIDTH);
   const openFinder = (): void => router.push('/teams/find');
 
   if (teams.length === 0) {
@@ -34,7 +38,7 @@ export function TeamList(): ReactElement {
         {teams.map(({ team }) => (
           <ListRow
             key={team.id}
-            leading={<ClubBadge name={team.clubName} />}
+            leading={!isNarrow && <ClubBadge name={team.clubName} />}
             title={formatTeamName(team)}
             subtitle={t(team.isOrganiser ? 'organiserSummary' : 'playerCount', {
               count: team.memberCount,

@@ -3,11 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
+
 import { IconButton } from './IconButton';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
+
+/** Below this width a long title can fill the sheet, so it scrolls with the content. */
+const MIN_FIXED_TITLE_WINDOW_WIDTH = 260;
 
 interface SheetProps {
   visible: boolean;
@@ -30,6 +35,7 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow(MIN_FIXED_TITLE_WINDOW_WIDTH);
 
   useEffect(() => {
     // `KeyboardAvoidingView` does not avoid a keyboard that was open before it mounted.
@@ -37,6 +43,15 @@ export function Sheet({
   }, [visible]);
 
   if (!visible) return null;
+
+  const heading = (
+    <View>
+      {label ? <Text variant="label">{label}</Text> : null}
+      <Text variant="heading" role="heading">
+        {title}
+      </Text>
+    </View>
+  );
 
   return (
     // iOS refuses to present a modal while another animates out, so the modal itself has no animation.
@@ -71,20 +86,14 @@ export function Sheet({
               style={{ paddingBottom: insets.bottom + 16 }}
             >
               <View className="flex-row items-center gap-3 pl-5 pr-4">
-                <View className="flex-1">
-                  {label ? (
-                    <Text variant="label" numberOfLines={2}>
-                      {label}
-                    </Text>
-                  ) : null}
-                  <Text variant="heading" role="heading">
-                    {title}
-                  </Text>
-                </View>
+                <View className="flex-1">{!isNarrow && heading}</View>
                 <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
               </View>
               <KeyboardAwareScrollView className="grow-0">
-                <View className="gap-3 px-4">{children}</View>
+                <View className="gap-3 px-4">
+                  {isNarrow && heading}
+                  {children}
+                </View>
               </KeyboardAwareScrollView>
               {footer ? <View className="gap-2 px-4 pt-1">{footer}</View> : null}
             </View>

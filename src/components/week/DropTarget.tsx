@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 import { useReasonText } from '@/hooks/ui/useReasonText';
 import type { Reason } from '@/types/records';
 import { joinClassNames } from '@/utils/joinClassNames';
+
+/** Below this width a reason overflows an empty day, so it is shown only after the drop. */
+const MIN_REASON_WINDOW_WIDTH = 320;
 
 interface DropTargetProps {
   /** Null for a day that would take the session. */
@@ -15,7 +20,9 @@ interface DropTargetProps {
 
 /** Marks a day during a drag: lit if it is legal, else covered by the reason. */
 export function DropTarget({ refusal, isHovered }: DropTargetProps): ReactElement {
+  const { t } = useTranslation('week');
   const getReasonText = useReasonText();
+  const isNarrow = useIsNarrow(MIN_REASON_WINDOW_WIDTH);
   if (!refusal) {
     return (
       <View
@@ -37,13 +44,8 @@ export function DropTarget({ refusal, isHovered }: DropTargetProps): ReactElemen
       )}
     >
       <Icon name="close-circle" size={18} tone={isHovered ? 'danger' : 'muted'} />
-      <Text
-        variant="caption"
-        tone={isHovered ? 'danger' : 'muted'}
-        numberOfLines={2}
-        className="flex-1"
-      >
-        {getReasonText(refusal)}
+      <Text variant="caption" tone={isHovered ? 'danger' : 'muted'} className="flex-1">
+        {isNarrow ? t('refusedDay') : getReasonText(refusal)}
       </Text>
     </View>
   );

@@ -8,7 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { TrailingRow } from '@/components/ui/TrailingRow';
 import type { Match } from '@/domain/planning/types';
 import { getWarmUpStartTime } from '@/domain/planning/matches';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 import { formatMatchTitle } from '@/utils/teamText';
+
+const MIN_ICON_WINDOW_WIDTH = 260;
 
 interface MatchSummaryProps {
   match: Match;
@@ -18,6 +21,7 @@ interface MatchSummaryProps {
 /** The opponent and kick-off, for a card of the `match` variant. */
 export function MatchSummary({ match, isNotCleared }: MatchSummaryProps): ReactElement {
   const { t } = useTranslation('week');
+  const isNarrow = useIsNarrow(MIN_ICON_WINDOW_WIDTH);
   const warmUpTime = getWarmUpStartTime(match);
   const timing = warmUpTime
     ? t('match.warmUpStarts', { time: warmUpTime })
@@ -25,7 +29,7 @@ export function MatchSummary({ match, isNotCleared }: MatchSummaryProps): ReactE
 
   return (
     <View className="flex-row items-center gap-3">
-      <Icon name="american-football" size={22} tone="inverse" />
+      {!isNarrow && <Icon name="american-football" size={22} tone="inverse" />}
       <TrailingRow
         className="flex-1"
         trailing={
@@ -36,7 +40,7 @@ export function MatchSummary({ match, isNotCleared }: MatchSummaryProps): ReactE
           )
         }
       >
-        <Text variant="subheading" tone="inverse">
+        <Text variant="subheading" tone="inverse" maxFontSizeMultiplier={1.5}>
           {formatMatchTitle(match)}
         </Text>
         {isNotCleared ? (

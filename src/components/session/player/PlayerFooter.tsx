@@ -52,7 +52,7 @@ export function PlayerFooter({
         <Text variant="label" maxFontSizeMultiplier={1.3}>
           {t('player.upNext')}
         </Text>
-        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
           {next
             ? t('timer.nextSet', {
                 name: getExerciseName(next.slot.exerciseId),
