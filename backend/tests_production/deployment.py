@@ -90,7 +90,7 @@ class Deployment:
         return list_subjects()[0][:6]
 
     def sign_in(self, email: str | None = None) -> str:
-        """Sign a new player in, and return their token."""
+        """Sign a new adult player in, and return their token."""
         email = email or f"{uuid4().hex}@example.com"
         response = requests.post(
             f"{self.servers[1].url}/auth/verify",
@@ -98,7 +98,15 @@ class Deployment:
             timeout=REQUEST_TIMEOUT_SECONDS,
         )
         response.raise_for_status()
-        return str(response.json()["token"])
+        token = str(response.json()["token"])
+        # The server refuses training data until it knows the player's age.
+        requests.put(
+            f"{self.servers[1].url}/account",
+            json={"firstName": "Player", "dateOfBirth": "2000-01-01", "country": "england"},
+            headers={"Authorization": f"Bearer {token}"},
+            timeout=REQUEST_TIMEOUT_SECONDS,
+        ).raise_for_status()
+        return token
 
     def run_command(self, *command: str) -> None:
         subprocess.run(
