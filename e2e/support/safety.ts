@@ -10,6 +10,8 @@ export async function reportHeadInjury(page: Page) {
   await page.getByRole('heading', { name: 'Urgent care' }).waitFor();
   await pressButton(page, 'Next');
   await pressButton(page, 'See my return timeline');
+  // Closing the flow goes back in the browser's history, which would abort a navigation started now.
+  await page.waitForURL('/safety');
 }
 
 export async function completeClearCheck(page: Page) {
